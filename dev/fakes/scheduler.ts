@@ -1,0 +1,32 @@
+import type { Timestamp } from '../../src/domain/time';
+import type { AlarmContent, Scheduler } from '../../src/services/alarms';
+import type { Clock } from '../../src/services/device';
+
+export interface FakeScheduler extends Scheduler {
+  alarms: Map<string, AlarmContent & { at: Timestamp }>;
+  testAlarmTimes: Timestamp[];
+}
+
+export function createFakeScheduler(clock: Clock): FakeScheduler {
+  const alarms: FakeScheduler['alarms'] = new Map();
+  const testAlarmTimes: Timestamp[] = [];
+  return {
+    alarms,
+    testAlarmTimes,
+    async schedule(id, at, content) {
+      alarms.set(id, { ...content, at });
+    },
+    async cancel(id) {
+      alarms.delete(id);
+    },
+    async getScheduledAlarms() {
+      return [...alarms].map(([id, { at }]) => ({
+        id,
+        hasFired: at <= clock.getNow(),
+      }));
+    },
+    async scheduleTestAlarm(at) {
+      testAlarmTimes.push(at);
+    },
+  };
+}

@@ -1,0 +1,8 @@
+import type { Recipe } from './types';
+
+export function needsReview(recipe: Recipe): boolean {
+  return (
+    recipe.steps.some(step => !step.timeConfirmed || step.checkFlag) ||
+    recipe.ingredients.some(ingredient => ingredient.checkFlag)
+  );
+}

@@ -1,0 +1,77 @@
+import type { RecipeColor } from '../recipe/colors';
+import type { StepTask } from '../step/types';
+import type { Timestamp } from '../time';
+
+export type MealMode = 'dinner' | 'holiday';
+
+export type MealState =
+  | 'draft'
+  | 'scheduled'
+  | 'cooking'
+  | 'finished'
+  | 'cancelled';
+
+export interface AdvancePrepStep {
+  number: number;
+  text: string;
+}
+
+/** A recipe within a meal, with a copy of everything that Cooking displays. */
+export interface Dish {
+  recipeId: string;
+  title: string;
+  /** Unique within the meal, so it can differ from the recipe's color. */
+  color: RecipeColor;
+  listedServings: number | null;
+  servings: number | null;
+  /** The dish ends this long after the serve time; negative is earlier. */
+  serveOffsetMin: number;
+  ingredientTexts: string[];
+  /** Listed as "Do ahead" and absent from `Meal.steps`. */
+  advancePrepSteps: AdvancePrepStep[];
+  unconfirmedStepNumbers: number[];
+}
+
+export type StepState = 'pending' | 'running' | 'paused' | 'done' | 'skipped';
+
+/** `due` and `awaitingCheck` are derived from the timestamps and `now`. */
+export type StepStatus = StepState | 'due' | 'awaitingCheck';
+
+/** A preheat step with an `additionalTask` yields two entries with one `number`. */
+export interface ScheduledStep extends StepTask {
+  /** Unique within the meal and stable when the plan is rebuilt. */
+  id: string;
+  recipeId: string;
+  /** The direction number in the recipe. */
+  number: number;
+  /** Unscaled. */
+  text: string;
+  overlapsPreviousStep: boolean;
+  ovenTemperatureF: number | null;
+  plannedStart: Timestamp;
+  plannedEnd: Timestamp;
+  state: StepState;
+  /** The index in `timers` of the current timer. */
+  timerIndex: number;
+  startedAt: Timestamp | null;
+  /** The end of the current timer. Null unless a timer is running or has expired. */
+  endsAt: Timestamp | null;
+  pausedRemainingSec: number | null;
+  alarmDismissedAt: Timestamp | null;
+  completedAt: Timestamp | null;
+}
+
+export interface Meal {
+  id: string;
+  title: string;
+  /** The chosen dinner time. The effective serve time adds `delayMin`. */
+  serveAt: Timestamp;
+  delayMin: number;
+  mode: MealMode;
+  state: MealState;
+  cookCount: number;
+  ovenCount: number;
+  dishes: Dish[];
+  /** Grouped by dish, in recipe order. */
+  steps: ScheduledStep[];
+}

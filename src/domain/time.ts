@@ -1,0 +1,6 @@
+/** An absolute instant in milliseconds since the Unix epoch. */
+export type Timestamp = number;
+
+export const SECOND_MS = 1000;
+export const MINUTE_MS = 60 * SECOND_MS;
+export const HOUR_MS = 60 * MINUTE_MS;
