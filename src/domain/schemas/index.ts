@@ -1,0 +1,4 @@
+export { groceryItemSchema } from './groceryItem';
+export { mealSchema } from './meal';
+export { recipeSchema } from './recipe';
+export { settingsSchema } from './settings';
