@@ -1,0 +1,54 @@
+import type { RecipeDraft } from '../../recipe/types';
+
+export interface SourceLine {
+  text: string;
+  section?: string;
+}
+
+/** The plain text that one extractor found. Any field may be empty. */
+export interface RecipeSource {
+  title: string;
+  yieldText: string;
+  ingredients: SourceLine[];
+  steps: SourceLine[];
+  notes: string;
+  /** May be relative to the page. */
+  photoUrl: string;
+}
+
+export interface PageRecipe extends RecipeDraft {
+  /** An absolute https URL. */
+  photoUrl: string | null;
+}
+
+export const EMPTY_SOURCE: RecipeSource = {
+  title: '',
+  yieldText: '',
+  ingredients: [],
+  steps: [],
+  notes: '',
+  photoUrl: '',
+};
+
+export const hasLines = (source: RecipeSource) =>
+  source.ingredients.length > 0 || source.steps.length > 0;
+
+export const isComplete = (source: RecipeSource) =>
+  source.ingredients.length > 0 && source.steps.length > 0;
+
+/** Fills the empty fields of `primary` from `fallback`. */
+export function mergeSources(
+  primary: RecipeSource,
+  fallback: Partial<RecipeSource>,
+): RecipeSource {
+  const selectField = <Key extends keyof RecipeSource>(key: Key) =>
+    primary[key].length > 0 ? primary[key] : fallback[key] ?? primary[key];
+  return {
+    title: selectField('title'),
+    yieldText: selectField('yieldText'),
+    ingredients: selectField('ingredients'),
+    steps: selectField('steps'),
+    notes: selectField('notes'),
+    photoUrl: selectField('photoUrl'),
+  };
+}
