@@ -1,0 +1,2 @@
+export { parseIngredient } from './parseIngredient';
+export type { ParsedIngredient, TextSegment } from './types';

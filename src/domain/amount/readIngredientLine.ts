@@ -1,0 +1,155 @@
+import { findAmounts } from './findAmounts';
+import { findFoodName } from './foodName';
+import { readAmount, readImpliedAmount, readMeasure } from './readAmount';
+import type { Amount, Measure, TextSpan, UnitMatch } from './types';
+import { TRAILING_UNITS } from './unitData';
+import { findUnit, isFoodUnit, isMeasuredUnit } from './units';
+import { APPROXIMATION_WORDS, VAGUE_WORDS } from './wordLists';
+import {
+  createAlternation,
+  createWordSet,
+  isUncountableNoun,
+  LETTERS,
+  matchAt,
+  skipPattern,
+} from './words';
+
+export interface IngredientLine {
+  amount: Amount | null;
+  /** Measures that add to `amount`: "1 cup plus 2 tbsp", "1 lb 2 oz". */
+  additions: Measure[];
+  /** A unit that ends the name: "2 garlic cloves". */
+  trailingUnit: UnitMatch | null;
+  name: TextSpan;
+}
+
+const LINE_PREFIX_PATTERN = new RegExp(
+  `(?:[^${LETTERS}\\d¼-¾⅐-⅞.(]|${createAlternation(
+    APPROXIMATION_WORDS,
+  )}\\b\\.?){0,40}`,
+  'iy',
+);
+const CONTINUATION_PATTERN =
+  /\.?\s{0,8}(?:(\/|or\s)|(\+|plus\s|and\s))?\s{0,8}/iy;
+const VAGUE_PATTERN = new RegExp(
+  `\\s+(?:\\w+\\s+)?${createAlternation(VAGUE_WORDS)}\\b`,
+  'iy',
+);
+const SOURCE_PREFIX_PATTERN =
+  /\b(?:juice|zest|rind|peel|seeds|leaves|kernels|pulp|flesh|yolks?|whites?|segments)\s+(?:(?:of|from)\s+)?(?:about\s+)?$/i;
+const LABEL_PREFIX_PATTERN = /[,:=–—-]\s*(?:about\s+)?$/i;
+const COUNT_SUFFIX_PATTERN = /\s*(?:$|[,(;]|large|medium|small)/iy;
+const NON_COUNT_PATTERN = /[/-]?[a-z]*\d|-[a-z]|\s?spice\b|[).:]\s/iy;
+const CONTEXT_LENGTH = 40;
+const trailingUnits = createWordSet(TRAILING_UNITS);
+
+function isFoodAmount(text: string, amount: Amount): boolean {
+  const { quantity, unitMatch, size, endIndex } = amount;
+  if (unitMatch) {
+    return isFoodUnit(unitMatch.unit);
+  }
+  if (size) {
+    return true;
+  }
+  if (quantity?.notation === 'article') {
+    const name = findFoodName(text, endIndex);
+    const noun = text.slice(name.startIndex, name.endIndex).split(' ').pop();
+    return (
+      Boolean(noun && !isUncountableNoun(noun)) &&
+      !matchAt(VAGUE_PATTERN, text, endIndex)
+    );
+  }
+  // The number belongs to a name or a list marker: "5-spice powder", "7Up", "1) salt".
+  return !matchAt(NON_COUNT_PATTERN, text, endIndex);
+}
+
+function readTrailingUnit(text: string, name: TextSpan): UnitMatch | null {
+  const startIndex = text.lastIndexOf(' ', name.endIndex - 1) + 1;
+  const unit = findUnit(text.slice(startIndex, name.endIndex));
+  if (!unit || startIndex <= name.startIndex || !trailingUnits.has(unit.name)) {
+    return null;
+  }
+  // "Whole cloves" and "short ribs" are the foods themselves.
+  const food = text.slice(name.startIndex, startIndex);
+  const isFoodItself =
+    (unit.name === 'clove' && !/garlic/i.test(food)) ||
+    (unit.name === 'rib' && !/celery/i.test(food));
+  return isFoodItself ? null : { unit, startIndex, endIndex: name.endIndex };
+}
+
+/** Reads the additions and equivalents ("/7oz") after `amount`, and the name after them. */
+function readFromAmount(text: string, amount: Amount): IngredientLine {
+  const additions: Measure[] = [];
+  let index = amount.endIndex;
+  let isEquivalent = false;
+  let previousUnit = amount.unitMatch?.unit;
+  while (previousUnit) {
+    const connector = matchAt(CONTINUATION_PATTERN, text, index);
+    const measure = readMeasure(text, index + (connector?.[0].length ?? 0));
+    const unit = measure?.unitMatch?.unit;
+    if (!measure || !unit || !isFoodUnit(unit)) {
+      break;
+    }
+    isEquivalent ||= Boolean(connector?.[1]);
+    const isAddition =
+      connector?.[2] ||
+      (isMeasuredUnit(unit) && unit.kind === previousUnit.kind);
+    if (!isEquivalent && isAddition) {
+      additions.push(measure);
+    }
+    index = measure.endIndex;
+    previousUnit = unit;
+  }
+  const name = findFoodName(text, index);
+  const trailingUnit = amount.unitMatch ? null : readTrailingUnit(text, name);
+  return { amount, additions, trailingUnit, name };
+}
+
+/** Reads a line whose amount is not first: "Juice of 1 lemon", "Flour: 200 g", "Eggs, 2". */
+function readLateAmount(text: string, index: number): IngredientLine {
+  const name = findFoodName(text, index);
+  for (const amount of findAmounts(text, index)) {
+    const { startIndex, endIndex, quantity, unitMatch } = amount;
+    if (!quantity || !isFoodAmount(text, amount)) {
+      continue;
+    }
+    const prefix = text.slice(
+      Math.max(0, startIndex - CONTEXT_LENGTH),
+      startIndex,
+    );
+    if (SOURCE_PREFIX_PATTERN.test(prefix)) {
+      return readFromAmount(text, amount);
+    }
+    const isLabelled = LABEL_PREFIX_PATTERN.test(prefix);
+    const isLast = matchAt(COUNT_SUFFIX_PATTERN, text, endIndex) !== null;
+    if (prefix.trimEnd().endsWith(':') && !isLast) {
+      return readFromAmount(text, amount);
+    }
+    const isLineAmount = unitMatch
+      ? !/\b(?:into|in|or|per|every)\s+$/i.test(prefix)
+      : (isLabelled && isLast) || /\s[x×]\s?$/i.test(prefix);
+    if (isLineAmount && quantity.notation === 'digits') {
+      const precedingText = text.slice(0, Math.min(name.endIndex, startIndex));
+      name.endIndex = precedingText.replace(/\s[x×]\s?$/i, '').trimEnd().length;
+      return name.endIndex > name.startIndex
+        ? { amount, additions: [], trailingUnit: null, name }
+        : readFromAmount(text, amount);
+    }
+  }
+  const trailingUnit = readTrailingUnit(text, name);
+  return { amount: null, additions: [], trailingUnit, name };
+}
+
+/** Locates the main amount and the food's name in an ingredient line. */
+export function readIngredientLine(text: string): IngredientLine {
+  const index = skipPattern(LINE_PREFIX_PATTERN, text, 0);
+  const amount = readAmount(text, index);
+  if (amount && isFoodAmount(text, amount)) {
+    return readFromAmount(text, amount);
+  }
+  const impliedAmount = readImpliedAmount(text, index);
+  const line = impliedAmount && readFromAmount(text, impliedAmount);
+  return line && line.name.endIndex > line.name.startIndex
+    ? line
+    : readLateAmount(text, index);
+}

@@ -1,0 +1,126 @@
+import type { Unit, UnitKind, UnitMatch } from './types';
+import * as data from './unitData';
+import { LETTERS, matchAt, splitList } from './words';
+
+const ABBREVIATION_MAX_LENGTH = 3;
+const MIN_CELSIUS_TEMPERATURE = 30;
+const SYMBOL_ALIASES = new Map([
+  ['T', 'tbsp'],
+  ['"', 'inch'],
+  ['”', 'inch'],
+  ['″', 'inch'],
+  ["''", 'inch'],
+  ['%', 'percent'],
+  ['°', 'degree'],
+  ['º', 'degree'],
+  ['˚', 'degree'],
+  ['℉', 'degree'],
+  ['℃', 'degree'],
+]);
+const UNIT_PATTERN = new RegExp(
+  `(\\s{0,8}[-‐‑–]?\\s{0,8})(fl(?:uid)?\\.?[\\s-]?o(?:z|unce)s?\\b|[${LETTERS}]{1,16}|["”″%°º˚℉℃]|'')`,
+  'iy',
+);
+
+function addPluralSuffix(word: string): string {
+  if (word.endsWith('af')) {
+    return `${word.slice(0, -1)}ves`;
+  }
+  return /(?:ch|sh|x)$/.test(word) ? `${word}es` : `${word}s`;
+}
+
+const unitsByAlias = new Map<string, Unit>();
+
+function registerUnit(unit: Unit, aliases: string[]) {
+  for (const alias of [unit.name, ...aliases]) {
+    unitsByAlias.set(alias, unit);
+    if (alias.length > 1) {
+      unitsByAlias.set(addPluralSuffix(alias), unit);
+    }
+  }
+}
+
+const isAbbreviation = (word: string) =>
+  /^(?:tbsp?|tblsp|teasp|fl.*oz)s?$/.test(word) ||
+  (word.length <= ABBREVIATION_MAX_LENGTH && word !== 'cup');
+
+for (const [rows, kind, isMetric] of [
+  [data.METRIC_MASS_UNITS, 'mass', true],
+  [data.CUSTOMARY_MASS_UNITS, 'mass', false],
+  [data.METRIC_VOLUME_UNITS, 'volume', true],
+  [data.CUSTOMARY_VOLUME_UNITS, 'volume', false],
+] as const) {
+  for (const [name, aliases, baseValue] of rows) {
+    const pluralName = isAbbreviation(name) ? name : addPluralSuffix(name);
+    const unit = { name, pluralName, kind, baseValue, isMetric };
+    registerUnit(unit, splitList(aliases));
+  }
+}
+
+for (const [list, kind] of [
+  [data.PACKAGE_UNITS, 'package'],
+  [data.PIECE_UNITS, 'piece'],
+  [data.INFORMAL_UNITS, 'informal'],
+  [data.LENGTH_UNITS, 'length'],
+  [data.INVARIANT_UNITS, 'invariant'],
+] satisfies [string, UnitKind][]) {
+  for (const entry of splitList(list)) {
+    const [name = '', ...aliases] = entry.split('/');
+    const pluralName = addPluralSuffix(name);
+    const unit = { name, pluralName, kind, baseValue: 1, isMetric: false };
+    registerUnit(unit, aliases);
+  }
+}
+
+export const findUnit = (word: string): Unit | undefined =>
+  unitsByAlias.get(SYMBOL_ALIASES.get(word) ?? word.toLowerCase());
+
+export const isMeasuredUnit = (unit: Unit | undefined) =>
+  unit?.kind === 'mass' || unit?.kind === 'volume';
+
+export const isFoodUnit = (unit: Unit) =>
+  unit.kind !== 'length' && unit.kind !== 'invariant';
+
+/** Whether `word`, the unit as written, has a singular and a plural form. */
+export function isInflectedUnit(word: string, unit: Unit): boolean {
+  const lowerCaseWord = word.toLowerCase();
+  return isMeasuredUnit(unit)
+    ? !isAbbreviation(lowerCaseWord)
+    : !/^(?:pkg|pkt|pc)$/.test(lowerCaseWord);
+}
+
+function resolveUnit(word: string, isAttached: boolean, value: number) {
+  // "in" is a preposition unless it is attached to the number, and "180 C" is not cups.
+  if (word.toLowerCase() === 'in') {
+    return isAttached ? findUnit('inch') : undefined;
+  }
+  if (value >= MIN_CELSIUS_TEMPERATURE && word.toLowerCase() === 'c') {
+    return findUnit('celsius');
+  }
+  return findUnit(word) ?? findUnit(word.replace(/[\s.-]/g, ''));
+}
+
+/** Reads the unit at `index`, where a quantity of `value` ends. */
+export function readUnit(
+  text: string,
+  index: number,
+  value: number,
+): UnitMatch | null {
+  const match = matchAt(UNIT_PATTERN, text, index);
+  if (!match) {
+    return null;
+  }
+  const gap = match[1] ?? '';
+  const endIndex = index + match[0].length;
+  const isAttached = gap !== ' ' || text[endIndex] === '.';
+  const unit = resolveUnit(match[2] ?? '', isAttached, value);
+  // "T-bone" and "pound-cake" are names, while "inch-thick" is still a length.
+  const isCompoundWord =
+    text[endIndex] === '-' &&
+    gap === ' ' &&
+    unit?.kind !== 'length' &&
+    /[a-z]/i.test(text.charAt(endIndex + 1));
+  return unit && !isCompoundWord
+    ? { unit, startIndex: index + gap.length, endIndex }
+    : null;
+}

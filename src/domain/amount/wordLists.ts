@@ -1,0 +1,75 @@
+export const NUMBER_WORDS: Record<string, number> = {
+  one: 1,
+  two: 2,
+  three: 3,
+  four: 4,
+  five: 5,
+  six: 6,
+  seven: 7,
+  eight: 8,
+  nine: 9,
+  ten: 10,
+  eleven: 11,
+  twelve: 12,
+  fifteen: 15,
+  sixteen: 16,
+  eighteen: 18,
+  twenty: 20,
+  thirty: 30,
+};
+
+export const FRACTION_WORDS: Record<string, number> = {
+  half: 1 / 2,
+  third: 1 / 3,
+  quarter: 1 / 4,
+  fourth: 1 / 4,
+};
+
+/** Words that can stand between a quantity and its unit: "2 heaped tbsp". */
+export const UNIT_MODIFIERS = `big bushy crushed dried extra fat few finely firmly fresh full generous good heaped heaping
+  inner large leafy level lg lightly little long loosely md med medium minced more nice packed paper peeled plump rounded
+  scant several size sized slightly sm small thick thin tightly tiny unpeeled us very well whole wide additional`;
+
+/** Words that can precede the first amount of a line. */
+export const APPROXIMATION_WORDS = `about approx approximately around roughly scant generous heaping heaped rounded slightly
+  optional plus another additional up to at least just under over`;
+
+/** After "a" or "an", these show that the article is not the number one. */
+export const VAGUE_WORDS = `bit couple few good grating grind grinding little lot mix mixture selection spot sprinkling touch variety`;
+
+/** A food's name ends before any of these. */
+export const NAME_TERMINATORS = `about as at cut divided for from if in into like on optional per plus preferably such that
+  to weighing which with without`;
+
+export const PREPARATION_WORDS = `beaten chilled chopped coarsely cored crumbled crushed cubed deseeded deveined diced
+  drained finely firmly freshly grated halved juiced lightly loosely melted minced packed peeled quartered rinsed roughly
+  seeded shredded sifted sliced softened thickly thinly torn trimmed very washed well zested`;
+
+/** Adjectives that leave the product the same. */
+export const DESCRIPTIVE_WORDS = `big cold extra fresh good jumbo large lg md medium organic quality ripe size sized sm small
+  warm lukewarm`;
+
+/** A comma after one of these separates adjectives, so it does not end the name. */
+export const LISTED_ADJECTIVES = `boneless cooked dry fine firm green hot lean raw red skinless soft sweet thick thin unsalted
+  white whole yellow`;
+
+export const UNCOUNTABLE_NOUNS = `anise asparagus bacon basil bass beef bread broccoli butter celery cheese chard choy cilantro
+  cinnamon cod coriander corn couscous cream dill each fish flour garlic ginger haddock halibut honey hummus juice kale
+  lemongrass mackerel milk mint molasses oil parsley pasta pork rice rosemary sage salmon salt sauce shrimp spinach squash
+  squid sugar thyme tofu trout vinegar water wine zest`;
+
+/** Nouns, not adjectives, before "or": "1 lemon or lime", but "1 red or green pepper". */
+export const ALTERNATIVE_NOUNS = `apple baguette banana breast carrot chile chili chilli cucumber egg fillet leaf leek lemon lime
+  onion peach pear pepper potato shallot steak thigh tomato tortilla`;
+
+/** Singular and plural forms that the general English rules get wrong. */
+export const IRREGULAR_NOUNS = `brioche/brioches brownie/brownies chile/chiles chili/chilies chilli/chillies endive/endives
+  mango/mangoes octopus/octopuses pita/pitas quiche/quiches veggie/veggies ciabatta/ciabattas base/bases`;
+
+/** After a measure, these make it the size of a utensil or a portion: "2 quart saucepan". */
+export const SIZED_NOUNS = `baking ball basin bowl bundt cake capacity casserole cooker dish dutch increment instant jug ladle
+  loaf measure measuring mold mould muffin pan patty portion pot pressure ramekin saucepan scoop serving skillet slow
+  souffle springform stockpot`;
+
+/** Foods that are sold and weighed by the portion. */
+export const PORTION_NOUNS = `breast chop cutlet filet fillet steak`;
