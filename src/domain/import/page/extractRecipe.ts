@@ -1,24 +1,52 @@
 import { createDraft } from '../text';
+import { parseDescription } from './description';
 import { parseHtml } from './htmlTree';
 import { readJsonLd } from './jsonLd';
 import { readMetadata } from './metadata';
 import { readMicrodata } from './microdata';
-import { isComplete, mergeSources, type PageRecipe } from './recipeSource';
+import {
+  hasLines,
+  isComplete,
+  mergeSources,
+  type PageRecipe,
+  type RecipeSource,
+} from './recipeSource';
 import { resolvePhotoUrl } from './schemaRecipe';
+import { readVisibleText } from './visibleText';
 
+const createPageRecipe = (source: RecipeSource, url: string): PageRecipe => ({
+  ...createDraft(source),
+  photoUrl: resolvePhotoUrl(source.photoUrl, url),
+});
+
+/**
+ * Reads JSON-LD, then microdata, then the visible text; each fills the fields
+ * that the previous ones left empty. The page's description is the last resort.
+ */
 export function extractRecipe(html: string, url: string): PageRecipe | null {
-  let source = readJsonLd(html);
-  if (!isComplete(source)) {
-    const root = parseHtml(html);
-    source = mergeSources(
-      mergeSources(source, readMicrodata(root)),
-      readMetadata(root),
-    );
+  const jsonLd = readJsonLd(html);
+  if (isComplete(jsonLd) && jsonLd.title) {
+    return createPageRecipe(jsonLd, url);
   }
-  return isComplete(source)
-    ? {
-        ...createDraft(source),
-        photoUrl: resolvePhotoUrl(source.photoUrl, url),
-      }
-    : null;
+  const root = parseHtml(html);
+  const metadata = readMetadata(root);
+  const structured = mergeSources(
+    mergeSources(jsonLd, readMicrodata(root)),
+    metadata,
+  );
+  const source = isComplete(structured)
+    ? structured
+    : mergeSources(structured, readVisibleText(root));
+  // Without structured data, only both lists together show that the page is a recipe.
+  if (isComplete(source) || hasLines(structured)) {
+    return createPageRecipe(source, url);
+  }
+  const draft = parseDescription(metadata.description);
+  return (
+    draft && {
+      ...draft,
+      title: draft.title || createDraft(source).title,
+      photoUrl: resolvePhotoUrl(source.photoUrl, url),
+    }
+  );
 }

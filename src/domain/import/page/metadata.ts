@@ -4,10 +4,12 @@ import { collapseSpaces, getTextLines } from './textLines';
 
 export interface PageMetadata {
   title: string;
+  /** Empty when the site shortened it, because part of a recipe would be missing. */
   description: string;
   photoUrl: string;
 }
 
+const TRUNCATION_MARK = /(?:\.\.\.|…)["”.]{0,2}$/;
 const SITE_NAME_SEPARATOR = / [|•·»–—-] /;
 
 function readMetaTags(root: HtmlElement): Map<string, string> {
@@ -49,10 +51,11 @@ function readTitle(root: HtmlElement, openGraphTitle = ''): string {
 
 export function readMetadata(root: HtmlElement): PageMetadata {
   const contents = readMetaTags(root);
+  const description =
+    contents.get('og:description') ?? contents.get('description') ?? '';
   return {
     title: readTitle(root, contents.get('og:title')),
-    description:
-      contents.get('og:description') ?? contents.get('description') ?? '',
+    description: TRUNCATION_MARK.test(description.trimEnd()) ? '' : description,
     photoUrl: contents.get('og:image') ?? contents.get('twitter:image') ?? '',
   };
 }

@@ -1,0 +1,21 @@
+/** Social networks and shops, which descriptions link to beside the recipe. */
+export const UNRELATED_DOMAINS = [
+  'a.co',
+  'amazon.com',
+  'amzn.to',
+  'buymeacoffee.com',
+  'discord.gg',
+  'facebook.com',
+  'ko-fi.com',
+  'linktr.ee',
+  'patreon.com',
+  'paypal.me',
+  'pinterest.com',
+  'reddit.com',
+  'snapchat.com',
+  'spotify.com',
+  'threads.net',
+  'twitch.tv',
+  'twitter.com',
+  'x.com',
+];
