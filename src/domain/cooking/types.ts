@@ -14,7 +14,9 @@ export type CookingAction =
   | { type: 'applyDelay'; delayMin: number }
   /** Moves the serve time, in either direction, to the earliest that the remaining steps allow. */
   | { type: 'serveAtEarliestTime' }
-  | { type: 'resolveConflicts' };
+  | { type: 'resolveConflicts' }
+  /** For a meal with no started step: also moves the serve time later if the result would start before `now`. */
+  | { type: 'resolveConflictsWithDelay' };
 
 export interface StepReference {
   mealId: string;

@@ -56,6 +56,8 @@ export interface ScheduledStep extends StepTask {
   startedAt: Timestamp | null;
   /** The end of the current timer. Null unless a timer is running or has expired. */
   endsAt: Timestamp | null;
+  /** The time that the cook has added to the current timer. */
+  addedSec: number;
   pausedRemainingSec: number | null;
   alarmDismissedAt: Timestamp | null;
   completedAt: Timestamp | null;
@@ -74,4 +76,14 @@ export interface Meal {
   dishes: Dish[];
   /** Grouped by dish, in recipe order. */
   steps: ScheduledStep[];
+}
+
+export interface TimelineEntry {
+  step: ScheduledStep;
+  dish: Dish;
+}
+
+export interface TimeInterval {
+  start: Timestamp;
+  end: Timestamp;
 }

@@ -1,0 +1,103 @@
+import { getDependencies } from '../schedule/dependencies';
+import { getDishSteps } from '../schedule/plan';
+import { getEntries } from '../schedule/timeline';
+import type { Meal, ScheduledStep } from '../schedule/types';
+import { SECOND_MS, type Timestamp } from '../time';
+import {
+  getAllRunningSteps,
+  getCurrentTimer,
+  getNextTimer,
+  hasAlarms,
+  type MealEntry,
+} from './status';
+import type { Alarm, AlarmKind } from './types';
+
+function createAlarm(
+  { meal, dish, step }: MealEntry,
+  kind: AlarmKind,
+  at: Timestamp,
+  instruction: string,
+): Alarm {
+  return {
+    id: `${kind}:${meal.id}:${step.id}:${at}`,
+    kind,
+    at,
+    mealId: meal.id,
+    stepId: step.id,
+    title: `${dish.title}: ${getCurrentTimer(step)?.label ?? step.label}`,
+    body: `Step ${step.number}. ${instruction}`,
+  };
+}
+
+/** The first pending step that waits for the end of `step`. */
+function findSuccessor({ meal, dish, step }: MealEntry) {
+  const steps = getDishSteps(meal, dish);
+  const reachedIndexes = new Set([steps.indexOf(step)]);
+  let successor: ScheduledStep | undefined;
+  for (const { fromIndex, toIndex, type } of getDependencies(steps)) {
+    if (type === 'finishToStart' && reachedIndexes.has(fromIndex)) {
+      reachedIndexes.add(toIndex);
+      successor ??=
+        steps[toIndex]!.state === 'pending' ? steps[toIndex] : successor;
+    }
+  }
+  return successor;
+}
+
+function getTimerInstruction(entry: MealEntry): string {
+  const { step } = entry;
+  if (getCurrentTimer(step)?.endsWithFlip) {
+    return 'Time to flip, then start the second side.';
+  }
+  const subject = step.kind === 'preheat' ? 'the heat' : 'the food';
+  const next = getNextTimer(step) ?? findSuccessor(entry);
+  return `Time’s up: check ${subject}.${next ? ` Next: ${next.label}.` : ''}`;
+}
+
+function getTimerAlarms(entry: MealEntry): Alarm[] {
+  const { endsAt, alarmDismissedAt } = entry.step;
+  return endsAt !== null && alarmDismissedAt === null
+    ? [createAlarm(entry, 'timer', endsAt, getTimerInstruction(entry))]
+    : [];
+}
+
+function getEarlyCheckAlarms(entry: MealEntry): Alarm[] {
+  const { endsAt } = entry.step;
+  const timer = getCurrentTimer(entry.step);
+  if (endsAt === null || !timer?.reminderSec) {
+    return [];
+  }
+  const at = endsAt - (timer.durationSec - timer.reminderSec) * SECOND_MS;
+  return [createAlarm(entry, 'earlyCheck', at, 'Check it: it may be ready.')];
+}
+
+function getDueAlarms(meal: Meal): Alarm[] {
+  return getEntries(meal)
+    .filter(({ step }) => step.state === 'pending')
+    .map(({ step, dish }) =>
+      createAlarm(
+        { meal, dish, step },
+        'due',
+        step.plannedStart,
+        'Time to start.',
+      ),
+    );
+}
+
+/**
+ * Timer alarms first, including expired ones that have not been dismissed, then
+ * the reminders after `now`. Each group is in time order.
+ */
+export function getExpectedAlarms(
+  meals: readonly Meal[],
+  now: Timestamp,
+): Alarm[] {
+  const runningSteps = getAllRunningSteps(meals);
+  const reminders = [
+    ...runningSteps.flatMap(getEarlyCheckAlarms),
+    ...meals.filter(hasAlarms).flatMap(getDueAlarms),
+  ]
+    .filter(alarm => alarm.at > now)
+    .sort((left, right) => left.at - right.at);
+  return [...runningSteps.flatMap(getTimerAlarms), ...reminders];
+}

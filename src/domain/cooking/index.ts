@@ -1,0 +1,25 @@
+export { getExpectedAlarms } from './alarms';
+export { applyCookingAction } from './applyCookingAction';
+export { getLockScreenContent } from './lockScreen';
+export { getNextSteps, type NextStep } from './nextSteps';
+export {
+  type ActionPreview,
+  type MovedStep,
+  previewAction,
+  type WaitingDish,
+} from './previewAction';
+export { getProjectedServeTime, type ServeProjection } from './projection';
+export { restoreSnapshot } from './restoreSnapshot';
+export {
+  getAllRunningSteps,
+  getCurrentTimer,
+  getNextTimer,
+  getNextTransitionTime,
+  getProgress,
+  getRemainingSec,
+  getRingingSteps,
+  getRunningSteps,
+  getStepStatus,
+  type MealEntry,
+} from './status';
+export type * from './types';

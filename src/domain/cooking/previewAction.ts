@@ -1,0 +1,82 @@
+import { type Conflict, findConflicts } from '../schedule/conflicts';
+import { getServeTime } from '../schedule/plan';
+import { resolveConflictsWithDelay } from '../schedule/resolveConflicts';
+import { getTimeline } from '../schedule/timeline';
+import type { Dish, Meal, TimelineEntry } from '../schedule/types';
+import { getWaitMin } from '../schedule/waiting';
+import type { Timestamp } from '../time';
+import { applyCookingAction } from './applyCookingAction';
+import { getStepStatus } from './status';
+import type { CookingAction } from './types';
+
+export interface MovedStep extends TimelineEntry {
+  oldStart: Timestamp;
+  newStart: Timestamp;
+}
+
+export interface WaitingDish {
+  dish: Dish;
+  /** The idle time that the action adds, between steps or before serving. */
+  waitMin: number;
+}
+
+export interface ActionPreview {
+  /** False when the action does not apply. */
+  hasChanges: boolean;
+  /** In the new start order. */
+  movedSteps: MovedStep[];
+  oldServeTime: Timestamp;
+  newServeTime: Timestamp;
+  waitingDishes: WaitingDish[];
+  /** Timers that keep counting down to the same end. */
+  runningTimerCount: number;
+  remainingConflicts: Conflict[];
+  /** When `resolveConflicts` lacks the time, the serve time of `resolveConflictsWithDelay`. */
+  laterServeTime: Timestamp | null;
+}
+
+function findLaterServeTime(meal: Meal, now: Timestamp): Timestamp | null {
+  const serveTime = getServeTime(resolveConflictsWithDelay(meal, now));
+  return serveTime > getServeTime(meal) ? serveTime : null;
+}
+
+/** The difference between `meal` and the result of `applyCookingAction`. */
+export function previewAction(
+  meal: Meal,
+  action: CookingAction,
+  now: Timestamp,
+): ActionPreview {
+  const result = applyCookingAction(meal, action, now);
+  const oldSteps = new Map(meal.steps.map(step => [step.id, step]));
+  const remainingConflicts = findConflicts(result);
+  return {
+    hasChanges: result !== meal,
+    movedSteps: getTimeline(result)
+      .map(({ step, dish }) => ({
+        step,
+        dish,
+        oldStart: oldSteps.get(step.id)!.plannedStart,
+        newStart: step.plannedStart,
+      }))
+      .filter(({ oldStart, newStart }) => oldStart !== newStart),
+    oldServeTime: getServeTime(meal),
+    newServeTime: getServeTime(result),
+    waitingDishes: meal.dishes
+      .map(dish => ({
+        dish,
+        waitMin: getWaitMin(result, dish, now) - getWaitMin(meal, dish, now),
+      }))
+      .filter(({ waitMin }) => waitMin > 0),
+    runningTimerCount: result.steps.filter(
+      step =>
+        getStepStatus(step, now) === 'running' &&
+        step.endsAt !== null &&
+        step.endsAt === oldSteps.get(step.id)!.endsAt,
+    ).length,
+    remainingConflicts,
+    laterServeTime:
+      action.type === 'resolveConflicts' && remainingConflicts.length > 0
+        ? findLaterServeTime(meal, now)
+        : null,
+  };
+}

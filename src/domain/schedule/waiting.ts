@@ -1,0 +1,43 @@
+import { MINUTE_MS, type Timestamp } from '../time';
+import {
+  getDishServeTime,
+  getDishSteps,
+  getExpectedEnd,
+  isStepFinished,
+} from './plan';
+import { getEarliestStarts } from './progress';
+import { getDurationMs } from './tasks';
+import type { Dish, Meal, TimeInterval } from './types';
+
+/** The periods in which `dish` has work in progress, in start order. A preheat is not work on the food. */
+function getWorkIntervals(meal: Meal, dish: Dish, now: Timestamp) {
+  const steps = getDishSteps(meal, dish);
+  const isStarted = steps.some(step => step.state !== 'pending');
+  const earliestStarts = getEarliestStarts(steps, isStarted ? now : -Infinity);
+  return steps
+    .flatMap((step, index): TimeInterval[] => {
+      if (step.kind === 'preheat' || step.state === 'skipped') {
+        return [];
+      }
+      if (step.state === 'pending') {
+        const start = Math.max(step.plannedStart, earliestStarts[index]!);
+        return [{ start, end: start + getDurationMs(step) }];
+      }
+      const end = isStepFinished(step) ? now : getExpectedEnd(step, now);
+      return [{ start: now, end }];
+    })
+    .sort((left, right) => left.start - right.start);
+}
+
+/** The minutes that `dish` is yet to spend idle, between its steps or before it is served. */
+export function getWaitMin(meal: Meal, dish: Dish, now: Timestamp): number {
+  const serveTime = getDishServeTime(meal, dish);
+  const intervals = getWorkIntervals(meal, dish, now);
+  let workEnd = intervals[0]?.start ?? serveTime;
+  let waitMs = 0;
+  for (const { start, end } of intervals) {
+    waitMs += Math.max(0, start - workEnd);
+    workEnd = Math.max(workEnd, end);
+  }
+  return Math.round((waitMs + Math.max(0, serveTime - workEnd)) / MINUTE_MS);
+}
