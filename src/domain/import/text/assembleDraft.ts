@@ -1,0 +1,45 @@
+import type { CheckReason, RecipeDraft, RecipeLine } from '../../recipe/types';
+import { parseSteps } from '../../step';
+import type { ParsedStep } from '../../step/types';
+import type { DraftEntry } from './types';
+
+export interface DraftContent
+  extends Pick<RecipeDraft, 'title' | 'listedServings' | 'notes'> {
+  ingredients: readonly DraftEntry[];
+  steps: readonly DraftEntry[];
+}
+
+function createLine(entry: DraftEntry): RecipeLine {
+  const { text, section, checkReason, sourceRegion } = entry;
+  return {
+    text,
+    checkFlag: checkReason !== undefined,
+    ...(section && { section }),
+    ...(checkReason && { checkReason }),
+    ...(sourceRegion && { sourceRegion }),
+  };
+}
+
+function getTimeCheckReason(step: ParsedStep): CheckReason | undefined {
+  if (!step.checkFlag) {
+    return undefined;
+  }
+  return step.requiresDuration ? 'perWeightTime' : 'advancePrep';
+}
+
+/** Parses the steps of `content` and changes none of its text. */
+export function assembleDraft(content: DraftContent): RecipeDraft {
+  const parsedSteps = parseSteps(content.steps.map(entry => entry.text));
+  return {
+    ...content,
+    ingredients: content.ingredients.map(createLine),
+    steps: content.steps.flatMap((entry, index) => {
+      const step = parsedSteps[index];
+      if (!step) {
+        return [];
+      }
+      const checkReason = entry.checkReason ?? getTimeCheckReason(step);
+      return { ...step, ...createLine({ ...entry, checkReason }) };
+    }),
+  };
+}

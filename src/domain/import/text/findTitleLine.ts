@@ -1,0 +1,84 @@
+import { findDurations } from '../../step';
+import { MAX_TITLE_LENGTH } from '../../limits';
+import type { DescribedLine } from './describeLine';
+import { isSectionHeading } from './headings';
+import { isChatText, startsWithAmount } from './lineKinds';
+
+const MAX_SENTENCE_TITLE_WORD_COUNT = 8;
+const MAX_INSTRUCTION_TITLE_WORD_COUNT = 6;
+
+function isTitleText(line: DescribedLine): boolean {
+  return (
+    line.text.length <= MAX_TITLE_LENGTH &&
+    !isChatText(line.text) &&
+    !/[,?]$/.test(line.text) &&
+    !(line.isSentence && line.wordCount > MAX_SENTENCE_TITLE_WORD_COUNT)
+  );
+}
+
+/** True when the first line of the text is already an ingredient or a step. */
+function isRecipeBody(line: DescribedLine, nextLine?: DescribedLine): boolean {
+  const { marker, text } = line;
+  if (marker?.type === 'heading') {
+    return false;
+  }
+  if (
+    marker?.type === 'number' ||
+    (marker && marker.style === nextLine?.marker?.style)
+  ) {
+    return true;
+  }
+  if (!nextLine || nextLine.heading || nextLine.kind !== 'content') {
+    return !nextLine;
+  }
+  if (line.isInstruction) {
+    return (
+      text.endsWith('.') ||
+      findDurations(text).length > 0 ||
+      (!nextLine.followsBlankLine &&
+        !nextLine.hasAmount &&
+        line.wordCount > MAX_INSTRUCTION_TITLE_WORD_COUNT)
+    );
+  }
+  // "3 Bean Chili" and "15-minute pasta" are titles.
+  const isAmount =
+    startsWithAmount(text) &&
+    !/^\d+[ -]?(?:min|hour|ingredient)/i.test(text) &&
+    (line.hasUnit ||
+      !(nextLine.followsBlankLine || /^\d+[ -]\p{Lu}\S* \p{Lu}/u.test(text)));
+  return isAmount || (isSectionHeading(text) && /^for /i.test(text));
+}
+
+/** The title is the first short line above the ingredients that is not a greeting or metadata. */
+export function findTitleLine(
+  lines: readonly DescribedLine[],
+): DescribedLine | null {
+  let fallbackLine: DescribedLine | null = null;
+  for (const [index, line] of lines.entries()) {
+    if (line.heading) {
+      break;
+    }
+    if (line.kind !== 'content') {
+      continue;
+    }
+    if (isRecipeBody(line, lines[index + 1])) {
+      break;
+    }
+    if (isTitleText(line) || line.marker?.type === 'heading') {
+      // After other text, a line directly above an amount is an ingredient such as "Olive oil".
+      const previousLine = lines[index - 1];
+      const nextLine = lines[index + 1];
+      const opensList =
+        fallbackLine &&
+        previousLine &&
+        line.followsBlankLine &&
+        nextLine?.hasAmount &&
+        !nextLine.followsBlankLine &&
+        nextLine.kind === 'content' &&
+        !isChatText(previousLine.text);
+      return opensList ? fallbackLine : line;
+    }
+    fallbackLine ??= line;
+  }
+  return fallbackLine && !isChatText(fallbackLine.text) ? fallbackLine : null;
+}

@@ -1,0 +1,10 @@
+export { createDraft } from './createDraft';
+export {
+  importRecipeText,
+  parseRecipeText,
+  parseSourceLines,
+} from './parseRecipeText';
+export type { TextImportResult } from './parseRecipeText';
+export { parseServings } from './parseServings';
+export { formatRecipeText } from './sharedText';
+export type { DraftEntry, DraftSource, SourceLine } from './types';

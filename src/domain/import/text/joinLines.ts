@@ -1,0 +1,204 @@
+import { parseIngredient } from '../../amount';
+import { isInstructionText } from '../../step';
+import { countWords, endsSentence, startsInLowerCase } from './cleanText';
+import { canNameSection, isSectionHeading, readPartHeading } from './headings';
+import { isFigureLabel, isNoteText, startsWithAmount } from './lineKinds';
+import { mergeLines } from './mergeLines';
+import { isYieldStatement } from './parseServings';
+import type { TextLine } from './types';
+import { CONNECTING_WORDS } from './vocabulary';
+
+const MAX_FRAGMENT_LENGTH = 20;
+const MIN_PROSE_WORD_COUNT = 4;
+const OPEN_ENDING = new RegExp(`(?: (?:${CONNECTING_WORDS})|[,&(])$`, 'i');
+
+interface JoinContext {
+  /** The line that began the current item. */
+  firstLine: TextLine;
+  previousLine: TextLine;
+  line: TextLine;
+  nextLine?: TextLine;
+}
+
+const isListItem = (line?: TextLine) =>
+  line?.marker?.type === 'bullet' || line?.marker?.type === 'number';
+
+/** True when a wrap left something like "350." or "- or less" at the start of `line`. */
+function hasFalseMarker({
+  firstLine,
+  previousLine,
+  line,
+}: JoinContext): boolean {
+  const { marker } = line;
+  if (!previousLine.isFullWidth || !marker || marker.type === 'heading') {
+    return false;
+  }
+  if (marker.style === firstLine.marker?.style) {
+    const expectedNumber = (firstLine.marker.number ?? 0) + 1;
+    return (marker.number ?? 0) > expectedNumber + 2;
+  }
+  return (
+    isListItem(firstLine) &&
+    !line.isIndented &&
+    marker.number !== 1 &&
+    !/[.!:]$/.test(previousLine.text) &&
+    (marker.type === 'number' || /^[-–—+*>]$/.test(marker.style))
+  );
+}
+
+function isStandalone({ previousLine, line }: JoinContext): boolean {
+  const isMidSentence =
+    previousLine.isFullWidth &&
+    (startsInLowerCase(line.text) || startsWithAmount(line.text)) &&
+    !endsSentence(previousLine.text);
+  const isHeading =
+    readPartHeading(line.text) !== null && !line.text.endsWith('.');
+  if (previousLine.isFullWidth && isListItem(previousLine) === false) {
+    return !isMidSentence && (isHeading || isYieldStatement(line.text));
+  }
+  return (
+    !isMidSentence &&
+    (isHeading ||
+      isYieldStatement(line.text) ||
+      (!previousLine.isFullWidth && isNoteText(line.text)))
+  );
+}
+
+function continuesListItem(context: JoinContext): boolean {
+  const { firstLine, previousLine, line, nextLine } = context;
+  if (previousLine.isFullWidth || line.isIndented) {
+    return true;
+  }
+  const isHeading =
+    isSectionHeading(line.text) ||
+    (canNameSection(line.text) && isListItem(nextLine));
+  return (
+    startsInLowerCase(line.text) &&
+    (!isHeading || firstLine.text.length > MAX_FRAGMENT_LENGTH * 2) &&
+    !line.text.endsWith(':') &&
+    !endsSentence(previousLine.text)
+  );
+}
+
+function continuesPlainLine({
+  firstLine,
+  previousLine,
+  line,
+}: JoinContext): boolean {
+  if (!previousLine.isFullWidth) {
+    return false;
+  }
+  if (!startsWithAmount(firstLine.text)) {
+    return (
+      !startsWithAmount(line.text) ||
+      (countWords(firstLine.text) >= MIN_PROSE_WORD_COUNT &&
+        (firstLine !== previousLine || isInstructionText(firstLine.text)))
+    );
+  }
+  return (
+    (startsInLowerCase(line.text) || line.text.startsWith('(')) &&
+    !(
+      countWords(line.text) >= MIN_PROSE_WORD_COUNT &&
+      isInstructionText(line.text)
+    )
+  );
+}
+
+function isContinuation(context: JoinContext): boolean {
+  const { firstLine, previousLine, line } = context;
+  if (
+    line.followsBlankLine ||
+    firstLine.marker?.type === 'heading' ||
+    (readPartHeading(firstLine.text)?.qualifier === '' &&
+      !isListItem(firstLine))
+  ) {
+    return false;
+  }
+  if (line.marker) {
+    return hasFalseMarker(context);
+  }
+  if (isStandalone(context)) {
+    return false;
+  }
+  if (OPEN_ENDING.test(previousLine.text.slice(-MAX_FRAGMENT_LENGTH))) {
+    const isCommaList =
+      previousLine.text.endsWith(',') && !previousLine.isFullWidth;
+    if (!isCommaList) {
+      return true;
+    }
+  }
+  return isListItem(firstLine)
+    ? continuesListItem(context)
+    : continuesPlainLine(context);
+}
+
+/** Joins the lines of hard-wrapped text, so that each item or paragraph is one line. */
+export function joinWrappedLines(lines: readonly TextLine[]): TextLine[] {
+  const joinedLines: TextLine[] = [];
+  let firstLine: TextLine | undefined;
+  lines.forEach((line, index) => {
+    const previousLine = lines[index - 1];
+    const joinedLine = joinedLines.at(-1);
+    const nextLine = lines[index + 1];
+    if (
+      firstLine &&
+      previousLine &&
+      joinedLine &&
+      isContinuation({ firstLine, previousLine, line, nextLine })
+    ) {
+      const separator = /\p{L}-$/u.test(previousLine.text.slice(-2)) ? '' : ' ';
+      joinedLines[joinedLines.length - 1] = mergeLines(
+        joinedLine,
+        { ...line, text: line.markedText },
+        separator,
+      );
+    } else {
+      firstLine = line;
+      joinedLines.push(line);
+    }
+  });
+  return joinedLines;
+}
+
+function isAmountOnly(text: string): boolean {
+  return startsWithAmount(text) && !/\p{L}/u.test(parseIngredient(text).name);
+}
+
+function joinFragment(fragment: TextLine, line: TextLine): TextLine | null {
+  if (fragment.text.length > MAX_FRAGMENT_LENGTH || line.marker) {
+    return null;
+  }
+  if (startsWithAmount(line.text)) {
+    const isLabel =
+      isFigureLabel(fragment.text) ||
+      (!/\d/.test(fragment.text) && isYieldStatement(`${fragment.text} 1`));
+    return isLabel ? mergeLines(fragment, line) : null;
+  }
+  if (!isAmountOnly(fragment.text) || readPartHeading(line.text)) {
+    return null;
+  }
+  const isStepNumber =
+    /^\d{1,2}$/.test(fragment.text) &&
+    (isInstructionText(line.text) || endsSentence(line.text)) &&
+    countWords(line.text) > 1;
+  return isStepNumber
+    ? {
+        ...line,
+        marker: { type: 'number', style: '0', number: Number(fragment.text) },
+      }
+    : mergeLines(fragment, line);
+}
+
+/** Joins an amount, a step number or a label that stands alone to the line below it. */
+export function joinFragments(lines: readonly TextLine[]): TextLine[] {
+  const joinedLines: TextLine[] = [];
+  for (const line of lines) {
+    const fragment = joinedLines.at(-1);
+    const joinedLine = fragment && joinFragment(fragment, line);
+    if (joinedLine) {
+      joinedLines.pop();
+    }
+    joinedLines.push(joinedLine ?? line);
+  }
+  return joinedLines;
+}

@@ -1,0 +1,96 @@
+import { MAX_TITLE_LENGTH } from '../../limits';
+import type { DraftContent } from './assembleDraft';
+import { parseServings } from './parseServings';
+import type { DraftEntry } from './types';
+
+const INGREDIENTS_HEADING = 'INGREDIENTS';
+const STEPS_HEADING = 'DIRECTIONS';
+const NOTES_HEADING = 'NOTES';
+const INDENT = '   ';
+
+type GetMarker = (index: number) => string;
+const getBullet: GetMarker = () => '• ';
+const getStepNumber: GetMarker = index => `${index + 1}. `;
+
+function formatList(
+  heading: string,
+  entries: readonly DraftEntry[],
+  getMarker: GetMarker,
+): string {
+  const lines = entries.flatMap(({ text, section }, index) => {
+    const isNewSection =
+      (section ?? '') !== (entries[index - 1]?.section ?? '');
+    return [
+      ...(isNewSection && index > 0 ? [''] : []),
+      ...(isNewSection && section ? [`${section}:`] : []),
+      getMarker(index) + text.replaceAll('\n', `\n${INDENT}`),
+    ];
+  });
+  return lines.length ? [heading, ...lines].join('\n') : '';
+}
+
+/** Plain text for sharing. `parseRecipeText` reads it back unchanged. */
+export function formatRecipeText(recipe: DraftContent): string {
+  const { title, listedServings, ingredients, steps, notes } = recipe;
+  return [
+    listedServings === null ? title : `${title}\nServes ${listedServings}`,
+    formatList(INGREDIENTS_HEADING, ingredients, getBullet),
+    formatList(STEPS_HEADING, steps, getStepNumber),
+    notes && `${NOTES_HEADING}\n${notes}`,
+  ]
+    .filter(Boolean)
+    .join('\n\n');
+}
+
+function readList(text: string, getMarker: GetMarker): DraftEntry[] {
+  const entries: DraftEntry[] = [];
+  let section: string | undefined;
+  for (const line of text.split(new RegExp(`\n(?!${INDENT})`))) {
+    const marker = getMarker(entries.length);
+    if (line.startsWith(marker)) {
+      const entryText = line.slice(marker.length);
+      entries.push({
+        text: entryText.replaceAll(`\n${INDENT}`, '\n'),
+        section,
+      });
+    } else {
+      section = line.slice(0, -1);
+    }
+  }
+  return entries;
+}
+
+function splitAtHeading(text: string, heading: string): [string, string] {
+  const separator = `\n\n${heading}\n`;
+  const index = text.indexOf(separator);
+  return index < 0
+    ? [text, '']
+    : [text.slice(0, index), text.slice(index + separator.length)];
+}
+
+/**
+ * The inverse of `formatRecipeText`; null for any other text. The cook has
+ * already reviewed these lines, so no heuristic may reinterpret them.
+ */
+export function readSharedText(text: string): DraftContent | null {
+  const [body, notes] = splitAtHeading(text, NOTES_HEADING);
+  const [bodyStart, stepText] = splitAtHeading(body, STEPS_HEADING);
+  const [header, ingredientText] = splitAtHeading(
+    bodyStart,
+    INGREDIENTS_HEADING,
+  );
+  const [title = '', yieldText = ''] = header.split('\n');
+  const content = {
+    title,
+    listedServings: parseServings(yieldText),
+    ingredients: readList(ingredientText, getBullet),
+    steps: readList(stepText, getStepNumber),
+    notes,
+  };
+  const hasLines = content.ingredients.length + content.steps.length > 0;
+  return hasLines &&
+    title.length <= MAX_TITLE_LENGTH &&
+    formatRecipeText(content) === text
+    ? content
+    : null;
+}
