@@ -1,0 +1,175 @@
+import type { TimePhrase } from './findTimePhrases';
+import type { Clause } from './splitSentences';
+import {
+  getPair,
+  getText,
+  hasPair,
+  hasWord,
+  isAttached,
+  type Token,
+} from './tokenizeText';
+import { DETERMINERS } from './words/foods';
+import {
+  APPROXIMATION_WORDS,
+  OFFSET_PREFIXES,
+  OFFSET_SUFFIXES,
+  OR_QUALIFIERS,
+  PER_SIDE_PHRASES,
+  RATE_WORDS,
+  SEQUENCE_WORDS,
+  WEIGHT_UNITS,
+} from './words/times';
+
+/** How far the words that qualify a time can be from it, in tokens. It keeps parsing linear. */
+const CONTEXT_LENGTH = 6;
+
+/** The index of the word before `phrase`, skipping "about" and the like. */
+export function findPrefixIndex(
+  tokens: readonly Token[],
+  { start }: TimePhrase,
+): number {
+  let index = start - 1;
+  while (index > start - 3 && APPROXIMATION_WORDS.has(getText(tokens, index))) {
+    if (
+      getText(tokens, index) === '.' &&
+      getText(tokens, index - 1) !== 'approx'
+    )
+      break;
+    index -= 1;
+  }
+  return index;
+}
+
+/** "Every 10 minutes", "for the last 10 minutes", "1 minute less", "the 5-minute oats". */
+export function isOffsetOrName(
+  tokens: readonly Token[],
+  phrase: TimePhrase,
+  clause: Clause,
+): boolean {
+  const prefixIndex = findPrefixIndex(tokens, phrase);
+  const prefix = getText(tokens, prefixIndex);
+  const suffix = getText(tokens, phrase.end);
+  const isMinimum =
+    prefix === 'than' && getText(tokens, prefixIndex - 1) !== 'longer';
+  if (
+    !isMinimum &&
+    (OFFSET_PREFIXES.has(prefix) ||
+      OFFSET_PREFIXES.has(getPair(tokens, prefixIndex - 1)))
+  )
+    return true;
+  if (OFFSET_SUFFIXES.has(suffix)) return true;
+  // "Rest 10 minutes before the glaze goes on" has "for" or a verb that waits; an offset has neither.
+  const isSpent = prefix === 'for' || clause.action?.isHandsOff === true;
+  if (OFFSET_SUFFIXES.has(getPair(tokens, phrase.end)))
+    return suffix !== 'before' || !isSpent;
+  if (suffix === 'before' && !clause.action && !isSpent) return true;
+  const isSingular = !getText(tokens, phrase.end - 1).endsWith('s');
+  const isHyphenated =
+    getText(tokens, phrase.end - 2) === '-' &&
+    isAttached(tokens, phrase.end - 1);
+  const isAttributive =
+    isSingular && (isHyphenated || (DETERMINERS.has(prefix) && prefix !== 'a'));
+  return (
+    isAttributive &&
+    prefix !== 'for' &&
+    tokens[phrase.end]?.type === 'word' &&
+    suffix !== 'timer' &&
+    suffix !== 'rest'
+  );
+}
+
+/** "13 minutes per pound", "20 minutes for every 450 g". */
+export function isPerWeight(
+  tokens: readonly Token[],
+  { end }: TimePhrase,
+): boolean {
+  let index = getText(tokens, end) === '.' ? end + 1 : end;
+  if (getText(tokens, index) === 'for' || getText(tokens, index) === 'to')
+    index += 1;
+  const rateWord = getText(tokens, index);
+  return (
+    (RATE_WORDS.has(rateWord) || rateWord === 'the') &&
+    hasWord(tokens, { start: index + 1, end: index + 5 }, WEIGHT_UNITS)
+  );
+}
+
+/** `lowerLimit` is the index after the previous time phrase. */
+export function isPerSide(
+  tokens: readonly Token[],
+  phrase: TimePhrase,
+  clause: Clause,
+  lowerLimit: number,
+): boolean {
+  for (
+    let index = phrase.end;
+    index < Math.min(clause.end, phrase.end + CONTEXT_LENGTH);
+    index += 1
+  ) {
+    if (tokens[index]?.type === 'number' || getText(tokens, index) === 'until')
+      break;
+    const pair = getPair(tokens, index);
+    if (
+      PER_SIDE_PHRASES.has(pair) ||
+      (pair === 'both_sides' &&
+        index === phrase.end + 1 &&
+        getText(tokens, phrase.end) === 'on')
+    )
+      return true;
+  }
+  return (
+    lowerLimit <= clause.start &&
+    hasPair(
+      tokens,
+      { start: clause.start, end: phrase.start },
+      PER_SIDE_PHRASES,
+    )
+  );
+}
+
+/**
+ * True when `phrase` restates or replaces `previous`, the preceding time in its sentence:
+ * "12 minutes, or microwave for 5", "4 minutes per side, 8 minutes in total".
+ */
+export function isAlternative(
+  tokens: readonly Token[],
+  phrase: TimePhrase,
+  previous: TimePhrase,
+  clause: Clause,
+): boolean {
+  let isOpen = false;
+  let isInParentheses = false;
+  for (let index = previous.end; index < phrase.start; index += 1) {
+    const text = getText(tokens, index);
+    if (text === 'then' || text === ';') isOpen = false;
+    else if (text === '(' || text === ')') isInParentheses = text === '(';
+    else if (text === 'halfway' || text === 'if') isOpen = true;
+    else if (text === 'or' && !OR_QUALIFIERS.has(getText(tokens, index + 1))) {
+      const followsTime =
+        index - previous.end <= 3 &&
+        getText(tokens, previous.end) !== ',' &&
+        getText(tokens, previous.end) !== 'and';
+      isOpen ||=
+        followsTime ||
+        tokens[index - 1]?.type === 'symbol' ||
+        index + 1 === clause.start ||
+        phrase.start - index <= 2;
+    }
+  }
+  if (isOpen) return true;
+  const suffixRange = { start: phrase.end, end: phrase.end + 3 };
+  const isTotal =
+    getText(tokens, phrase.end) === 'total' ||
+    getPair(tokens, phrase.end) === 'in_total' ||
+    getPair(tokens, phrase.start - 2) === 'total_of';
+  if (isTotal || getText(tokens, findPrefixIndex(tokens, phrase)) === 'first')
+    return true;
+  if (previous.start < clause.start)
+    return isInParentheses && getText(tokens, clause.start - 1) === '(';
+  const isContinuation =
+    hasWord(tokens, { start: previous.end, end: phrase.end }, SEQUENCE_WORDS) ||
+    ['more', 'longer'].includes(getText(tokens, suffixRange.start));
+  const isPerVariant =
+    getText(tokens, previous.end) === 'for' &&
+    getText(tokens, phrase.end) === 'for';
+  return isInParentheses || isPerVariant || !isContinuation;
+}

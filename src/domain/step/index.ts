@@ -1,0 +1,17 @@
+export {
+  acceptSuggestedDuration,
+  canConfirmStep,
+  setStepDuration,
+  setStepText,
+} from './editStep';
+export { findMissingPreheat } from './findMissingPreheat';
+export { findDurations } from './findTimePhrases';
+export { isInstructionText } from './isInstructionText';
+export { parseStep, parseSteps } from './parseStep';
+export type {
+  DurationMatch,
+  ParsedStep,
+  StepKind,
+  StepTask,
+  StepTimer,
+} from './types';

@@ -1,0 +1,54 @@
+import type { Sentence } from './splitSentences';
+import { getPair, getText, hasWord, type Token } from './tokenizeText';
+import { MANNER_WORDS, OVERLAP_PHRASES, PROGRESS_VERBS } from './words/actions';
+
+/** True when `sentence` is work to do during the preceding step: "Meanwhile…", "…while the rice cooks". */
+function isOverlapSentence(
+  tokens: readonly Token[],
+  sentence: Sentence,
+): boolean {
+  const firstClause = sentence.clauses[0];
+  const introductionEnd =
+    firstClause && !firstClause.action ? firstClause.end : sentence.start;
+  for (let index = sentence.start; index < sentence.end; index += 1) {
+    const text = getText(tokens, index);
+    const isIntroduction = index < introductionEnd;
+    if (
+      OVERLAP_PHRASES.has(text) ||
+      (isIntroduction && OVERLAP_PHRASES.has(getPair(tokens, index)))
+    )
+      return true;
+    const isWhile = text === 'while' || text === 'whilst';
+    if (!isWhile && !(text === 'as' && index === sentence.start)) continue;
+    const subjectRange = {
+      start: index + 1,
+      end: Math.min(isIntroduction ? introductionEnd : sentence.end, index + 7),
+    };
+    const next = getText(tokens, index + 1);
+    if (
+      hasWord(tokens, subjectRange, PROGRESS_VERBS) &&
+      (isIntroduction || next === 'the')
+    ) {
+      // "Let it rest while the rice cooks" waits for what follows, not for the preceding step.
+      return (
+        isIntroduction ||
+        !sentence.clauses.some(clause => clause.action?.isHandsOff)
+      );
+    }
+    if (isWhile && isIntroduction && getText(tokens, index - 1) !== 'a')
+      return !hasWord(tokens, subjectRange, MANNER_WORDS);
+  }
+  return false;
+}
+
+/** Only the step's opening counts; a later "meanwhile" refers to the step's own earlier work. */
+export function startsWithOverlap(
+  tokens: readonly Token[],
+  sentences: readonly Sentence[],
+): boolean {
+  const opening =
+    sentences.find(sentence =>
+      sentence.clauses.some(clause => clause.action),
+    ) ?? sentences[0];
+  return opening !== undefined && isOverlapSentence(tokens, opening);
+}

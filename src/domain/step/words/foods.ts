@@ -1,0 +1,51 @@
+import { createWordSet } from './createWordSet';
+
+/** What a dish is made around; a later "Bake" or "Rest" with no object refers to it. Singular forms. */
+export const MAIN_FOODS =
+  createWordSet(`chicken turkey duck goose beef pork lamb veal venison steak chop rib brisket
+  tenderloin loin ham meat meatball meatloaf burger patty patties sausage wing thigh drumstick cutlet fillet filet
+  fish salmon cod tuna trout haddock halibut tilapia shrimp prawn scallop mussel clam lobster crab squid tofu
+  tempeh paneer pasta spaghetti noodle macaroni penne linguine fettuccine rigatoni orzo gnocchi ravioli tortellini
+  lasagna lasagne rice risotto quinoa couscous barley polenta lentil dal bean chickpea potato fries squash pumpkin
+  cauliflower broccoli eggplant aubergine asparagus sprout beet vegetable veggie veg dough pastry crust bread loaf
+  loaves roll bun bagel biscuit scone muffin cupcake cake cheesecake brownie bar cookie pie tart quiche cobbler
+  crumble pudding custard meringue donut doughnut pancake crepe waffle fritter dumpling pizza flatbread tortilla
+  taco enchilada quesadilla burrito sandwich casserole gratin frittata omelet omelette soup stew curry sauce
+  gravy salad slaw granola skewer kebab ball batter filling syrup caramel jam fudge`);
+
+/** Named when the sentence itself handles them. Singular forms. */
+export const OTHER_FOODS =
+  createWordSet(`onion shallot leek scallion garlic ginger chili chile chilli jalapeno carrot celery
+  peppers mushroom tomato zucchini courgette spinach kale cabbage greens lettuce cucumber pea corn fennel parsnip
+  turnip radish okra avocado olive apple pear peach plum banana berries strawberries blueberries raspberries
+  cranberries cherries lemon lime orange mango pineapple rhubarb date raisin fruit nut almond walnut pecan peanut
+  cashew hazelnut pistachio coconut seed oat egg yolk whites bacon pancetta chorizo prosciutto mince cheese
+  parmesan mozzarella cheddar feta ricotta yogurt yoghurt cream chocolate marshmallow breadcrumb crumb crouton
+  herb parsley cilantro coriander basil mint spice dressing vinaigrette marinade glaze frosting icing buttercream
+  ganache topping salsa pesto paste dip mayonnaise stuffing yeast gelatin ingredients`);
+
+/** Named only as a verb's own object: "Melt butter", never "Bake butter". */
+export const STAPLE_FOODS =
+  createWordSet(`oil butter ghee water milk buttermilk stock broth wine vinegar juice flour sugar
+  honey cornstarch vanilla coffee tea liquid pan skillet pot wok tin dish tray grill`);
+
+/** End a verb's direct object. */
+export const OBJECT_TERMINATORS =
+  createWordSet(`in into on onto over under with without to for until till at from
+  of_the by as if when while so then before after according about through between among across around
+  using that which is are it them`);
+
+export const DETERMINERS = createWordSet(
+  'the a an your each this that any some',
+);
+/** Too generic to name a step. */
+export const GENERIC_NOUNS =
+  createWordSet(`mixture mix heat temperature oven top tops bottom side sides edge edges end ends
+  rest remaining half whole other same two lid bowl time speed contents center centre middle surface piece pieces
+  excess process steps way first second last`);
+
+/** A fallback label does not end on one of these. */
+export const TRAILING_WORDS =
+  createWordSet(`the and with for until into from your will this that you are some large small
+  medium een het met van voor der die das den dem und mit ein eine einen einem einer les des une dans avec
+  los las con una del gli della nel com uma para och med`);
