@@ -1,0 +1,23 @@
+export { formatBackupDocument, readBackupDocument } from './backupDocument';
+export type { BackupContent } from './backupDocument';
+export { createColorSequence } from './colorSequence';
+export { updateCrc32 } from './crc32';
+export { createContentIndex, getContentKey, hasLines } from './duplicates';
+export {
+  getBaseName,
+  getEntryKind,
+  getSiblingName,
+  normalizeEntryName,
+} from './entryNames';
+export { readExternalRecipes } from './externalDocument';
+export { createExternalDraft, getSourceUrl } from './externalDraft';
+export { readImageSize } from './imageSize';
+export { listImageNames, renameImages } from './recipeImages';
+export { silenceExpiredTimers } from './restoredMeal';
+export type {
+  ExternalImage,
+  ExternalRecipe,
+  ImportFormat,
+  LibraryData,
+  LibraryRows,
+} from './types';

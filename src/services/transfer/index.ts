@@ -1,0 +1,13 @@
+export { applyImport } from './applyImport';
+export type { ImportTarget } from './applyImport';
+export { createBackup } from './createBackup';
+export type { RefusalReason } from './errors';
+export { previewImport } from './previewImport';
+export type {
+  BackupResult,
+  ImportPreview,
+  ImportRefusal,
+  ImportResult,
+  MissingImages,
+  UnreadableEntry,
+} from './types';
