@@ -1,6 +1,6 @@
 import axios from 'axios';
 
-import { isWebUrl } from '../../domain/import/link';
+import { isWebUrl } from '../../domain/import/link/url';
 import { MAX_PAGE_BYTES } from '../../domain/limits';
 import { runWithDeadline } from '../deadline';
 import type { FetchedPage, FetchPage } from '../web';

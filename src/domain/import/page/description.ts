@@ -2,8 +2,8 @@ import { parseIngredient } from '../../amount';
 import { MAX_TEXT_LENGTH } from '../../limits';
 import type { RecipeDraft } from '../../recipe/types';
 import { parseRecipeText } from '../text';
+import { readPartHeading } from '../text/headings';
 import type { SourceLine } from './recipeSource';
-import { INGREDIENTS_LABEL } from './words';
 
 const MIN_MEASURED_COUNT = 2;
 
@@ -28,7 +28,9 @@ export function parseDescription(description: string): RecipeDraft | null {
     return null;
   }
   const isLabelled =
-    INGREDIENTS_LABEL.test(text) &&
+    text
+      .split('\n')
+      .some(line => readPartHeading(line)?.part === 'ingredients') &&
     draft.ingredients.length >= MIN_MEASURED_COUNT;
   return isLabelled || hasMeasuredIngredients(draft.ingredients) ? draft : null;
 }

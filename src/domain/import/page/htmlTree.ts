@@ -59,3 +59,22 @@ export function findElements(
   }
   return matches;
 }
+
+export function containsElement(
+  ancestor: HtmlElement,
+  element: HtmlElement | null,
+): boolean {
+  return (
+    element !== null &&
+    (element === ancestor || containsElement(ancestor, element.parent))
+  );
+}
+
+export function findCommonAncestor(
+  left: HtmlElement,
+  right: HtmlElement,
+): HtmlElement {
+  return containsElement(left, right) || !left.parent
+    ? left
+    : findCommonAncestor(left.parent, right);
+}

@@ -1,6 +1,7 @@
+import { collapseSpaces } from '../text/cleanText';
 import { findElements, type HtmlElement } from './htmlTree';
 import { readText } from './schemaValues';
-import { collapseSpaces, getTextLines } from './textLines';
+import { getTextLines } from './textLines';
 
 export interface PageMetadata {
   title: string;

@@ -1,5 +1,6 @@
 import { decodeHTML } from 'entities';
 
+import { collapseSpaces } from '../text/cleanText';
 import { type HtmlElement, parseHtml } from './htmlTree';
 import { BLOCK_TAGS, BOLD_TAGS, NON_TEXT_TAGS, PHRASE_TAGS } from './tags';
 
@@ -25,9 +26,6 @@ interface TextStyle {
 const SCREEN_READER_CLASS = /sr-only|screen-reader|visually-?hidden/;
 const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u;
 const HTML_TAG = /<\/?[a-z][a-z\d]*(?:\s[^<>]*)?\/?>/i;
-
-export const collapseSpaces = (text: string) =>
-  text.replace(/\s{2,}|[^\S ]/g, ' ').trim();
 
 const isHidden = ({ name, attributes }: HtmlElement) =>
   NON_TEXT_TAGS.has(name) || SCREEN_READER_CLASS.test(attributes.class ?? '');

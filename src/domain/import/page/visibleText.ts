@@ -1,51 +1,39 @@
 import { findElements, type HtmlElement } from './htmlTree';
+import { addLineRoles, type PageLine } from './lineRoles';
 import { EMPTY_SOURCE, type RecipeSource } from './recipeSource';
 import { splitSections } from './sections';
-import { getTextLines, type TextLine } from './textLines';
+import { getTextLines } from './textLines';
 import {
+  isTypicalLine,
   type ListKind,
-  matchesHeading,
+  readList,
   readListAfter,
-  readListIn,
 } from './visibleLists';
-import {
-  INGREDIENTS_CLASS,
-  INGREDIENTS_HEADING,
-  STEPS_CLASS,
-  STEPS_HEADING,
-  YIELD_LINE,
-} from './words';
+import { INGREDIENT_CLASSES, STEP_CLASSES } from './words';
 
 const MAX_CANDIDATE_COUNT = 12;
 
 const INGREDIENTS: ListKind = {
-  heading: INGREDIENTS_HEADING,
-  className: INGREDIENTS_CLASS,
-  isItem: ({ text, isControl }) =>
-    !isControl &&
-    text.length <= 160 &&
-    /^.{0,40}\p{N}/u.test(text) &&
-    /\p{L}{2}/u.test(text) &&
-    !YIELD_LINE.test(text),
+  role: 'ingredients',
+  className: new RegExp(INGREDIENT_CLASSES, 'i'),
+  isTypicalItem: text =>
+    text.length <= 160 && /^.{0,40}\p{N}/u.test(text) && /\p{L}{2}/u.test(text),
 };
 
 const STEPS: ListKind = {
-  heading: STEPS_HEADING,
-  className: STEPS_CLASS,
-  isItem: ({ text, isControl }) =>
-    !isControl &&
-    (text.length >= 60 || (text.length >= 20 && /[.!。]$/.test(text))),
+  role: 'steps',
+  className: new RegExp(STEP_CLASSES, 'i'),
+  isTypicalItem: text =>
+    text.length >= 60 || (text.length >= 20 && /[.!。]$/.test(text)),
 };
 
 function findList(
   root: HtmlElement,
-  lines: TextLine[],
+  lines: PageLine[],
   kind: ListKind,
-): TextLine[] {
+): PageLine[] {
   const afterHeadings = lines
-    .flatMap((line, index) =>
-      matchesHeading(line, kind.heading) ? [index] : [],
-    )
+    .flatMap((line, index) => (line.role === kind.role ? [index] : []))
     .slice(0, MAX_CANDIDATE_COUNT)
     .map(index => readListAfter(lines, index, kind));
   const inContainers = findElements(
@@ -55,9 +43,12 @@ function findList(
       kind.className.test(`${attributes.class} ${attributes.id}`),
   )
     .slice(0, MAX_CANDIDATE_COUNT)
-    .map(element => readListIn(getTextLines(element), kind));
-  const computeScore = (list: TextLine[]) =>
-    list.reduce((score, line) => score + (kind.isItem(line) ? 1 : -0.2), 0);
+    .map(element => readList(addLineRoles(getTextLines(element)), kind));
+  const computeScore = (list: PageLine[]) =>
+    list.reduce(
+      (score, line) => score + (isTypicalLine(line, kind) ? 1 : -0.2),
+      0,
+    );
   return [...afterHeadings, ...inContainers].reduce(
     (best, list) => (computeScore(list) > computeScore(best) ? list : best),
     [],
@@ -65,10 +56,10 @@ function findList(
 }
 
 export function readVisibleText(root: HtmlElement): RecipeSource {
-  const lines = getTextLines(root);
+  const lines = addLineRoles(getTextLines(root));
   return {
     ...EMPTY_SOURCE,
-    yieldText: lines.find(line => YIELD_LINE.test(line.text))?.text ?? '',
+    yieldText: lines.find(line => line.role === 'yield')?.text ?? '',
     ingredients: splitSections(findList(root, lines, INGREDIENTS)),
     steps: splitSections(findList(root, lines, STEPS)),
   };
