@@ -1,2 +1,14 @@
+export { formatRange, roundQuantity } from './formatQuantity';
+export { inflectName } from './inflectName';
+export { memoizeByText } from './memoizeByText';
+export { findMentionedIngredients } from './mentions';
 export { parseIngredient } from './parseIngredient';
-export type { ParsedIngredient, TextSegment } from './types';
+export { readIngredientLine } from './readIngredientLine';
+export { getScaleFactor } from './scaleAmount';
+export { scaleIngredientText, segmentIngredientText } from './scaleIngredient';
+export { scaleStepText, segmentStepText } from './scaleStep';
+export { applyTextEdits, joinSegments } from './textEdits';
+export type { ParsedIngredient, TextSegment, Unit } from './types';
+export { findUnit, isMeasuredUnit } from './units';
+export { DESCRIPTIVE_WORDS, PREPARATION_WORDS } from './wordLists';
+export { createWordSet, getWordStems } from './words';

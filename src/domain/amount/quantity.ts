@@ -17,7 +17,7 @@ const NUMBER_WORD_PATTERN = new RegExp(
     `|(${CARDINAL})|an?)(?![${LETTERS}'’])`,
   'iy',
 );
-const RANGE_SEPARATOR_PATTERN =
+export const RANGE_SEPARATOR_PATTERN =
   /\s{0,8}(?:-?\s?(?:to|or)[\s-]|[-‐‑–—~])\s{0,8}/iy;
 const THOUSANDS_PATTERN = /^[1-9]\d*,\d{3}$/;
 

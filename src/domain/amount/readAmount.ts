@@ -1,30 +1,36 @@
-import { FRACTION_CHARACTERS, readQuantity } from './quantity';
+import {
+  FRACTION_CHARACTERS,
+  RANGE_SEPARATOR_PATTERN,
+  readQuantity,
+} from './quantity';
 import type { Amount, Measure, Quantity, UnitMatch } from './types';
 import { isFoodUnit, isMeasuredUnit, readUnit } from './units';
 import { UNIT_MODIFIERS } from './wordLists';
 import { createAlternation, matchAt, skipPattern } from './words';
 
 const MODIFIERS_PATTERN = new RegExp(
-  `(?:[\\s,-]{0,8}${createAlternation(UNIT_MODIFIERS)}\\b\\.?){1,4}`,
+  `,?(?:[\\s,-]{0,8}(?:${createAlternation(
+    UNIT_MODIFIERS,
+  )}|of\\san?)\\b\\.?){0,4}`,
   'iy',
 );
 const SIZE_PREFIX_PATTERN =
   /\s{0,8}(?:[x×*]\s{0,8}|-\s)?(?:[([]\s?(?:about\s|approx\.?\s)?)?/iy;
-const CLOSING_BRACKET_PATTERN = /[^()[\]]{0,60}[)\]]/y;
+const CLOSING_BRACKET_PATTERN = /[^()]{0,60}[)\]]/y;
 /** Equivalents and dimensions that continue a size: "/14oz", " (400 g)", "-thick", " x 2-inch". */
 const SIZE_SUFFIX_PATTERN = new RegExp(
   `\\.?(?:\\s?(?:[/x×]|-?by-?|-?\\sto\\s|(?<=lb)\\s)\\s?[\\d${FRACTION_CHARACTERS}][\\d${FRACTION_CHARACTERS}./-]{0,10}\\s?` +
     `(?:fl\\s?)?(?:[kc]?g|[mc]?l|oz|lbs?|[cm]m|in|inch|ounces?|pounds?|grams?|pints?)\\b\\.?` +
-    `|\\s?\\([^()]{0,40}\\)|[\\s-](?:thick|long|wide|diameter)\\b){0,4}`,
+    `|\\s?\\([^()]{0,40}\\)|[\\s-](?:thick|long|wide|diameter|square)\\b){0,4}`,
   'iy',
 );
 const SPLIT_COUNT_PATTERN = new RegExp(
   `(\\d+)\\s+(?=[${FRACTION_CHARACTERS}]|\\d/)`,
   'y',
 );
-const PLURAL_NAME_PATTERN = /[^,(]{0,60}?[^s\s]s\b/y;
+const PLURAL_NAME_PATTERN = /[^,(.]{0,40}?[^s\s]s\b/y;
 
-export function readMeasure(text: string, index: number): Measure | null {
+function readSingleMeasure(text: string, index: number): Measure | null {
   const quantity = readQuantity(text, index);
   if (!quantity) {
     return null;
@@ -32,6 +38,31 @@ export function readMeasure(text: string, index: number): Measure | null {
   const unitMatch = readUnit(text, quantity.endIndex, quantity.value);
   const { endIndex } = unitMatch ?? quantity;
   return { quantity, unitMatch, startIndex: index, endIndex };
+}
+
+/** Also reads a range that repeats its unit: "75g-110g". */
+export function readMeasure(text: string, index: number): Measure | null {
+  const lower = readSingleMeasure(text, index);
+  if (!lower?.unitMatch) {
+    return lower;
+  }
+  const upperIndex = skipPattern(RANGE_SEPARATOR_PATTERN, text, lower.endIndex);
+  const upper =
+    upperIndex > lower.endIndex && readSingleMeasure(text, upperIndex);
+  if (
+    !upper ||
+    upper.unitMatch?.unit !== lower.unitMatch.unit ||
+    upper.quantity.value <= lower.quantity.value
+  ) {
+    return lower;
+  }
+  const quantity = {
+    ...lower.quantity,
+    maxValue: upper.quantity.value,
+    separator: text.slice(lower.quantity.endIndex, upperIndex),
+    endIndex: upper.quantity.endIndex,
+  };
+  return { ...upper, quantity, startIndex: index };
 }
 
 /** Reads a unit of food at `index`, after any adjectives: "large cloves". */
@@ -51,9 +82,9 @@ function readCountedAmount(text: string, quantity: Quantity): Amount {
   const sizeIndex = skipPattern(SIZE_PREFIX_PATTERN, text, quantity.endIndex);
   const measure = readMeasure(text, sizeIndex);
   const size = measure && isSizeUnit(measure) ? measure : null;
-  const isBracketed = /[([]/.test(text.slice(quantity.endIndex, sizeIndex));
+  const prefix = text.slice(quantity.endIndex, sizeIndex);
   let index = quantity.endIndex;
-  if (isBracketed) {
+  if (/[([]/.test(prefix)) {
     index = skipPattern(CLOSING_BRACKET_PATTERN, text, sizeIndex);
   } else if (size) {
     index = skipPattern(SIZE_SUFFIX_PATTERN, text, size.endIndex);
@@ -61,7 +92,19 @@ function readCountedAmount(text: string, quantity: Quantity): Amount {
   const unitMatch = readModifiedUnit(text, index);
   const endIndex = unitMatch?.endIndex ?? (size ? index : quantity.endIndex);
   const { startIndex } = quantity;
-  return { quantity, unitMatch, size, startIndex, endIndex };
+  // "9x13-inch pan" has two dimensions, while "2 x 5cm pieces" has a count.
+  const isDimension =
+    size?.unitMatch?.unit.kind === 'length' &&
+    quantity.value > 1 &&
+    /[x×]/i.test(prefix) &&
+    !matchAt(PLURAL_NAME_PATTERN, text, index);
+  return {
+    quantity: isDimension ? null : quantity,
+    unitMatch,
+    size,
+    startIndex,
+    endIndex,
+  };
 }
 
 /** Reads an amount that starts with its size: "400g tin", "3-pound chicken", "2-inch piece". */

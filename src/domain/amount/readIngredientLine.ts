@@ -36,10 +36,13 @@ const VAGUE_PATTERN = new RegExp(
   'iy',
 );
 const SOURCE_PREFIX_PATTERN =
-  /\b(?:juice|zest|rind|peel|seeds|leaves|kernels|pulp|flesh|yolks?|whites?|segments)\s+(?:(?:of|from)\s+)?(?:about\s+)?$/i;
+  /\b(?:juice|zest|rind|peel|skin|seeds|leaves|kernels|pulp|flesh|yolks?|whites?|segments)\s+(?:(?:of|from)\s+)?(?:about\s+)?$/i;
 const LABEL_PREFIX_PATTERN = /[,:=–—-]\s*(?:about\s+)?$/i;
+const NOTE_PREFIX_PATTERN = /\b(?:into|in|or|per|every)\s+(?:about\s+)?$/i;
 const COUNT_SUFFIX_PATTERN = /\s*(?:$|[,(;]|large|medium|small)/iy;
-const NON_COUNT_PATTERN = /[/-]?[a-z]*\d|-[a-z]|\s?spice\b|[).:]\s/iy;
+const NON_COUNT_PATTERN =
+  /[/-]?[a-z]*\d|\s?[x×]\s?\d|-[a-z]|\s?spice\b|[).:]\s/iy;
+const NAME_ABSENT_PATTERN = /\s*(?:$|,|\([^()]{0,80}\)\s*$)/y;
 const CONTEXT_LENGTH = 40;
 const trailingUnits = createWordSet(TRAILING_UNITS);
 
@@ -126,7 +129,7 @@ function readLateAmount(text: string, index: number): IngredientLine {
       return readFromAmount(text, amount);
     }
     const isLineAmount = unitMatch
-      ? !/\b(?:into|in|or|per|every)\s+$/i.test(prefix)
+      ? !NOTE_PREFIX_PATTERN.test(prefix)
       : (isLabelled && isLast) || /\s[x×]\s?$/i.test(prefix);
     if (isLineAmount && quantity.notation === 'digits') {
       const precedingText = text.slice(0, Math.min(name.endIndex, startIndex));
@@ -145,11 +148,25 @@ export function readIngredientLine(text: string): IngredientLine {
   const index = skipPattern(LINE_PREFIX_PATTERN, text, 0);
   const amount = readAmount(text, index);
   if (amount && isFoodAmount(text, amount)) {
-    return readFromAmount(text, amount);
+    // In "6 whole cloves" the apparent unit is the food.
+    const { quantity, unitMatch, endIndex } = amount;
+    const isUnitFood =
+      quantity &&
+      unitMatch?.unit.kind === 'piece' &&
+      matchAt(NAME_ABSENT_PATTERN, text, endIndex);
+    return readFromAmount(
+      text,
+      isUnitFood
+        ? { ...amount, unitMatch: null, endIndex: quantity.endIndex }
+        : amount,
+    );
   }
   const impliedAmount = readImpliedAmount(text, index);
-  const line = impliedAmount && readFromAmount(text, impliedAmount);
-  return line && line.name.endIndex > line.name.startIndex
-    ? line
+  return impliedAmount &&
+    !matchAt(NAME_ABSENT_PATTERN, text, impliedAmount.endIndex) &&
+    !SOURCE_PREFIX_PATTERN.test(
+      text.slice(index, impliedAmount.endIndex + ' from '.length),
+    )
+    ? readFromAmount(text, impliedAmount)
     : readLateAmount(text, index);
 }

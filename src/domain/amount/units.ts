@@ -22,6 +22,11 @@ const UNIT_PATTERN = new RegExp(
   'iy',
 );
 
+const INCH_SUFFIX_PATTERN = /\.|\s(?:\(|piece|thick|long|wide)/y;
+/** Foods whose names start with a unit. */
+const UNIT_FOOD_PATTERN =
+  /(?:rib|strip|cube)\s?(?:eye|steak|roast|chop)|stem ginger|leaf lettuce/iy;
+
 function addPluralSuffix(word: string): string {
   if (word.endsWith('af')) {
     return `${word.slice(0, -1)}ves`;
@@ -112,7 +117,8 @@ export function readUnit(
   }
   const gap = match[1] ?? '';
   const endIndex = index + match[0].length;
-  const isAttached = gap !== ' ' || text[endIndex] === '.';
+  const isAttached =
+    gap !== ' ' || matchAt(INCH_SUFFIX_PATTERN, text, endIndex) !== null;
   const unit = resolveUnit(match[2] ?? '', isAttached, value);
   // "T-bone" and "pound-cake" are names, while "inch-thick" is still a length.
   const isCompoundWord =
@@ -120,7 +126,10 @@ export function readUnit(
     gap === ' ' &&
     unit?.kind !== 'length' &&
     /[a-z]/i.test(text.charAt(endIndex + 1));
-  return unit && !isCompoundWord
-    ? { unit, startIndex: index + gap.length, endIndex }
+  const startIndex = index + gap.length;
+  const isFoodName =
+    unit?.kind === 'piece' && matchAt(UNIT_FOOD_PATTERN, text, startIndex);
+  return unit && !isCompoundWord && !isFoodName
+    ? { unit, startIndex, endIndex }
     : null;
 }

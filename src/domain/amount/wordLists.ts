@@ -26,7 +26,7 @@ export const FRACTION_WORDS: Record<string, number> = {
 };
 
 /** Words that can stand between a quantity and its unit: "2 heaped tbsp". */
-export const UNIT_MODIFIERS = `big bushy crushed dried extra fat few finely firmly fresh full generous good heaped heaping
+export const UNIT_MODIFIERS = `big bushy crushed cut dried extra fat few finely firmly fresh full generous good heaped heaping
   inner large leafy level lg lightly little long loosely md med medium minced more nice packed paper peeled plump rounded
   scant several size sized slightly sm small thick thin tightly tiny unpeeled us very well whole wide additional`;
 
@@ -73,3 +73,18 @@ export const SIZED_NOUNS = `baking ball basin bowl bundt cake capacity casserole
 
 /** Foods that are sold and weighed by the portion. */
 export const PORTION_NOUNS = `breast chop cutlet filet fillet steak`;
+
+/** Singular nouns that a step can leave out: "the chicken" for "chicken thighs". */
+export const GENERIC_NOUNS = `bean breast bulb cheese chile chilli chip chop chunk clove cube cutlet drumstick extract fillet flake
+  floret half head juice leaf leg lettuce loin meat mince mushroom noodle nut pasta peel pepper piece pod powder rasher rib
+  roast root seed shoulder slice sprig stalk steak stick strip tenderloin thigh wedge white wing yolk zest`;
+
+/** Parts of names that never refer to an ingredient on their own. */
+export const NON_FOOD_WORDS = `a all baking black brown dark dried dry green ground half hot light mix mixed mixture more of piece
+  plain red side slice spring sweet taste the top white whole yellow`;
+
+/** Before a food, these name another food: "brown sugar", "sour cream". */
+export const DISTINGUISHING_WORDS = `almond bell brown coconut condensed ice icing peanut powdered sesame sour spring sweet`;
+
+/** Words that cannot stand between a count and its food. */
+export const FUNCTION_WORDS = `a an and at before by for from if in into is it on onto or over so then to until when with x`;

@@ -1,0 +1,17 @@
+/** Hermes lacks Map.groupBy. Groups keep the order of their first value. */
+export function groupValues<Value, Key>(
+  values: Value[],
+  getKey: (value: Value) => Key,
+): Map<Key, Value[]> {
+  const groups = new Map<Key, Value[]>();
+  for (const value of values) {
+    const key = getKey(value);
+    const group = groups.get(key);
+    if (group) {
+      group.push(value);
+    } else {
+      groups.set(key, [value]);
+    }
+  }
+  return groups;
+}
