@@ -8,3 +8,4 @@ export type { TextImportResult } from './parseRecipeText';
 export { parseServings } from './parseServings';
 export { formatRecipeText } from './sharedText';
 export type { DraftEntry, DraftSource, SourceLine } from './types';
+export { mergeRegions } from './mergeLines';

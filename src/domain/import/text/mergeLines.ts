@@ -1,9 +1,13 @@
 import type { SourceRegion } from '../../recipe/types';
 import type { SourceLine } from './types';
 
-function mergeRegions(first?: SourceRegion, second?: SourceRegion) {
-  if (!first || first.imageIndex !== second?.imageIndex) {
-    return first ?? second;
+/** The rectangle around both regions, or `first` when they are on different images. */
+export function mergeRegions(
+  first: SourceRegion,
+  second?: SourceRegion,
+): SourceRegion {
+  if (first.imageIndex !== second?.imageIndex) {
+    return first;
   }
   const left = Math.min(first.left, second.left);
   const top = Math.min(first.top, second.top);
@@ -23,6 +27,8 @@ export function mergeLines<Line extends SourceLine>(
     text: first.text + separator + second.text,
     isFullWidth: second.isFullWidth,
     checkReason: first.checkReason ?? second.checkReason,
-    sourceRegion: mergeRegions(first.sourceRegion, second.sourceRegion),
+    sourceRegion:
+      first.sourceRegion &&
+      mergeRegions(first.sourceRegion, second.sourceRegion),
   };
 }

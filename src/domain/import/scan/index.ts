@@ -1,0 +1,1 @@
+export { parseRecognizedPages } from './parseRecognizedPages';
