@@ -31,7 +31,7 @@ export function getDependencies(tasks: readonly PlanTask[]): Dependency[] {
       }
     };
 
-    if (task.kind === 'preheat' && toIndex < lastOvenIndex) {
+    if (task.kind === 'preheat' && task.usesOven && toIndex < lastOvenIndex) {
       addDependencies(previousOvenIndexes, 'finishToStart');
       preheatIndexes.push(toIndex);
       // "Meanwhile" in the next step refers to this preheat, which already runs beside it.

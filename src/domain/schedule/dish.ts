@@ -1,3 +1,4 @@
+import { getScaleFactor as getServingsFactor } from '../amount';
 import { findLeastUsedColor, type RecipeColor } from '../recipe/colors';
 import type { Recipe, Step } from '../recipe/types';
 import type { StepTimer } from '../step/types';
@@ -26,7 +27,7 @@ export function createDish(recipe: Recipe, usedColors: RecipeColor[]): Dish {
 }
 
 export function getScaleFactor({ servings, listedServings }: Dish): number {
-  return servings && listedServings ? servings / listedServings : 1;
+  return getServingsFactor(listedServings, servings);
 }
 
 function getTimers({ durationMin, timers, label }: Step): StepTimer[] {

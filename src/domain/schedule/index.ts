@@ -1,5 +1,7 @@
+export { type Conflict, findConflicts } from './conflicts';
 export { getScaleFactor } from './dish';
 export { getActiveMinutes, getTotalMinutes } from './duration';
+export { formatTimelineText } from './formatTimelineText';
 export {
   addDish,
   type AddDishError,
@@ -22,8 +24,7 @@ export {
   isMealClosed,
   isStepFinished,
 } from './plan';
+export { resolveConflicts } from './resolveConflicts';
 export { getLanes, getTimeline, type Lane } from './timeline';
 export type * from './types';
-export { type Conflict, findConflicts } from './conflicts';
-export { resolveConflicts } from './resolveConflicts';
 export { getPlanWarnings, type PlanWarning } from './warnings';
