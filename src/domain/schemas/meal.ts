@@ -41,6 +41,7 @@ const scheduledStepSchema = v.object({
   timerIndex: v.number(),
   startedAt: nullableNumberSchema,
   endsAt: nullableNumberSchema,
+  addedSec: v.number(),
   pausedRemainingSec: nullableNumberSchema,
   alarmDismissedAt: nullableNumberSchema,
   completedAt: nullableNumberSchema,

@@ -1,0 +1,26 @@
+import { atom } from 'jotai/vanilla';
+
+import type { GroceryItem } from '../../domain/grocery/types';
+import { commitChangesAtom } from '../persistence/commit';
+import { deleteRow, putRows, type RowChange } from '../persistence/tables';
+
+export interface GroceryChanges {
+  put?: readonly GroceryItem[];
+  deleteIds?: readonly string[];
+}
+
+export function getGroceryRowChanges({
+  put = [],
+  deleteIds = [],
+}: GroceryChanges): RowChange[] {
+  return [
+    ...deleteIds.map(id => deleteRow('groceryItem', id)),
+    ...putRows('groceryItem', put),
+  ];
+}
+
+export const changeGroceryItemsAtom = atom(
+  null,
+  (_get, set, changes: GroceryChanges) =>
+    set(commitChangesAtom, getGroceryRowChanges(changes)),
+);

@@ -1,0 +1,36 @@
+import { atom, type Getter } from 'jotai/vanilla';
+
+import type { Meal } from '../../domain/schedule/types';
+import { mealsAtom } from '../atoms/meals';
+import { TABLE_ATOMS } from '../atoms/tables';
+import { commitChangesAtom } from '../persistence/commit';
+import { deleteRow, putRow, type RowChange } from '../persistence/tables';
+import {
+  deleteUndoEntries,
+  getUndoEntries,
+  isUndoSafeEdit,
+} from '../undoEntries';
+
+const clearUndoHistory = (get: Getter, mealId: string) =>
+  deleteUndoEntries(getUndoEntries(get(TABLE_ATOMS.undoEntry), mealId));
+
+/** The rows that change when `meal` is saved after an edit other than a cooking action. */
+export function getMealEditChanges(get: Getter, meal: Meal): RowChange[] {
+  const previous = get(mealsAtom).get(meal.id);
+  const keepsHistory = !previous || isUndoSafeEdit(previous, meal);
+  return [
+    putRow('meal', meal.id, meal),
+    ...(keepsHistory ? [] : clearUndoHistory(get, meal.id)),
+  ];
+}
+
+export const saveMealAtom = atom(null, (get, set, meal: Meal) =>
+  set(commitChangesAtom, getMealEditChanges(get, meal)),
+);
+
+export const deleteMealAtom = atom(null, (get, set, mealId: string) =>
+  set(commitChangesAtom, [
+    deleteRow('meal', mealId),
+    ...clearUndoHistory(get, mealId),
+  ]),
+);

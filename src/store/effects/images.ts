@@ -1,0 +1,73 @@
+import { atom, type Getter } from 'jotai/vanilla';
+
+import type { Recipe } from '../../domain/recipe/types';
+import { editorDraftAtom } from '../atoms/drafts';
+import { recipeDeletionsAtom, recipesAtom } from '../atoms/recipes';
+import { runtimeAtom, servicesAtom } from '../atoms/runtime';
+import {
+  corruptRowsAtom,
+  hasSaveErrorAtom,
+  isLibraryLoadedAtom,
+  storedCorruptRowsAtom,
+} from '../atoms/status';
+import type { AppStore } from '../types';
+
+const purgeCandidatesAtom = atom<readonly string[]>([]);
+
+/**
+ * Marks the images that exist now for deletion if nothing references them.
+ * An image added later is never a candidate, which protects an import in progress.
+ */
+export const markPurgeCandidatesAtom = atom(null, async (get, set) => {
+  try {
+    set(purgeCandidatesAtom, await get(servicesAtom).imageStore.listImages());
+  } catch {
+    // The next launch lists the images again.
+  }
+});
+
+const canPurgeAtom = atom(
+  get =>
+    get(purgeCandidatesAtom).length > 0 &&
+    get(isLibraryLoadedAtom) &&
+    !get(hasSaveErrorAtom) &&
+    get(corruptRowsAtom).length === 0,
+);
+
+function getUnreferencedNames(get: Getter): string[] {
+  const names = new Set(get(purgeCandidatesAtom));
+  const excludeImages = (recipe: Recipe | undefined) => {
+    names.delete(recipe?.photoName ?? '');
+    recipe?.sourceImages.forEach(image => names.delete(image.name));
+  };
+  get(recipesAtom).forEach(excludeImages);
+  get(recipeDeletionsAtom).forEach(({ recipe }) => excludeImages(recipe));
+  excludeImages(get(editorDraftAtom)?.recipe);
+  const corruptRows = get(storedCorruptRowsAtom);
+  return [...names].filter(
+    name => !corruptRows.some(({ text }) => text.includes(name)),
+  );
+}
+
+export function startImagePurge(store: AppStore) {
+  const { services, tasks, writeQueue } = store.get(runtimeAtom);
+  const purgeTask = tasks.createSerialTask(async () => {
+    // Until every change has landed, storage can reference images that memory does not.
+    while (store.get(canPurgeAtom) && writeQueue.hasUnsavedRows()) {
+      if (tasks.isStopped()) {
+        return;
+      }
+      await writeQueue.flushRows();
+    }
+    if (!store.get(canPurgeAtom)) {
+      return;
+    }
+    const names = getUnreferencedNames(store.get);
+    store.set(purgeCandidatesAtom, []);
+    for (const name of names) {
+      await services.imageStore.deleteImage(name);
+    }
+  });
+  void tasks.trackTask(store.set(markPurgeCandidatesAtom));
+  return store.sub(canPurgeAtom, purgeTask.run);
+}
