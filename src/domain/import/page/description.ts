@@ -8,7 +8,7 @@ import type { SourceLine } from './recipeSource';
 const MIN_MEASURED_COUNT = 2;
 
 /** Tells an ingredient list from a menu or a list of cookie vendors. */
-function hasMeasuredIngredients(ingredients: SourceLine[]): boolean {
+export function hasMeasuredIngredients(ingredients: SourceLine[]): boolean {
   const amounts = ingredients.map(({ text }) => parseIngredient(text));
   return (
     amounts.some(({ unit }) => unit !== null) &&

@@ -1,10 +1,11 @@
 import { createDraft } from '../text';
 import { parseDescription } from './description';
-import { parseHtml } from './htmlTree';
+import { type HtmlElement, parseHtml } from './htmlTree';
 import { readJsonLd } from './jsonLd';
 import { readMetadata } from './metadata';
 import { readMicrodata } from './microdata';
 import {
+  hasAmounts,
   hasLines,
   isComplete,
   mergeSources,
@@ -19,13 +20,27 @@ const createPageRecipe = (source: RecipeSource, url: string): PageRecipe => ({
   photoUrl: resolvePhotoUrl(source.photoUrl, url),
 });
 
+function addVisibleText(
+  structured: RecipeSource,
+  root: HtmlElement,
+): RecipeSource {
+  const visible = readVisibleText(root);
+  const source = mergeSources(structured, visible);
+  // Some sites publish only the names of the ingredients as structured data.
+  return !hasAmounts(source) &&
+    hasAmounts(visible) &&
+    visible.ingredients.length >= source.ingredients.length
+    ? { ...source, ingredients: visible.ingredients }
+    : source;
+}
+
 /**
  * Reads JSON-LD, then microdata, then the visible text; each fills the fields
  * that the previous ones left empty. The page's description is the last resort.
  */
 export function extractRecipe(html: string, url: string): PageRecipe | null {
   const jsonLd = readJsonLd(html);
-  if (isComplete(jsonLd) && jsonLd.title) {
+  if (isComplete(jsonLd) && hasAmounts(jsonLd) && jsonLd.title) {
     return createPageRecipe(jsonLd, url);
   }
   const root = parseHtml(html);
@@ -34,9 +49,7 @@ export function extractRecipe(html: string, url: string): PageRecipe | null {
     mergeSources(jsonLd, readMicrodata(root)),
     metadata,
   );
-  const source = isComplete(structured)
-    ? structured
-    : mergeSources(structured, readVisibleText(root));
+  const source = addVisibleText(structured, root);
   // Without structured data, only both lists together show that the page is a recipe.
   if (isComplete(source) || hasLines(structured)) {
     return createPageRecipe(source, url);

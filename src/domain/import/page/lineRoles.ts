@@ -8,14 +8,14 @@ import {
   STEP_HEADINGS,
 } from '../text/vocabulary';
 import { isHeading } from './sections';
-import type { TextLine } from './textLines';
+import { containsElement, type HtmlElement } from './htmlTree';
+import { getTextLines, type TextLine } from './textLines';
 import { END_HEADINGS, LIST_CONTROLS } from './words';
 
-/** `ingredients`, `steps`, `notes` and `end` are the headings of those blocks. */
+/** `ingredients`, `steps` and `end` are the headings of those blocks. */
 export type LineRole =
   | 'ingredients'
   | 'steps'
-  | 'notes'
   | 'end'
   | 'yield'
   | 'control'
@@ -38,7 +38,7 @@ const createHeadingPattern = (words: string) =>
 const HEADING_PATTERNS: [LineRole, RegExp][] = [
   ['ingredients', createHeadingPattern(INGREDIENT_HEADINGS)],
   ['steps', createHeadingPattern(STEP_HEADINGS)],
-  ['notes', createHeadingPattern(NOTE_HEADINGS)],
+  ['end', createHeadingPattern(NOTE_HEADINGS)],
   ['end', createHeadingPattern(END_HEADINGS)],
 ];
 const CONTROL = new RegExp(`^(?:${INTERFACE_PHRASES}|${LIST_CONTROLS})$`);
@@ -67,5 +67,39 @@ function getLineRole(line: TextLine): LineRole {
   return isSection ? 'section' : 'content';
 }
 
-export const addLineRoles = (lines: TextLine[]): PageLine[] =>
-  lines.map(line => ({ ...line, role: getLineRole(line) }));
+const BARE_AMOUNT = /^\p{N}[\p{N} ,./–-]{0,8}(?<![.)])(?: ?\p{L}{1,4})?$/u;
+
+/** Style sheets often lay out an amount and its ingredient, which are separate blocks, as one row. */
+function joinAmountLines(lines: TextLine[]): TextLine[] {
+  const joinedLines: TextLine[] = [];
+  for (const line of lines) {
+    const previous = joinedLines.at(-1);
+    const row = previous?.block.parent;
+    const isSameRow =
+      row &&
+      previous.block.name !== 'li' &&
+      previous.block !== line.block &&
+      containsElement(row, line.block);
+    if (
+      isSameRow &&
+      BARE_AMOUNT.test(previous.text) &&
+      !/^\p{N}/u.test(line.text)
+    ) {
+      joinedLines[joinedLines.length - 1] = {
+        ...line,
+        text: `${previous.text} ${line.text}`,
+        isBold: false,
+      };
+    } else {
+      joinedLines.push(line);
+    }
+  }
+  return joinedLines;
+}
+
+export function readPageLines(root: HtmlElement): PageLine[] {
+  return joinAmountLines(getTextLines(root)).map(line => ({
+    ...line,
+    role: getLineRole(line),
+  }));
+}

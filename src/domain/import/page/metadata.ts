@@ -1,7 +1,6 @@
-import { collapseSpaces } from '../text/cleanText';
 import { findElements, type HtmlElement } from './htmlTree';
 import { readText } from './schemaValues';
-import { getTextLines } from './textLines';
+import { getElementText } from './textLines';
 
 export interface PageMetadata {
   title: string;
@@ -10,6 +9,7 @@ export interface PageMetadata {
   photoUrl: string;
 }
 
+const MAX_DOCUMENT_TITLE_LENGTH = 500;
 const TRUNCATION_MARK = /(?:\.\.\.|…)["”.]{0,2}$/;
 const SITE_NAME_SEPARATOR = / [|•·»–—-] /;
 
@@ -28,26 +28,31 @@ function readMetaTags(root: HtmlElement): Map<string, string> {
 }
 
 const getTagTexts = (root: HtmlElement, tagName: string) =>
-  findElements(root, ({ name }) => name === tagName).map(element =>
-    collapseSpaces(
-      getTextLines(element)
-        .map(line => line.text)
-        .join(' '),
-    ),
-  );
+  findElements(root, ({ name }) => name === tagName).map(getElementText);
 
-/** The page's heading that the document title starts with; other headings may be the site's name. */
-function readTitle(root: HtmlElement, openGraphTitle = ''): string {
-  const documentTitle =
-    readText(openGraphTitle) || (getTagTexts(root, 'title')[0] ?? '');
-  const [shortTitle = ''] = documentTitle
-    .slice(0, 500)
-    .split(SITE_NAME_SEPARATOR);
-  const headings = getTagTexts(root, 'h1').filter(Boolean);
-  const matchingHeading = headings.find(heading =>
-    shortTitle.toLowerCase().includes(heading.toLowerCase()),
+/** A document title adds the site's name and search keywords to the page's heading. */
+function readTitle(root: HtmlElement, contents: Map<string, string>): string {
+  const documentTitle = [
+    readText(contents.get('og:title')),
+    getTagTexts(root, 'title')[0],
+  ]
+    .join(' | ')
+    .slice(0, MAX_DOCUMENT_TITLE_LENGTH);
+  const siteName = readText(contents.get('og:site_name')).toLowerCase();
+  const isPageName = (text: string) =>
+    /\p{L}{2}/u.test(text) && text.toLowerCase() !== siteName;
+  const headings = getTagTexts(root, 'h1').filter(isPageName);
+  const [sharedHeading] = headings
+    .filter(heading =>
+      documentTitle.toLowerCase().includes(heading.toLowerCase()),
+    )
+    .sort((left, right) => right.length - left.length);
+  return (
+    sharedHeading ??
+    documentTitle.split(SITE_NAME_SEPARATOR).find(isPageName) ??
+    headings[0] ??
+    ''
   );
-  return matchingHeading ?? (shortTitle || (headings[0] ?? ''));
 }
 
 export function readMetadata(root: HtmlElement): PageMetadata {
@@ -55,7 +60,7 @@ export function readMetadata(root: HtmlElement): PageMetadata {
   const description =
     contents.get('og:description') ?? contents.get('description') ?? '';
   return {
-    title: readTitle(root, contents.get('og:title')),
+    title: readTitle(root, contents),
     description: TRUNCATION_MARK.test(description.trimEnd()) ? '' : description,
     photoUrl: contents.get('og:image') ?? contents.get('twitter:image') ?? '',
   };

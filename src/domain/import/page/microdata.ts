@@ -1,9 +1,9 @@
 import { findElements, type HtmlElement } from './htmlTree';
 import { EMPTY_SOURCE, hasLines, type RecipeSource } from './recipeSource';
 import { RECIPE_TYPE } from './schemaRecipe';
-import { splitSections } from './sections';
+import { removeRepetition, splitSections } from './sections';
 import { readText } from './schemaValues';
-import { getTextLines } from './textLines';
+import { getElementText, getTextLines } from './textLines';
 
 /** RDFa has the same model under other attribute names. */
 const getItemType = ({ attributes }: HtmlElement) =>
@@ -31,10 +31,7 @@ function readValue(element?: HtmlElement): string {
     return '';
   }
   const { content, src, href } = element.attributes;
-  const text = getTextLines(element)
-    .map(line => line.text)
-    .join(' ');
-  return readText(content) || text || (src ?? href ?? '');
+  return readText(content) || getElementText(element) || (src ?? href ?? '');
 }
 
 function readLines(
@@ -43,7 +40,7 @@ function readLines(
   isItemPerElement: boolean,
 ) {
   const elements = findElements(item, element => hasProperty(element, pattern));
-  return elements.flatMap(element => {
+  const sourceLines = elements.flatMap(element => {
     const lines = getTextLines(element);
     const isList = lines.some(
       ({ block }) => block !== element && block.name === 'li',
@@ -57,6 +54,7 @@ function readLines(
     const text = readValue(element);
     return text ? [{ text }] : [];
   });
+  return removeRepetition(sourceLines);
 }
 
 function readItem(item: HtmlElement): RecipeSource {

@@ -36,6 +36,14 @@ export const hasLines = (source: RecipeSource) =>
 export const isComplete = (source: RecipeSource) =>
   source.ingredients.length > 0 && source.steps.length > 0;
 
+/** True when at least a quarter of the ingredients have a number. */
+export function hasAmounts({ ingredients }: RecipeSource): boolean {
+  const amountCount = ingredients.filter(({ text }) =>
+    /[\d¼-¾⅐-⅞]/.test(text),
+  ).length;
+  return amountCount > 0 && amountCount * 4 >= ingredients.length;
+}
+
 /** Fills the empty fields of `primary` from `fallback`. */
 export function mergeSources(
   primary: RecipeSource,

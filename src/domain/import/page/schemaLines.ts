@@ -1,3 +1,4 @@
+import { STEP_LABELS } from '../text/vocabulary';
 import { isJsonObject, type JsonObject } from './json';
 import type { SourceLine } from './recipeSource';
 import { listValues, readText, readTextLines } from './schemaValues';
@@ -5,7 +6,23 @@ import { listValues, readText, readTextLines } from './schemaValues';
 /** Published lists nest three levels at most; the limit bounds the recursion. */
 const MAX_LIST_DEPTH = 8;
 
+const MAX_STEP_NAME_LENGTH = 70;
+const STEP_NUMBER = new RegExp(`^(?:${STEP_LABELS}) ?\\d+[.: ]*`, 'i');
+
 type ReadItem = (item: unknown) => string[];
+
+/** A step's `name` is a heading ("Make the glaze") unless it repeats the text or is a number or a slug. */
+function readStepHeading(item: unknown, text = ''): string | undefined {
+  const name =
+    isJsonObject(item) && item.name !== item.text
+      ? readText(item.name).replace(STEP_NUMBER, '')
+      : '';
+  const isHeading =
+    name.length <= MAX_STEP_NAME_LENGTH &&
+    /\p{L} \p{L}/u.test(name) &&
+    !text.toLowerCase().includes(name.slice(0, -3).toLowerCase());
+  return isHeading ? name : undefined;
+}
 
 /** Flattens ItemList and HowToSection objects; a list's name becomes the section. */
 function readList(
@@ -21,13 +38,16 @@ function readList(
         ? readList(
             children,
             readItem,
-            readText(item.name) || section,
+            readText(item.name).replace(STEP_NUMBER, '') || section,
             depth + 1,
           )
         : [];
-    return childLines.length > 0
-      ? childLines
-      : readItem(item).map(text => ({ text, section }));
+    if (childLines.length > 0) {
+      return childLines;
+    }
+    const texts = readItem(item);
+    const heading = section ?? readStepHeading(item, texts[0]);
+    return texts.map(text => ({ text, section: heading }));
   });
 }
 

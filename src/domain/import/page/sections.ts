@@ -6,8 +6,17 @@ const MAX_HEADING_LENGTH = 60;
 export function isHeading({ text, isBold }: TextLine): boolean {
   return (
     text.length <= MAX_HEADING_LENGTH &&
-    (text.endsWith(':') || (isBold && !/^\d|[.!]$/.test(text)))
+    (/[:：]$/.test(text) || (isBold && !/^\d|[.!]$/.test(text)))
   );
+}
+
+/** Responsive pages hold one copy of a list for each layout. */
+export function removeRepetition(lines: SourceLine[]): SourceLine[] {
+  const half = lines.length / 2;
+  const isRepeated =
+    half >= 2 &&
+    lines.every((line, index) => line.text === lines[index % half]?.text);
+  return isRepeated ? lines.slice(0, half) : lines;
 }
 
 /** Turns each heading into the section of the lines after it. */
@@ -19,10 +28,10 @@ export function splitSections(lines: TextLine[]): SourceLine[] {
   let section: string | undefined;
   for (const line of lines) {
     if (isHeading(line)) {
-      section = line.text.replace(/ ?:$/, '');
+      section = line.text.replace(/ ?[:：]$/, '');
     } else {
       sourceLines.push({ text: line.text, section });
     }
   }
-  return sourceLines;
+  return removeRepetition(sourceLines);
 }

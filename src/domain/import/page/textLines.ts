@@ -1,7 +1,7 @@
 import { decodeHTML } from 'entities';
 
 import { collapseSpaces } from '../text/cleanText';
-import { type HtmlElement, parseHtml } from './htmlTree';
+import { findElements, type HtmlElement, parseHtml } from './htmlTree';
 import { BLOCK_TAGS, BOLD_TAGS, NON_TEXT_TAGS, PHRASE_TAGS } from './tags';
 
 /** One rendered line of a page. */
@@ -15,53 +15,70 @@ export interface TextLine {
   isControl: boolean;
 }
 
-interface TextStyle {
-  block: HtmlElement;
-  isBold: boolean;
-  isControl: boolean;
-  /** Inside a short item, block elements are columns: amount, unit and name. */
+interface TextStyle extends Omit<TextLine, 'text'> {
+  /** Inside a row, block elements are columns: amount, unit and name. */
   isRow: boolean;
 }
 
 const SCREEN_READER_CLASS = /sr-only|screen-reader|visually-?hidden/;
 const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u;
+/** The last character of one element and the first of the next. */
+const WORD_BOUNDARY = /^(?:[\p{L}\p{N})][\p{L}\p{N}(]|[.,:;!?][\p{L}(])/u;
 const HTML_TAG = /<\/?[a-z][a-z\d]*(?:\s[^<>]*)?\/?>/i;
 
 const isHidden = ({ name, attributes }: HtmlElement) =>
   NON_TEXT_TAGS.has(name) || SCREEN_READER_CLASS.test(attributes.class ?? '');
 
-const isRow = ({ name, children }: HtmlElement) =>
-  name === 'tr' ||
-  (name === 'li' &&
-    !children.some(
-      child => typeof child !== 'string' && /^(?:[ou]l|h\d)$/.test(child.name),
-    ));
+const isItemTag = (name: string) => name === 'li' || name === 'tr';
+
+/** An item with no list, table or heading inside. A layout table is known by its line breaks too. */
+function isRow(item: HtmlElement): boolean {
+  const structureTag =
+    item.name === 'tr' ? /^(?:li|tr|h\d|br)$/ : /^(?:li|tr|h\d)$/;
+  return findElements(item, ({ name }) => structureTag.test(name)).length === 0;
+}
+
+const startsLine = ({ name }: HtmlElement, style: TextStyle) =>
+  BLOCK_TAGS.has(name) && !style.isRow;
+
+function inheritStyle(element: HtmlElement, style: TextStyle): TextStyle {
+  const { name } = element;
+  return {
+    block: startsLine(element, style) ? element : style.block,
+    isBold: style.isBold || BOLD_TAGS.has(name),
+    isControl: style.isControl || name === 'a' || name === 'button',
+    isRow: isItemTag(name) ? isRow(element) : style.isRow,
+  };
+}
 
 /** Renders the content of `root` as a browser would, without style sheets. */
 export function getTextLines(root: HtmlElement): TextLine[] {
   const lines: TextLine[] = [];
   let line: TextLine | null = null;
-  let isAtWordBoundary = false;
+  let lastCharacter = '';
+  let isAtBoundary = false;
 
   function appendText(text: string, style: TextStyle) {
     if (!line) {
       line = { text: '', block: style.block, isBold: true, isControl: true };
       lines.push(line);
     }
-    line.text +=
-      isAtWordBoundary && /^[\p{L}\p{N}(]/u.test(text) ? ` ${text}` : text;
-    isAtWordBoundary = false;
+    const needsSpace =
+      isAtBoundary && WORD_BOUNDARY.test(lastCharacter + text.charAt(0));
+    line.text += needsSpace ? ` ${text}` : text;
+    lastCharacter = text.slice(-1);
+    isAtBoundary = false;
     if (LETTER_OR_DIGIT.test(text)) {
       line.isBold &&= style.isBold;
       line.isControl &&= style.isControl;
     }
   }
 
-  function appendBoundary({ name }: HtmlElement, style: TextStyle) {
-    if (BLOCK_TAGS.has(name) && (!style.isRow || name === 'li')) {
+  function appendBoundary(element: HtmlElement, style: TextStyle) {
+    if (startsLine(element, style)) {
       line = null;
-    } else if (!PHRASE_TAGS.has(name)) {
-      isAtWordBoundary = true;
+    } else if (!PHRASE_TAGS.has(element.name)) {
+      isAtBoundary = true;
     }
   }
 
@@ -71,19 +88,7 @@ export function getTextLines(root: HtmlElement): TextLine[] {
         appendText(child, style);
       } else if (!isHidden(child)) {
         appendBoundary(child, style);
-        appendChildren(child, {
-          block:
-            BLOCK_TAGS.has(child.name) && (!style.isRow || child.name === 'li')
-              ? child
-              : style.block,
-          isBold: style.isBold || BOLD_TAGS.has(child.name),
-          isControl:
-            style.isControl || child.name === 'a' || child.name === 'button',
-          isRow:
-            child.name === 'li' || child.name === 'tr'
-              ? isRow(child)
-              : style.isRow,
-        });
+        appendChildren(child, inheritStyle(child, style));
         appendBoundary(child, style);
       }
     }
@@ -95,18 +100,24 @@ export function getTextLines(root: HtmlElement): TextLine[] {
     isControl: false,
     isRow: false,
   });
-  for (const textLine of lines) {
-    textLine.text = collapseSpaces(textLine.text);
-  }
-  return lines.filter(({ text }) => LETTER_OR_DIGIT.test(text));
+  return lines
+    .filter(({ text }) => LETTER_OR_DIGIT.test(text))
+    .map(textLine => ({ ...textLine, text: collapseSpaces(textLine.text) }));
 }
+
+export const getElementText = (element: HtmlElement) =>
+  getTextLines(element)
+    .map(line => line.text)
+    .join(' ');
 
 /** Splits a structured-data string, which may hold markup and entities, into lines. */
 export function splitMarkupLines(markup: string): string[] {
   // Many publishers escape their text twice ("&amp;frac12;").
   const text = markup.includes('&') ? decodeHTML(decodeHTML(markup)) : markup;
   return HTML_TAG.test(text)
-    ? getTextLines(parseHtml(text)).map(line => line.text)
+    ? getTextLines(parseHtml(text.replace(/\n/g, '<br>'))).map(
+        line => line.text,
+      )
     : text
         .split(/[\r\n]/)
         .map(collapseSpaces)

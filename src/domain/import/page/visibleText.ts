@@ -1,8 +1,9 @@
+import { hasMeasuredIngredients } from './description';
 import { findElements, type HtmlElement } from './htmlTree';
-import { addLineRoles, type PageLine } from './lineRoles';
+import { type PageLine, readPageLines } from './lineRoles';
 import { EMPTY_SOURCE, type RecipeSource } from './recipeSource';
 import { splitSections } from './sections';
-import { getTextLines } from './textLines';
+import { findMeasuredRun } from './unlabelledLists';
 import {
   isTypicalLine,
   type ListKind,
@@ -12,22 +13,38 @@ import {
 import { INGREDIENT_CLASSES, STEP_CLASSES } from './words';
 
 const MAX_CANDIDATE_COUNT = 12;
+const MAX_YIELD_DISTANCE = 40;
+const ATYPICAL_LINE_SCORE = -0.2;
 
 const INGREDIENTS: ListKind = {
   role: 'ingredients',
   className: new RegExp(INGREDIENT_CLASSES, 'i'),
   isTypicalItem: text =>
-    text.length <= 160 && /^.{0,40}\p{N}/u.test(text) && /\p{L}{2}/u.test(text),
+    text.length <= 160 && /^.{0,40}\p{N}/u.test(text) && /\p{L}/u.test(text),
 };
 
 const STEPS: ListKind = {
   role: 'steps',
   className: new RegExp(STEP_CLASSES, 'i'),
   isTypicalItem: text =>
-    text.length >= 60 || (text.length >= 20 && /[.!。]$/.test(text)),
+    text.length >= 60 || (text.length >= 15 && /[.!。]$/.test(text)),
 };
 
-function findList(
+function selectBestList(lists: PageLine[][], kind: ListKind): PageLine[] {
+  const computeScore = (list: PageLine[]) =>
+    list.reduce(
+      (score, line) =>
+        score + (isTypicalLine(line, kind) ? 1 : ATYPICAL_LINE_SCORE),
+      0,
+    );
+  return lists.reduce(
+    (best, list) => (computeScore(list) > computeScore(best) ? list : best),
+    [],
+  );
+}
+
+/** Finds the list that a heading or a class name announces. */
+function findLabelledList(
   root: HtmlElement,
   lines: PageLine[],
   kind: ListKind,
@@ -43,24 +60,86 @@ function findList(
       kind.className.test(`${attributes.class} ${attributes.id}`),
   )
     .slice(0, MAX_CANDIDATE_COUNT)
-    .map(element => readList(addLineRoles(getTextLines(element)), kind));
-  const computeScore = (list: PageLine[]) =>
-    list.reduce(
-      (score, line) => score + (isTypicalLine(line, kind) ? 1 : -0.2),
-      0,
-    );
-  return [...afterHeadings, ...inContainers].reduce(
-    (best, list) => (computeScore(list) > computeScore(best) ? list : best),
-    [],
+    .map(element => readList(readPageLines(element), kind));
+  // A blog post tells the recipe loosely first; its recipe card has both.
+  const cards = afterHeadings.filter(list =>
+    inContainers.some(other => other.at(-1)?.block === list.at(-1)?.block),
+  );
+  const card = selectBestList(cards, kind);
+  return card.length > 1
+    ? card
+    : selectBestList([...afterHeadings, ...inContainers], kind);
+}
+
+/** Accepts a list without known units, such as "3 eggs", when most lines start with a count. */
+function hasIngredientAmounts(list: PageLine[]): boolean {
+  const countedLines = list.filter(({ text }) =>
+    /^\p{N}[\p{N}/]* /u.test(text),
+  );
+  return countedLines.length * 2 >= list.length || hasMeasuredIngredients(list);
+}
+
+function findIngredients(root: HtmlElement, lines: PageLine[]): PageLine[] {
+  const labelledList = findLabelledList(root, lines, INGREDIENTS);
+  if (labelledList.length > 1 && hasIngredientAmounts(labelledList)) {
+    return labelledList;
+  }
+  const run = findMeasuredRun(lines);
+  return hasMeasuredIngredients(run) ? run : [];
+}
+
+/** Compares by content, because a container's lines are rendered separately from the page's. */
+function findLineIndex(lines: PageLine[], line?: PageLine): number {
+  return lines.findIndex(
+    ({ block, text }) => block === line?.block && text === line.text,
   );
 }
 
+/** Only a yield near the ingredients counts: teasers for other recipes have their own. */
+function findYieldText(lines: PageLine[], ingredientIndex: number): string {
+  const nearbyLines = lines.slice(
+    Math.max(0, ingredientIndex - MAX_YIELD_DISTANCE),
+    ingredientIndex + 1,
+  );
+  return nearbyLines.findLast(line => line.role === 'yield')?.text ?? '';
+}
+
+function findSteps(
+  root: HtmlElement,
+  lines: PageLine[],
+  ingredients: PageLine[],
+): PageLine[] {
+  const labelledList = findLabelledList(root, lines, STEPS);
+  const lastIngredient = ingredients.findLast(line => line.role === 'content');
+  if (labelledList.length > 0 || !lastIngredient) {
+    return labelledList;
+  }
+  const lastIndex = findLineIndex(lines, lastIngredient);
+  return lastIndex === -1 ? [] : readListAfter(lines, lastIndex, STEPS);
+}
+
+/** A step's number is often an element of its own, which leaves it without punctuation. */
+function removeStepNumbers(steps: PageLine[]): PageLine[] {
+  let nextNumber = 1;
+  return steps.map(line => {
+    const number = Number(/^(\d+) (?=\P{Ll})/u.exec(line.text)?.[1]);
+    if (number !== nextNumber && number !== 1) {
+      return line;
+    }
+    nextNumber = number + 1;
+    return { ...line, text: line.text.slice(`${number} `.length) };
+  });
+}
+
 export function readVisibleText(root: HtmlElement): RecipeSource {
-  const lines = addLineRoles(getTextLines(root));
+  const lines = readPageLines(root);
+  const ingredients = findIngredients(root, lines);
   return {
     ...EMPTY_SOURCE,
-    yieldText: lines.find(line => line.role === 'yield')?.text ?? '',
-    ingredients: splitSections(findList(root, lines, INGREDIENTS)),
-    steps: splitSections(findList(root, lines, STEPS)),
+    yieldText: findYieldText(lines, findLineIndex(lines, ingredients[0])),
+    ingredients: splitSections(ingredients),
+    steps: splitSections(
+      removeStepNumbers(findSteps(root, lines, ingredients)),
+    ),
   };
 }

@@ -1,0 +1,37 @@
+import type { PageLine } from './lineRoles';
+
+const MAX_ITEM_LENGTH = 160;
+
+/** "2 cups rice" or "½ lemon", but not "1. Boil", "12 May 2024" or "4.5 stars". */
+const MEASURED_ITEM =
+  /^\p{N}[\p{N} ,./–-]{0,8}(?<![.,/–-] ?)\p{L}(?!.*\b(?:19|20)\d\d\b)/u;
+
+const isMeasured = (line: PageLine) =>
+  line.role === 'content' && !line.isControl && MEASURED_ITEM.test(line.text);
+
+const canBeItem = (line: PageLine, tagName: string) =>
+  line.role === 'content' &&
+  line.block.name === tagName &&
+  line.text.length <= MAX_ITEM_LENGTH &&
+  (isMeasured(line) || !/[.!?]$/.test(line.text));
+
+/** Finds the run of short lines in the same kind of element that has the most amounts. */
+export function findMeasuredRun(lines: PageLine[]): PageLine[] {
+  const runs: PageLine[][] = [];
+  let run: PageLine[] = [];
+  for (const line of lines) {
+    const tagName = run[0]?.block.name;
+    if (tagName && (line.role === 'section' || canBeItem(line, tagName))) {
+      run.push(line);
+    } else {
+      run = isMeasured(line) && canBeItem(line, line.block.name) ? [line] : [];
+      if (run.length > 0) {
+        runs.push(run);
+      }
+    }
+  }
+  const [best] = runs
+    .map(items => ({ items, measuredCount: items.filter(isMeasured).length }))
+    .sort((left, right) => right.measuredCount - left.measuredCount);
+  return best?.items ?? [];
+}
