@@ -4,7 +4,7 @@ import type { GroceryItem } from '../../domain/grocery/types';
 import { commitChangesAtom } from '../persistence/commit';
 import { deleteRow, putRows, type RowChange } from '../persistence/tables';
 
-export interface GroceryChanges {
+interface GroceryUpdate {
   put?: readonly GroceryItem[];
   deleteIds?: readonly string[];
 }
@@ -12,7 +12,7 @@ export interface GroceryChanges {
 export function getGroceryRowChanges({
   put = [],
   deleteIds = [],
-}: GroceryChanges): RowChange[] {
+}: GroceryUpdate): RowChange[] {
   return [
     ...deleteIds.map(id => deleteRow('groceryItem', id)),
     ...putRows('groceryItem', put),
@@ -21,6 +21,6 @@ export function getGroceryRowChanges({
 
 export const changeGroceryItemsAtom = atom(
   null,
-  (_get, set, changes: GroceryChanges) =>
-    set(commitChangesAtom, getGroceryRowChanges(changes)),
+  (_get, set, update: GroceryUpdate) =>
+    set(commitChangesAtom, getGroceryRowChanges(update)),
 );

@@ -43,9 +43,10 @@ function getUnreferencedNames(get: Getter): string[] {
   get(recipesAtom).forEach(excludeImages);
   get(recipeDeletionsAtom).forEach(({ recipe }) => excludeImages(recipe));
   excludeImages(get(editorDraftAtom)?.recipe);
+  // An unreadable row has empty `text` and might name any image.
   const corruptRows = get(storedCorruptRowsAtom);
   return [...names].filter(
-    name => !corruptRows.some(({ text }) => text.includes(name)),
+    name => !corruptRows.some(({ text }) => !text || text.includes(name)),
   );
 }
 

@@ -4,7 +4,6 @@ import { runtimeAtom } from '../atoms/runtime';
 import { isHydratedAtom, storedCorruptRowsAtom } from '../atoms/status';
 import { TABLE_ATOMS } from '../atoms/tables';
 import { refreshClockAtom } from '../atoms/time';
-import type { CorruptRow } from '../types';
 import {
   deleteRow,
   getRowKey,
@@ -45,32 +44,37 @@ export const applyChangesAtom = atom(
   },
 );
 
+/** Stops treating the rows that `changes` overwrite as corrupt; returns the deletions of their dismissals. */
+function releaseCorruptRows(
+  get: Getter,
+  set: Setter,
+  changes: readonly RowChange[],
+): RowChange[] {
+  const corruptRows = get(storedCorruptRowsAtom);
+  const replacedRows = corruptRows.filter(({ key }) =>
+    changes.some(({ table, id }) => getRowKey(table, id) === key),
+  );
+  if (replacedRows.length > 0) {
+    set(
+      storedCorruptRowsAtom,
+      corruptRows.filter(row => !replacedRows.includes(row)),
+    );
+  }
+  return replacedRows.map(({ key }) => deleteRow('dismissedNotice', key));
+}
+
 /** The only path that changes stored data: memory at once, then one atomic write. */
 export const commitChangesAtom = atom(
   null,
-  (get, set, changes: readonly RowChange[]): void => {
+  (get, set, changes: readonly RowChange[]) => {
     if (!get(isHydratedAtom)) {
       throw new Error('Cannot commit changes before stored data is loaded');
     }
-    set(applyChangesAtom, changes);
+    const allChanges = [...changes, ...releaseCorruptRows(get, set, changes)];
+    set(applyChangesAtom, allChanges);
     const { writeQueue } = get(runtimeAtom);
-    for (const { table, id, row } of changes) {
+    for (const { table, id, row } of allChanges) {
       writeQueue.enqueueRow(getRowKey(table, id), row);
-    }
-    const corruptRows = get(storedCorruptRowsAtom);
-    const isReplaced = ({ key }: CorruptRow) =>
-      writeQueue.modifiedKeys.has(key);
-    if (corruptRows.some(isReplaced)) {
-      set(
-        storedCorruptRowsAtom,
-        corruptRows.filter(row => !isReplaced(row)),
-      );
-      set(
-        commitChangesAtom,
-        corruptRows
-          .filter(isReplaced)
-          .map(({ key }) => deleteRow('dismissedNotice', key)),
-      );
     }
     if (changes.some(({ table }) => table === 'meal')) {
       set(refreshClockAtom);

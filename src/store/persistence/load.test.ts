@@ -1,0 +1,233 @@
+import { generateRecipes } from '../../../test/builders/library';
+import { buildRecipe } from '../../../test/builders/recipe';
+import { createFakeServices } from '../../../test/fakes/services';
+import {
+  createTestStore,
+  getPersistedState,
+  launchApp,
+  restartApp,
+  setUpStoreTests,
+  START_TIME,
+  startTimer,
+} from '../../../test/storeHarness';
+import { HOUR_MS } from '../../domain/time';
+import {
+  addLibraryDataAtom,
+  corruptRowsAtom,
+  deleteAllDataAtom,
+  dismissCorruptRowsAtom,
+  disposeAppStore,
+  handleAlarmResponse,
+  isLibraryLoadedAtom,
+  loadStatusAtom,
+  mealsAtom,
+  pasteTextAtom,
+  recipesAtom,
+  retryLoadAtom,
+  saveRecipeAtom,
+  undoableActionsAtom,
+  waitUntilIdle,
+} from '..';
+import { waitForAtom } from '../waitForAtom';
+import { isHydratedAtom } from '../atoms/status';
+
+setUpStoreTests();
+
+async function createStoredApp(recipeCount = 3) {
+  const app = await launchApp();
+  const recipes = generateRecipes(recipeCount);
+  await app.store.set(addLibraryDataAtom, { recipes });
+  const timer = startTimer(app.store);
+  await waitUntilIdle(app.store);
+  disposeAppStore(app.store);
+  return { ...app, ...timer, recipes, rows: app.services.storage.rows };
+}
+
+/** Launches with every read of recipes held after it has taken its values. */
+async function launchWithHeldLibrary(
+  services: ReturnType<typeof createFakeServices>,
+) {
+  const { getMany } = services.storage;
+  let releaseLibrary = () => {};
+  const release = new Promise<void>(resolve => (releaseLibrary = resolve));
+  services.storage.getMany = async keys => {
+    const texts = await getMany(keys);
+    await (keys[0]?.startsWith('recipe:') && release);
+    return texts;
+  };
+  const store = createTestStore(services);
+  await waitForAtom(store, isHydratedAtom);
+  await jest.advanceTimersByTimeAsync(0);
+  return { store, releaseLibrary };
+}
+
+test('a first launch is ready and writes nothing', async () => {
+  const { store, services } = await launchApp();
+  expect(store.get(loadStatusAtom)).toBe('ready');
+  expect(services.storage.rows.size).toBe(0);
+});
+
+test('a failed read changes neither rows nor alarms, and a retry loads everything', async () => {
+  const stored = await createStoredApp();
+  const { storage, scheduler } = stored.services;
+  const [rows, alarms] = [new Map(storage.rows), new Map(scheduler.alarms)];
+  storage.failsReads = true;
+  const { store } = await launchApp(stored.services);
+
+  expect(store.get(loadStatusAtom)).toBe('failed');
+  expect(() => store.set(pasteTextAtom, 'Soup')).toThrow('before stored data');
+  expect([storage.rows, scheduler.alarms]).toEqual([rows, alarms]);
+
+  storage.failsReads = false;
+  store.set(retryLoadAtom);
+  await waitUntilIdle(store);
+  expect(store.get(loadStatusAtom)).toBe('ready');
+  expect(getPersistedState(store)).toEqual(getPersistedState(stored.store));
+});
+
+test('a retry after a failed library batch keeps unsaved changes', async () => {
+  const { services } = await createStoredApp(60);
+  const { store, releaseLibrary } = await launchWithHeldLibrary(services);
+  services.storage.failsReads = services.storage.failsWrites = true;
+  store.set(pasteTextAtom, 'Soup');
+  releaseLibrary();
+  await waitUntilIdle(store);
+  expect(store.get(loadStatusAtom)).toBe('failed');
+
+  services.storage.failsReads = false;
+  store.set(retryLoadAtom);
+  await waitUntilIdle(store);
+  expect(store.get(recipesAtom).size).toBe(61);
+  expect(store.get(pasteTextAtom)).toBe('Soup');
+});
+
+test('data from a newer version is not touched', async () => {
+  const { services, rows } = await createStoredApp();
+  rows.set('version', '2').set('recipe:deleted', 'null');
+  await services.imageStore.copyImage('photo');
+  const expected = [new Map(rows), new Map(services.scheduler.alarms), 1];
+  const { store } = await launchApp(services);
+
+  expect(store.get(loadStatusAtom)).toBe('newerVersion');
+  await expect(store.set(deleteAllDataAtom)).rejects.toThrow();
+  expect([
+    rows,
+    services.scheduler.alarms,
+    services.imageStore.images.size,
+  ]).toEqual(expected);
+});
+
+test.each([
+  [
+    'recipe:x',
+    '{"id":"x","title":"Mum\'s \\"Best\\" Pie","col',
+    'The recipe “Mum\'s "Best" Pie”',
+  ],
+  [
+    'recipe:x',
+    JSON.stringify({ ...buildRecipe(), steps: 3 }),
+    'The recipe “Tomato Sauce”',
+  ],
+  ['recipe:x', '', 'A recipe'],
+  ['meal:x', '{"title":"Sunday lunch"}', 'The meal “Sunday lunch”'],
+  ['groceryItem:x', '{"text":"2 leeks"}', 'The grocery item “2 leeks”'],
+  ['settings:current', '[]', 'Your settings'],
+  ['editorDraft:current', '{', 'Your unsaved recipe'],
+])(
+  'corrupt row %# (%s) is named and kept while the rest loads',
+  async (key, text, name) => {
+    const stored = await createStoredApp();
+    stored.rows.set(key, text);
+    const { store } = await launchApp(stored.services);
+
+    expect(store.get(corruptRowsAtom)).toEqual([{ key, name }]);
+    expect(getPersistedState(store)).toEqual(getPersistedState(stored.store));
+    expect(stored.rows.get(key)).toBe(text);
+  },
+);
+
+test('a dismissed notice stays dismissed until the row is replaced and corrupted again', async () => {
+  const { services, rows, recipe } = await createStoredApp();
+  const key = `recipe:${recipe.id}`;
+  rows.set(key, '{');
+  let app = await launchApp(services);
+  app.store.set(dismissCorruptRowsAtom);
+  app = await restartApp(app);
+  expect([app.store.get(corruptRowsAtom), rows.get(key)]).toEqual([[], '{']);
+
+  app.store.set(saveRecipeAtom, recipe);
+  await waitUntilIdle(app.store);
+  rows.set(key, '{');
+  expect((await restartApp(app)).store.get(corruptRowsAtom)).toHaveLength(1);
+});
+
+test('a row that storage cannot return does not block the others', async () => {
+  const { services, recipes } = await createStoredApp(30);
+  const key = `recipe:${recipes[7]!.id}`;
+  const { getMany } = services.storage;
+  services.storage.getMany = keys =>
+    keys.includes(key)
+      ? Promise.reject(new Error('Row too big'))
+      : getMany(keys);
+  const { store } = await launchApp(services);
+
+  expect(store.get(recipesAtom).size).toBe(30);
+  expect(store.get(corruptRowsAtom)).toEqual([{ key, name: 'A recipe' }]);
+});
+
+test('a corrupt undo entry discards the history and keeps the meal', async () => {
+  const { services, rows, meal, getMeal } = await createStoredApp();
+  rows.set(`undoEntry:${meal.id}:2`, '{');
+  const { store } = await launchApp(services);
+  expect(store.get(undoableActionsAtom).size).toBe(0);
+  expect(store.get(mealsAtom).get(meal.id)).toEqual(getMeal());
+});
+
+test('an archived meal loads with the library, without its undo history', async () => {
+  const app = await launchApp();
+  const { meal, dispatchAction, getMeal } = startTimer(app.store);
+  meal.steps.forEach(({ id }) =>
+    dispatchAction({ type: 'completeStep', stepId: id }),
+  );
+  const sameDayApp = await restartApp(app);
+  expect(sameDayApp.store.get(undoableActionsAtom).size).toBe(1);
+
+  jest.setSystemTime(START_TIME + 72 * HOUR_MS);
+  const { store, services } = await restartApp(sameDayApp);
+  expect(store.get(mealsAtom).get(meal.id)).toEqual(getMeal());
+  expect([...services.storage.rows.keys()].join()).not.toContain('undoEntry');
+});
+
+describe('while the library loads', () => {
+  test('an alarm response completes', async () => {
+    const { services, rows, meal, stepId, endsAt } = await createStoredApp();
+    const { store } = await launchWithHeldLibrary(services);
+    await handleAlarmResponse(store, {
+      action: 'addMinute',
+      mealId: meal.id,
+      stepId,
+      at: endsAt,
+    });
+    expect(store.get(isLibraryLoadedAtom)).toBe(false);
+    expect(rows.get(`meal:${meal.id}`)).toContain(`"endsAt":${endsAt + 60000}`);
+  });
+
+  test('a saved recipe is not replaced by its stored version', async () => {
+    const { services, recipe } = await createStoredApp();
+    const { store, releaseLibrary } = await launchWithHeldLibrary(services);
+    store.set(saveRecipeAtom, { ...recipe, title: 'Edited' });
+    releaseLibrary();
+    await waitUntilIdle(store);
+    expect(store.get(recipesAtom).get(recipe.id)?.title).toBe('Edited');
+  });
+
+  test('deleting all data includes the recipes that are not loaded', async () => {
+    const { services, rows } = await createStoredApp(60);
+    const { store, releaseLibrary } = await launchWithHeldLibrary(services);
+    await store.set(deleteAllDataAtom);
+    releaseLibrary();
+    await waitUntilIdle(store);
+    expect(store.get(recipesAtom).size).toBe(0);
+    expect([...rows.keys()]).toEqual(['version']);
+  });
+});
