@@ -1,6 +1,7 @@
-import type { DescribedLine } from './describeLine';
-import { isSectionHeading } from './headings';
+import type { DescribedLine } from './describeLines';
+
 import { isChatText, startsWithAmount } from './lineKinds';
+import { NUMBER_WORDS } from './vocabulary';
 
 const ZONES = ['introduction', 'ingredients', 'steps', 'closing'] as const;
 export type Zone = (typeof ZONES)[number];
@@ -11,26 +12,34 @@ const BOUNDARY_COST = 1;
 const MID_BLOCK_COST = 3.5;
 /** Steps return to ingredients only in a recipe of several components. */
 const RETURN_COST = 7;
+const SECTION_RETURN_COST = 2;
+/** Few recipes have no ingredients. */
+const NO_INGREDIENTS_COST = 1.5;
+
+const AMOUNT_WORD = new RegExp(
+  `^(?:an?|half|${NUMBER_WORDS.replaceAll(' ', '|')}) `,
+  'i',
+);
 
 const weigh = (condition: boolean, weight: number) => (condition ? weight : 0);
 
 function scoreLine(line: DescribedLine): Record<Zone, number> {
   const { text, wordCount, isInstruction, isSentence } = line;
   const isNumbered = line.marker?.type === 'number';
-  if (
-    !isNumbered &&
-    (line.marker?.type === 'heading' || isSectionHeading(text))
-  ) {
-    // A section heading belongs with the lines below it; see getTransitionCost.
+  if (line.isSection) {
+    // A section heading belongs with the lines below it; see getBoundaryCost.
     return { introduction: 0, ingredients: 0.2, steps: 0.2, closing: 0 };
   }
-  const hasLeadingAmount = startsWithAmount(text);
+  const hasLeadingAmount =
+    startsWithAmount(text) || (line.hasAmount && AMOUNT_WORD.test(text));
   const isChat = !isNumbered && isChatText(text);
   const isProse = wordCount > 8 && !hasLeadingAmount;
   const uncertainty = weigh(line.checkReason !== undefined, -0.5);
   return {
     introduction:
-      uncertainty + weigh(isProse, 1) + weigh(isProse && !isInstruction, 1.5),
+      uncertainty +
+      weigh(isProse, 1) +
+      weigh(isProse && isSentence && !isInstruction, 1.5),
     ingredients:
       weigh(hasLeadingAmount, 2) +
       weigh(line.hasAmount, 1) +
@@ -40,7 +49,7 @@ function scoreLine(line: DescribedLine): Record<Zone, number> {
       weigh(wordCount <= 8, 0.5) +
       weigh(wordCount > 14, -1) +
       weigh(wordCount > 30, -2) +
-      weigh(isSentence, -1) +
+      weigh(isSentence && wordCount > 4, -1) +
       weigh(isInstruction, -2) +
       weigh(isChat, -2),
     steps:
@@ -54,14 +63,18 @@ function scoreLine(line: DescribedLine): Record<Zone, number> {
   };
 }
 
-function getTransitionCost(from: Zone, to: Zone, boundaryCost: number): number {
-  if (from === to) {
-    return 0;
-  }
+/** The cost, beyond the boundary's own, of changing zones at `line`. */
+function getTransitionCost(from: Zone, to: Zone, line: DescribedLine): number {
   if (from === 'steps' && to === 'ingredients') {
-    return boundaryCost + RETURN_COST;
+    if (line.isSection) {
+      return SECTION_RETURN_COST;
+    }
+    return line.followsBlankLine ? RETURN_COST : Infinity;
   }
-  return ZONES.indexOf(to) > ZONES.indexOf(from) ? boundaryCost : Infinity;
+  if (ZONES.indexOf(to) < ZONES.indexOf(from)) {
+    return Infinity;
+  }
+  return weigh(from === 'introduction' && to === 'steps', NO_INGREDIENTS_COST);
 }
 
 function getBoundaryCost(
@@ -71,10 +84,12 @@ function getBoundaryCost(
   if (!previousLine) {
     return 0;
   }
-  if (isSectionHeading(previousLine.text)) {
+  if (previousLine.isSection) {
     return MID_BLOCK_COST;
   }
   return line.followsBlankLine ||
+    line.followsNote ||
+    line.isSection ||
     line.marker?.style !== previousLine.marker?.style
     ? BOUNDARY_COST
     : MID_BLOCK_COST;
@@ -108,7 +123,10 @@ export function assignZones(
             previous.score +
             scores[zone] +
             (biases[zone] ?? -Infinity) -
-            getTransitionCost(previous.zone, zone, boundaryCost),
+            weigh(
+              previous.zone !== zone,
+              boundaryCost + getTransitionCost(previous.zone, zone, line),
+            ),
         })),
       ),
     );

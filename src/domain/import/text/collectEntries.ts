@@ -1,5 +1,5 @@
 import { foldText } from './cleanText';
-import type { DescribedLine } from './describeLine';
+import type { DescribedLine } from './describeLines';
 import type { LineGroup } from './groupLines';
 import { canNameSection, isSectionHeading, trimHeading } from './headings';
 import { isYieldStatement } from './parseServings';
@@ -17,6 +17,10 @@ interface ListContext {
   /** The kind of marker that the group's items have, or null for plain lines. */
   listType: 'number' | 'bullet' | null;
   isBetweenItems: boolean;
+  /** The last marked item above the line. */
+  lastItem?: DescribedLine;
+  /** The line is below the directions, and a note has come between. */
+  isAfterword: boolean;
 }
 
 function getListType({ lines }: LineGroup): ListContext['listType'] {
@@ -38,8 +42,7 @@ function namesSection(
   const precedesItem =
     !line.marker && !line.hasAmount && nextLine.marker?.type === listType;
   return (
-    line.marker?.type === 'heading' ||
-    isSectionHeading(line.text) ||
+    line.isSection ||
     (canNameSection(line.text) &&
       (precedesItem ||
         (nextLine.hasAmount && COMPONENT_NAME.test(foldText(line.text)))))
@@ -59,12 +62,22 @@ function getIngredientRole(
 }
 
 function getStepRole(line: DescribedLine, context: ListContext): Role {
-  const { listType, isBetweenItems } = context;
+  const { listType, isBetweenItems, lastItem, isAfterword } = context;
+  if (isAfterword && !line.checkReason) {
+    return 'note';
+  }
   if (listType === null || line.marker?.type === listType) {
     return 'entry';
   }
   // Anything between two items stays in the first, so the numbers match the source.
-  if (isBetweenItems || (line.isIndented && line.marker)) {
+  const isUnderLabel =
+    /\p{L}/u.test(lastItem?.marker?.style ?? '') && line.isInstruction;
+  const isAttached =
+    lastItem &&
+    (line.marker
+      ? line.isIndented
+      : !line.followsBlankLine && !line.isInstruction);
+  if (isBetweenItems || isUnderLabel || isAttached) {
     return 'continuation';
   }
   return line.isInstruction || line.checkReason || line.marker
@@ -82,6 +95,11 @@ export function collectEntries(group: LineGroup): {
   const itemFlags = lines.map(line => line.marker?.type === listType);
   const firstItemIndex = itemFlags.indexOf(true);
   const lastItemIndex = itemFlags.lastIndexOf(true);
+  const lastStepIndex =
+    lastItemIndex < 0
+      ? lines.map(line => line.isInstruction).lastIndexOf(true)
+      : lastItemIndex;
+  let isAfterword = false;
   const qualifier = headingLine?.heading?.qualifier ?? '';
   const getRole = zone === 'ingredients' ? getIngredientRole : getStepRole;
   const entries: DraftEntry[] = [];
@@ -92,7 +110,11 @@ export function collectEntries(group: LineGroup): {
       : undefined;
   let sectionLine = section ? headingLine : null;
   lines.forEach((line, index) => {
+    const isBelowSteps = lastStepIndex >= 0 && index > lastStepIndex;
+    isAfterword ||= isBelowSteps && line.followsNote;
     const context = {
+      isAfterword,
+      lastItem: isBelowSteps ? lines[lastItemIndex] : undefined,
       nextLine: lines[index + 1],
       listType,
       isBetweenItems: index > firstItemIndex && index < lastItemIndex,
@@ -100,6 +122,7 @@ export function collectEntries(group: LineGroup): {
     const role = namesSection(line, context)
       ? 'section'
       : getRole(line, context);
+    isAfterword ||= isBelowSteps && role === 'note';
     const previousEntry = sectionLine ? undefined : entries.at(-1);
     if (role === 'section') {
       section = trimHeading(line.text);

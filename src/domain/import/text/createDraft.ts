@@ -18,6 +18,9 @@ import { isPlainYield, isYieldStatement, parseServings } from './parseServings';
 import { readListMarker } from './readListMarker';
 import { splitNumberedText, splitParagraph } from './splitMethod';
 import type { DraftEntry, DraftSource, RecipePart } from './types';
+import { splitIngredientList } from './splitIngredientList';
+
+const MIN_INLINE_INGREDIENT_COUNT = 3;
 
 interface CleanEntry extends DraftEntry {
   isMarkedHeading: boolean;
@@ -85,11 +88,15 @@ function readEntries(
   });
 }
 
-function splitOneParagraphMethod(steps: DraftEntry[]): DraftEntry[] {
-  const [step] = steps;
-  return step && steps.length === 1 && !step.isNumbered
-    ? splitParagraph(step.text).map(text => ({ ...step, text }))
-    : steps;
+/** A list of one unnumbered entry is usually a whole list written as a paragraph. */
+function splitOnlyEntry(
+  entries: DraftEntry[],
+  splitText: (text: string) => string[],
+): DraftEntry[] {
+  const [entry] = entries;
+  return entry && entries.length === 1 && !entry.isNumbered
+    ? splitText(entry.text).map(text => ({ ...entry, text }))
+    : entries;
 }
 
 function shortenTitle(title: string): string {
@@ -124,8 +131,11 @@ export function createDraft(source: DraftSource): RecipeDraft {
   return assembleDraft({
     title,
     listedServings: parseServings(yieldText),
-    ingredients: readEntries(source.ingredients, 'ingredients'),
-    steps: splitOneParagraphMethod(readEntries(source.steps, 'steps')),
+    ingredients: splitOnlyEntry(
+      readEntries(source.ingredients, 'ingredients'),
+      text => splitIngredientList(text, MIN_INLINE_INGREDIENT_COUNT),
+    ),
+    steps: splitOnlyEntry(readEntries(source.steps, 'steps'), splitParagraph),
     notes: notes.filter(Boolean).join('\n'),
   });
 }

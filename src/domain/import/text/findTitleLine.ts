@@ -1,6 +1,6 @@
 import { findDurations } from '../../step';
 import { MAX_TITLE_LENGTH } from '../../limits';
-import type { DescribedLine } from './describeLine';
+import type { DescribedLine } from './describeLines';
 import { isSectionHeading } from './headings';
 import { isChatText, startsWithAmount } from './lineKinds';
 
@@ -49,6 +49,19 @@ function isRecipeBody(line: DescribedLine, nextLine?: DescribedLine): boolean {
   return isAmount || (isSectionHeading(text) && /^for /i.test(text));
 }
 
+/** True for a line such as "Olive oil" directly above an amount; a title there has more capitals. */
+function opensIngredientList(
+  line: DescribedLine,
+  nextLine?: DescribedLine,
+): boolean {
+  return (
+    nextLine?.kind === 'content' &&
+    nextLine.hasAmount &&
+    !nextLine.followsBlankLine &&
+    !/\p{Lu}.*\p{Lu}/u.test(line.text)
+  );
+}
+
 /** The title is the first short line above the ingredients that is not a greeting or metadata. */
 export function findTitleLine(
   lines: readonly DescribedLine[],
@@ -65,18 +78,11 @@ export function findTitleLine(
       break;
     }
     if (isTitleText(line) || line.marker?.type === 'heading') {
-      // After other text, a line directly above an amount is an ingredient such as "Olive oil".
-      const previousLine = lines[index - 1];
-      const nextLine = lines[index + 1];
-      const opensList =
-        fallbackLine &&
-        previousLine &&
-        line.followsBlankLine &&
-        nextLine?.hasAmount &&
-        !nextLine.followsBlankLine &&
-        nextLine.kind === 'content' &&
-        !isChatText(previousLine.text);
-      return opensList ? fallbackLine : line;
+      return fallbackLine &&
+        !isChatText(fallbackLine.text) &&
+        opensIngredientList(line, lines[index + 1])
+        ? fallbackLine
+        : line;
     }
     fallbackLine ??= line;
   }

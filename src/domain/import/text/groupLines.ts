@@ -1,5 +1,5 @@
 import { assignZones, type Zone, type ZoneBiases } from './assignZones';
-import type { DescribedLine } from './describeLine';
+import type { DescribedLine } from './describeLines';
 import type { RecipePart } from './types';
 
 /** Consecutive content lines of one zone. */
@@ -12,10 +12,26 @@ export interface LineGroup {
 
 type Block = Omit<LineGroup, 'zone'>;
 
+const getPart = (block: Block) => block.headingLine?.heading?.part;
+
 function splitBlocks(lines: readonly DescribedLine[]): Block[] {
   let block: Block = { headingLine: null, lines: [] };
   const blocks = [block];
+  let stepBlock = block;
+  let lastStepNumber = NaN;
   for (const line of lines) {
+    const { number = NaN } = line.marker ?? {};
+    if (getPart(block) !== 'notes') {
+      stepBlock = block;
+      lastStepNumber = number || lastStepNumber;
+    } else if (number === lastStepNumber + 1) {
+      // The numbering resumes after a tip in the middle of the directions.
+      block = { headingLine: stepBlock.headingLine, lines: [] };
+      blocks.push(block);
+      lastStepNumber = number;
+    } else if (number) {
+      lastStepNumber = NaN;
+    }
     if (line.heading) {
       block = { headingLine: line, lines: [] };
       blocks.push(block);
@@ -62,7 +78,7 @@ function getZoneRules(
 /** Divides the content lines into zones, by their headings and by what each line looks like. */
 export function groupLines(lines: readonly DescribedLine[]): LineGroup[] {
   const blocks = splitBlocks(lines);
-  const getPart = (block: Block) => block.headingLine?.heading?.part;
+
   const headedParts = new Set(
     blocks.filter(block => block.lines.length).map(getPart),
   );

@@ -1,3 +1,4 @@
+import { findDurations } from '../../step';
 import { countWords, endsSentence, foldText, isUpperCase } from './cleanText';
 import type { RecipePart } from './types';
 import {
@@ -44,7 +45,11 @@ export function readPartHeading(text: string): PartHeading | null {
   for (const [part, pattern] of HEADING_PATTERNS) {
     const match = pattern.exec(foldedHeading);
     const qualifier = heading.slice(match?.[0].length).replace(/^[ :]+/, '');
-    if (match && !(qualifier && endsSentence(text))) {
+    // "Process for 30 seconds" is an instruction.
+    if (
+      match &&
+      !(qualifier && (endsSentence(text) || findDurations(qualifier).length))
+    ) {
       return { part, qualifier };
     }
   }

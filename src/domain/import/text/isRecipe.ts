@@ -1,61 +1,75 @@
-import { parseStep } from '../../step';
-import type { DescribedLine } from './describeLine';
+import { findDurations, parseStep } from '../../step';
+import type { DescribedLine } from './describeLines';
+import type { LineGroup } from './groupLines';
 import { hasCookingWord, isChatText, startsWithAmount } from './lineKinds';
 import type { RecipeReading } from './readRecipeLines';
 
 const MAX_INGREDIENT_WORD_COUNT = 12;
 /** Enough steps to decide; the rest are not parsed twice. */
 const MAX_EXAMINED_STEP_COUNT = 30;
+/** This many cooking instructions are directions, whatever surrounds them. */
+const DECISIVE_STEP_COUNT = 3;
 
 const isAmountLine = (line: DescribedLine) =>
-  line.hasAmount &&
-  line.wordCount <= MAX_INGREDIENT_WORD_COUNT &&
   (line.hasUnit || startsWithAmount(line.text)) &&
+  line.wordCount <= MAX_INGREDIENT_WORD_COUNT &&
   !isChatText(line.text);
 
-/** Excludes the imperatives of other texts, such as "Enter your password". */
-function isCookingStep(line: DescribedLine): boolean {
-  if (!line.isInstruction || isChatText(line.text)) {
-    return false;
+/** 0 for the imperatives of other texts, such as "Press the button for 10 seconds". */
+function countCookingSigns({ text, isInstruction }: DescribedLine): number {
+  if (!isInstruction || isChatText(text)) {
+    return 0;
   }
-  return parseStep(line.text).usesHeat || hasCookingWord(line.text);
+  const signCount =
+    Number(parseStep(text).usesHeat) + Number(hasCookingWord(text));
+  return signCount && signCount + Number(findDurations(text).length > 0);
+}
+
+function selectZone(
+  groups: readonly LineGroup[],
+  zone: 'ingredients' | 'steps',
+) {
+  const zoneGroups = groups.filter(group => group.zone === zone);
+  return {
+    lines: zoneGroups.flatMap(group => group.lines),
+    hasHeading: zoneGroups.some(
+      group => group.headingLine?.heading?.part === zone,
+    ),
+  };
 }
 
 /** True when the text is a recipe, or clearly the ingredients or the directions of one. */
-export function isRecipe({ source, lines, groups }: RecipeReading): boolean {
-  const [ingredientLines = [], stepLines = []] = ['ingredients', 'steps'].map(
-    zone =>
-      groups.filter(group => group.zone === zone).flatMap(group => group.lines),
-  );
-  const hasHeading = (part: string) =>
-    groups.some(
-      group => group.zone === part && group.headingLine?.heading?.part === part,
-    );
-  const amountCount = ingredientLines.filter(isAmountLine).length;
-  const unitCount = ingredientLines.filter(
-    line => line.hasUnit && isAmountLine(line),
-  ).length;
-  const examinedLines = stepLines.slice(0, MAX_EXAMINED_STEP_COUNT);
-  const cookingStepCount = examinedLines.filter(isCookingStep).length;
-  const hasIngredientList =
-    (hasHeading('ingredients') &&
-      (amountCount > 0 ||
-        hasHeading('steps') ||
-        cookingStepCount > 0 ||
-        ingredientLines.length * 2 >= lines.length)) ||
-    (unitCount >= 2 && amountCount * 4 >= ingredientLines.length) ||
-    (unitCount >= 1 &&
-      amountCount >= 2 &&
-      amountCount * 2 >= ingredientLines.length);
-  const hasDirections =
-    cookingStepCount > 0 &&
-    (hasHeading('steps') ||
-      amountCount * 4 > ingredientLines.length ||
-      (cookingStepCount * 3 >= examinedLines.length &&
-        (cookingStepCount >= 3 ||
-          (stepLines.length + ingredientLines.length) * 3 >= lines.length)));
+export function isRecipe({ lines, groups }: RecipeReading): boolean {
+  const ingredients = selectZone(groups, 'ingredients');
+  const steps = selectZone(groups, 'steps');
+  const amountLines = ingredients.lines.filter(isAmountLine);
+  const unitCount = amountLines.filter(line => line.hasUnit).length;
+  const amountShare = amountLines.length / ingredients.lines.length;
+  const bodyShare =
+    (ingredients.lines.length + steps.lines.length) / lines.length;
+  const hasIngredientList = ingredients.hasHeading
+    ? amountLines.length > 0 || steps.lines.length > 0 || bodyShare >= 1 / 2
+    : (unitCount >= 2 && amountShare >= 1 / 4) ||
+      (unitCount >= 1 && amountLines.length >= 2 && amountShare >= 1 / 2);
+  if (hasIngredientList) {
+    return true;
+  }
+  const signCounts = steps.lines
+    .slice(0, MAX_EXAMINED_STEP_COUNT)
+    .map(countCookingSigns);
+  const cookingStepCount = signCounts.filter(Boolean).length;
+  const cookingShare = cookingStepCount / signCounts.length;
+  if (steps.hasHeading || amountShare > 1 / 4) {
+    return cookingStepCount > 0;
+  }
+  if (cookingStepCount >= DECISIVE_STEP_COUNT) {
+    return cookingShare >= 1 / 5;
+  }
+  const evidenceCount =
+    signCounts.reduce((total, count) => total + count, 0) +
+    Number(ingredients.lines.length >= 2);
+  const minCookingShare = ingredients.lines.length >= 2 ? 1 / 4 : 1 / 2;
   return (
-    (hasIngredientList && source.ingredients.length > 0) ||
-    (hasDirections && source.steps.length > 0)
+    evidenceCount >= 2 && cookingShare >= minCookingShare && bodyShare >= 1 / 3
   );
 }

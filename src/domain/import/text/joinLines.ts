@@ -53,9 +53,6 @@ function isStandalone({ previousLine, line }: JoinContext): boolean {
     !endsSentence(previousLine.text);
   const isHeading =
     readPartHeading(line.text) !== null && !line.text.endsWith('.');
-  if (previousLine.isFullWidth && isListItem(previousLine) === false) {
-    return !isMidSentence && (isHeading || isYieldStatement(line.text));
-  }
   return (
     !isMidSentence &&
     (isHeading ||

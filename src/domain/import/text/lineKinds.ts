@@ -5,6 +5,7 @@ import {
   GREETINGS,
   INTERFACE_PHRASES,
   PROMOTION_PHRASES,
+  SIGN_OFFS,
   TEXT_LABELS,
 } from './vocabulary';
 
@@ -18,13 +19,14 @@ const NOTE = new RegExp(
     '^cook ?: ?\\d',
     `^(?:${TEXT_LABELS}) ?:`,
     `^(?:${INTERFACE_PHRASES}|${FIGURE_LABELS})[ :]*$`,
-    `\\b(?:${PROMOTION_PHRASES})\\b`,
+    `^(?:${SIGN_OFFS})[ .!]*$`,
     '^[#@]\\p{L}',
     '^\\(?\\d{1,2}:\\d\\d\\b',
     '^\\d+ ?k?cal(?:ories)?\\b',
   ].join('|'),
   'u',
 );
+const PROMOTION = new RegExp(`\\b(?:${PROMOTION_PHRASES})\\b`, 'i');
 const GREETING = new RegExp(`^(?:${GREETINGS})\\b`);
 const COOKING_WORD = new RegExp(`\\b(?:${COOKING_STEMS})`, 'i');
 
@@ -47,7 +49,9 @@ export function isNoteText(text: string): boolean {
     !startsWithAmount(text) &&
     !/\(https?:/i.test(text) &&
     countWords(text) <= MAX_LINK_LINE_WORD_COUNT;
-  return isLink || NOTE.test(foldStart(text));
+  const isPromotion =
+    PROMOTION.test(text) && !startsWithAmount(text) && !hasCookingWord(text);
+  return isLink || isPromotion || NOTE.test(foldStart(text));
 }
 
 /** True when `text` opens the way a message to a person does. */

@@ -1,14 +1,17 @@
-import { removeEmoji } from './cleanText';
+import { EMOJI_PATTERN, removeEmoji } from './cleanText';
 import { collectEntries } from './collectEntries';
-import { describeLine, type DescribedLine } from './describeLine';
+import { describeLines, type DescribedLine } from './describeLines';
 import { findTitleLine } from './findTitleLine';
 import { groupLines, type LineGroup } from './groupLines';
 import { joinFragments, joinWrappedLines } from './joinLines';
-import { isYieldStatement, parseServings } from './parseServings';
+import { findYield } from './findYield';
 import { readLines } from './readLines';
 import { splitInlineLists } from './splitInlineLists';
 import { splitSentences } from './splitMethod';
 import type { DraftSource, SourceLine } from './types';
+
+const MAX_TITLE_WORD_COUNT = 8;
+const TITLE_END = new RegExp(EMOJI_PATTERN, 'u');
 
 export interface RecipeReading {
   source: DraftSource;
@@ -22,20 +25,12 @@ function formatNotes(lines: readonly DescribedLine[]): string {
     .join('\n');
 }
 
-/** The yield is a line of its own, or the end of a title or heading: "Ingredients (serves 4)". */
-function findYield(lines: readonly DescribedLine[], title: string) {
-  const yieldLines = lines.filter(line => line.kind === 'yield');
-  const line =
-    yieldLines.find(({ text }) => parseServings(text) !== null) ??
-    yieldLines[0];
-  const qualifiers = [
-    /\([^()]*\)$/.exec(title)?.[0] ?? '',
-    ...lines.map(({ heading }) => heading?.qualifier ?? ''),
-  ];
-  const qualifier = qualifiers.find(
-    text => isYieldStatement(text) || /^\(?for \d+\)?$/i.test(text),
-  );
-  return { line, text: line?.text ?? qualifier };
+/** A caption's first line runs on after the dish's name; the name ends at an emoji or a period. */
+function readTitle({ text, wordCount }: DescribedLine): string {
+  const [phrase = text] = text.split(TITLE_END, 1);
+  const title =
+    wordCount > MAX_TITLE_WORD_COUNT ? splitSentences(phrase)[0] : text;
+  return removeEmoji(title ?? text);
 }
 
 /** Sorts every line into a field of the recipe. A line that fits no other field goes to the notes. */
@@ -43,21 +38,17 @@ export function readRecipeLines(
   sourceLines: readonly SourceLine[],
 ): RecipeReading {
   const textLines = readLines(splitInlineLists(sourceLines));
-  const lines = joinFragments(joinWrappedLines(textLines)).map(describeLine);
+  const lines = describeLines(joinFragments(joinWrappedLines(textLines)));
   const titleLine = findTitleLine(lines);
   const titleIndex = titleLine ? lines.indexOf(titleLine) : -1;
   const groups = groupLines(lines.slice(titleIndex + 1));
   const [ingredients = [], steps = []] = ['ingredients', 'steps'].map(zone =>
     groups.filter(group => group.zone === zone).map(collectEntries),
   );
-  const titleText = removeEmoji(titleLine?.text ?? '');
-  const isProseTitle =
-    titleLine?.isSentence ||
-    (titleLine?.wordCount !== undefined && titleLine.wordCount > 15);
-  const title = (isProseTitle && splitSentences(titleText)[0]) || titleText;
-  const recipeYield = findYield(lines, title);
+  const title = titleLine ? readTitle(titleLine) : '';
+  const recipeYield = findYield(lines);
   const usedLines = new Set([
-    title === titleText ? titleLine : null,
+    title === removeEmoji(titleLine?.text ?? '') ? titleLine : null,
     recipeYield.line,
     ...[...ingredients, ...steps].flatMap(list => list.usedLines),
   ]);

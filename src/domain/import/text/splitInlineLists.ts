@@ -3,47 +3,46 @@ import { readPartHeading } from './headings';
 import { isYieldStatement } from './parseServings';
 import { splitNumberedText, splitSentences } from './splitMethod';
 import type { RecipePart, SourceLine } from './types';
+import { splitIngredientList } from './splitIngredientList';
 
 // Captions lose their line breaks, so a whole recipe may arrive as one line.
 
 const LABEL = /(?:[\p{L}'’]{1,20} ){0,3}[\p{L}'’]{1,20} ?:(?!\/)/gu;
 const TRAILING_HASHTAGS = / #\p{L}[\p{L}\d_]*(?: ?#[\p{L}\d_]+)* *$/u;
 const MAX_HASHTAG_LENGTH = 600;
-const ITEM_SEPARATORS = [
-  /[•·▪◦▢|;]/,
-  new RegExp(EMOJI_PATTERN, 'u'),
-  / [-–*] ?(?=\S)(?<!\d [-–] ?)/,
-  / {2}/,
-];
-/** A comma between items; not in "1,5", in parentheses or before "finely chopped". */
-const ITEM_COMMA =
-  /, (?![^(),]{0,60}\))(?!(?:\w+ly )?\w{2,20}ed(?:$|[,.])|to taste|optional|beaten|plus |at room|cut )/;
-const SPACE_BEFORE_AMOUNT =
-  /(?<=\p{L}{3}|\))(?<!\b(?:about|plus|into|and)) (?=[\d½¼¾⅓⅔])/u;
-
-function splitIngredientList(text: string): string[] {
-  const separator = [...ITEM_SEPARATORS, ITEM_COMMA, SPACE_BEFORE_AMOUNT].find(
-    pattern => text.split(pattern).filter(hasContent).length > 1,
-  );
-  return (separator ? text.split(separator) : [text]).filter(hasContent);
-}
+const LOOKAHEAD_LENGTH = 20;
+const MIN_ITEM_COUNT = 2;
+const MAX_CAPTION_LINE_COUNT = 2;
+/** The start of "1 cup rice, 2 cups water", after a title. */
+const UNHEADED_LIST = new RegExp(
+  `(?<=^|(?:[.!:]|${EMOJI_PATTERN}) ?)\\p{N}[^,.!]{2,50}, \\p{N}`,
+  'u',
+);
 
 function splitPartText(text: string, part: RecipePart | null): string[] {
   if (part !== 'ingredients') {
     return splitNumberedText(text);
   }
   const [list = '', ...sentences] = splitSentences(text);
-  return [...splitIngredientList(list.replace(/\.$/, '')), sentences.join(' ')];
+  return [
+    ...splitIngredientList(list.replace(/\.$/, ''), MIN_ITEM_COUNT),
+    sentences.join(' '),
+  ];
 }
 
 /** The longest run of words at the end of `label` that heads ingredients or steps. */
-function findHeading(label: string, isAtLineStart: boolean) {
+function findHeading(label: string, followingText: string) {
   const words = label.split(' ');
   for (let index = 0; index < words.length; index += 1) {
     const text = words.slice(index).join(' ');
     const part = readPartHeading(text)?.part;
-    const isProminent = (isAtLineStart && index === 0) || /^\p{Lu}/u.test(text);
-    if (part && part !== 'notes' && (isProminent || part === 'ingredients')) {
+    // Mid-sentence, as in "Mix the ingredients: stir well", the word heads nothing.
+    const isHeading =
+      index === 0 ||
+      (part === 'ingredients'
+        ? /\p{N}/u.test(followingText)
+        : /^\p{Lu}/u.test(text));
+    if (part && part !== 'notes' && isHeading) {
       return { text, part };
     }
   }
@@ -55,12 +54,12 @@ function splitAtHeadings(text: string, seenParts: Set<RecipePart>): string[] {
   let part: RecipePart | null = null;
   let startIndex = 0;
   for (const match of text.includes(':') ? text.matchAll(LABEL) : []) {
-    const isAtLineStart = !/[\p{L}\d]/u.test(
-      text.slice(0, Math.min(match.index, 20)),
+    const endIndex = match.index + match[0].length;
+    const heading = findHeading(
+      match[0],
+      text.slice(endIndex, endIndex + LOOKAHEAD_LENGTH),
     );
-    const heading = findHeading(match[0], isAtLineStart);
-    if (heading && !seenParts.has(heading.part) && heading.part !== part) {
-      const endIndex = match.index + match[0].length;
+    if (heading && !seenParts.has(heading.part)) {
       const precedingText = text.slice(
         startIndex,
         endIndex - heading.text.length,
@@ -76,6 +75,16 @@ function splitAtHeadings(text: string, seenParts: Set<RecipePart>): string[] {
         hasContent,
       )
     : [text];
+}
+
+function splitAtUnheadedList(text: string): string[] {
+  const index = text.search(UNHEADED_LIST);
+  return index < 0
+    ? [text]
+    : [
+        text.slice(0, index),
+        ...splitPartText(text.slice(index), 'ingredients'),
+      ];
 }
 
 function splitAtHashtags(text: string): string[] {
@@ -97,9 +106,15 @@ export function splitInlineLists(lines: readonly SourceLine[]): SourceLine[] {
   const seenParts = new Set(
     lines.flatMap(({ text }) => readPartHeading(text.trim())?.part ?? []),
   );
+  const isCaption =
+    lines.filter(line => hasContent(line.text)).length <=
+    MAX_CAPTION_LINE_COUNT;
   return lines.flatMap(line => {
     const texts = splitAtHashtags(line.text)
       .flatMap(text => splitAtHeadings(text, seenParts))
+      .flatMap(text =>
+        isCaption && seenParts.size === 0 ? splitAtUnheadedList(text) : text,
+      )
       .flatMap(splitAtYield);
     return texts.map((text, index) => ({
       ...line,

@@ -28,7 +28,7 @@ export const SECTION_PREFIXES =
   'for|to make|to serve|to finish|to garnish|to decorate|fur|pour (?:la|le|les)|para|per|voor|til|till';
 
 export const SERVING_PREFIXES =
-  'serves|servings?(?:\\(s\\))?|number of servings|yields?|makes|feeds|portions?|' +
+  'serves|servings?(?:\\(s\\))?|number of servings|yields?|makes|feeds|portions|portion(?=:)|' +
   'portionen|ergibt|personnes|porciones|raciones|rinde|porzioni|dosi|porcoes|rendimento|porties|portioner|porcje';
 
 export const SERVING_NOUNS =
@@ -77,6 +77,10 @@ export const PROMOTION_PHRASES =
   'subscribe|follow (?:me|us|for more)|link in (?:my )?bio|tag (?:me|us|a friend)|save this (?:recipe|post|for)|' +
   'comment below|let me know|in the comments|leave a (?:comment|review|rating)|did you make this|thanks for watching|' +
   'affiliate|sponsored|all rights reserved|(?:adapted|originally published) (?:from|at|on|in)|recipe (?:by|from)';
+
+/** Whole lines that close a recipe. */
+export const SIGN_OFFS =
+  '(?:enjoy|bon appetit|guten appetit|buon appetito|buen provecho|happy (?:baking|cooking))|love,.{0,20}|xoxo';
 
 export const GREETINGS =
   "hi|hey|hello|dear|ok|okay|omg|lol|thanks|thank you|sure|here(?:'s| is| you go)|i|i'm|i've|you|we|this is|fwd|sent from";

@@ -1,35 +1,48 @@
 import { parseIngredient } from '../../amount';
 import { isInstructionText } from '../../step';
 import { countWords, endsSentence } from './cleanText';
-import { readPartHeading, type PartHeading } from './headings';
+import {
+  isSectionHeading,
+  readPartHeading,
+  type PartHeading,
+} from './headings';
 import { isNoteText, startsWithAmount } from './lineKinds';
 import { isYieldStatement } from './parseServings';
 import type { TextLine } from './types';
 
 const MAX_INGREDIENT_LENGTH = 200;
+const MAX_YIELD_WORD_COUNT = 20;
 
 export interface DescribedLine extends TextLine {
   kind: 'content' | 'yield' | 'note';
   heading: PartHeading | null;
+  /** Words in parentheses are not counted. */
   wordCount: number;
   hasAmount: boolean;
   /** The amount has a unit, as in "2 cups" and unlike "2 eggs". */
   hasUnit: boolean;
   isInstruction: boolean;
   isSentence: boolean;
+  /** The line names a section by its markup or wording. */
+  isSection: boolean;
+  /** The line before is a note or the yield, which often ends the directions. */
+  followsNote: boolean;
 }
 
 function getKind({ text, marker }: TextLine): DescribedLine['kind'] {
   if (marker?.type === 'number') {
     return 'content';
   }
-  if (isYieldStatement(text)) {
+  if (countWords(text) <= MAX_YIELD_WORD_COUNT && isYieldStatement(text)) {
     return 'yield';
   }
   return isNoteText(text) ? 'note' : 'content';
 }
 
-export function describeLine(line: TextLine): DescribedLine {
+function describeLine(
+  line: TextLine,
+  previousLine?: DescribedLine,
+): DescribedLine {
   const { text, marker } = line;
   const isInstruction = !startsWithAmount(text) && isInstructionText(text);
   const amount =
@@ -41,10 +54,22 @@ export function describeLine(line: TextLine): DescribedLine {
     ...line,
     kind: getKind(line),
     heading: marker?.type === 'number' ? null : readPartHeading(text),
-    wordCount: countWords(text),
+    wordCount: countWords(text.replace(/ \([^()]*\)/g, '')),
     hasAmount: hasUnit || Boolean(amount?.quantity) || startsWithAmount(text),
     hasUnit,
     isInstruction,
     isSentence: endsSentence(text),
+    isSection:
+      marker?.type === 'heading' ||
+      (marker?.type !== 'number' && isSectionHeading(text)),
+    followsNote: previousLine !== undefined && previousLine.kind !== 'content',
   };
+}
+
+export function describeLines(lines: readonly TextLine[]): DescribedLine[] {
+  const describedLines: DescribedLine[] = [];
+  for (const line of lines) {
+    describedLines.push(describeLine(line, describedLines.at(-1)));
+  }
+  return describedLines;
 }
