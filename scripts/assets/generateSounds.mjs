@@ -78,6 +78,7 @@ function encodeWav(pcm) {
 for (const [name, score] of Object.entries(SOUND_SCORES)) {
   const loop = synthesizeLoop(score);
   writeOutputFile(`assets/sounds/${name}.wav`, encodeWav(loop));
+  writeOutputFile(`android/app/src/main/res/raw/${name}.wav`, encodeWav(loop));
   writeOutputFile(
     `ios/Suppertide/Sounds/${name}_alarm.wav`,
     encodeWav(Buffer.concat(Array(IOS_LOOP_COUNT).fill(loop))),

@@ -1,0 +1,4 @@
+<resources>
+  <color name="background">#0A0A0A</color>
+  <color name="primary">#FF7B75</color>
+</resources>
