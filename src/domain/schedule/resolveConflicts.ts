@@ -1,41 +1,47 @@
 import { MINUTE_MS, type Timestamp } from '../time';
-import { findConflicts } from './conflicts';
+import { type Conflict, findConflicts } from './conflicts';
 import { setServeAt } from './meal';
 import { getDishSteps, getServeTime, getStartTime, moveStep } from './plan';
+import { createDishModel } from './resolve/dishModel';
+import { findShifts } from './resolve/search';
 import type { Meal } from './types';
 
-/** Moves whole dishes earlier, one at a time, until each fits beside the previous ones. */
+/** The length of each conflict times its number of steps, summed. */
+function getSeverity(conflicts: Conflict[]): number {
+  return conflicts.reduce(
+    (total, { start, end, entries }) => total + (end - start) * entries.length,
+    0,
+  );
+}
+
+/**
+ * Moves pending steps earlier, never before `now`, to remove conflicts with the
+ * least waiting. Returns `meal` itself when no move reduces its conflicts.
+ */
 export function resolveConflicts(meal: Meal, now: Timestamp): Meal {
-  let placed: Meal = { ...meal, steps: [] };
-  for (const dish of meal.dishes) {
-    const steps = getDishSteps(meal, dish);
-    const shift = (shiftMs: number) => ({
-      ...placed,
-      steps: [
-        ...placed.steps,
-        ...steps.map(step => moveStep(step, step.plannedStart - shiftMs)),
-      ],
-    });
-    const limitMs = steps.every(step => step.state === 'pending')
-      ? Math.min(...steps.map(step => step.plannedStart)) - now
-      : 0;
-    let shiftMs = 0;
-    for (;;) {
-      const conflict = findConflicts(shift(shiftMs)).find(({ entries }) =>
-        entries.some(entry => entry.dish === dish),
-      );
-      if (!conflict || shiftMs > limitMs) {
-        break;
-      }
-      shiftMs += conflict.end - conflict.start;
-    }
-    placed = shift(shiftMs > limitMs ? 0 : shiftMs);
+  const severity = getSeverity(findConflicts(meal));
+  if (severity === 0) {
+    return meal;
   }
-  return placed.steps.some((step, index) => step !== meal.steps[index])
-    ? placed
+  const dishSteps = meal.dishes.map(dish => getDishSteps(meal, dish));
+  const shifts = findShifts({
+    dishes: dishSteps.map(steps =>
+      createDishModel(steps, getServeTime(meal), now),
+    ),
+    capacities: { hands: meal.cookCount, ovens: meal.ovenCount },
+  });
+  const steps = shifts.flatMap((dishShifts, dishIndex) =>
+    dishSteps[dishIndex]!.map((step, index) =>
+      moveStep(step, step.plannedStart - dishShifts[index]! * MINUTE_MS),
+    ),
+  );
+  const resolvedMeal = { ...meal, steps };
+  return getSeverity(findConflicts(resolvedMeal)) < severity
+    ? resolvedMeal
     : meal;
 }
 
+/** Resolves every conflict of a meal with no started step, serving later if it would start before `now`. */
 export function resolveConflictsWithDelay(meal: Meal, now: Timestamp): Meal {
   if (meal.steps.some(step => step.state !== 'pending')) {
     return meal;

@@ -24,16 +24,24 @@ export function getTemperaturesF(steps: readonly ScheduledStep[]): number[] {
   return [...new Set(temperaturesF)].sort((left, right) => left - right);
 }
 
-function countOvens(steps: readonly ScheduledStep[]): number {
+/** The fewest ovens that can hold all of `temperaturesF` at once. */
+export function countOvens(temperaturesF: readonly number[]): number {
   let ovenCount = 0;
   let limitF = -Infinity;
-  for (const temperatureF of getTemperaturesF(steps)) {
-    if (temperatureF > limitF) {
-      ovenCount += 1;
-      limitF = temperatureF + OVEN_TOLERANCE_F;
+  for (;;) {
+    let lowestF = Infinity;
+    for (let index = 0; index < temperaturesF.length; index += 1) {
+      const temperatureF = temperaturesF[index]!;
+      if (temperatureF > limitF && temperatureF < lowestF) {
+        lowestF = temperatureF;
+      }
     }
+    if (lowestF === Infinity) {
+      return ovenCount;
+    }
+    ovenCount += 1;
+    limitF = lowestF + OVEN_TOLERANCE_F;
   }
-  return ovenCount;
 }
 
 /** Whether simultaneous `steps` exceed `capacity`. What one dish needs by itself is no conflict. */
@@ -49,11 +57,14 @@ export function exceedsCapacity(
   if (kind === 'hands') {
     return recipeIds.length > capacity;
   }
-  const ovenCount = countOvens(steps);
+  const ovenCount = countOvens(getTemperaturesF(steps));
   return (
     ovenCount > capacity &&
     recipeIds.every(
-      id => countOvens(steps.filter(step => step.recipeId === id)) < ovenCount,
+      id =>
+        countOvens(
+          getTemperaturesF(steps.filter(step => step.recipeId === id)),
+        ) < ovenCount,
     )
   );
 }
