@@ -1,8 +1,7 @@
-export type JsonObject = Record<string, unknown>;
+import { isJsonObject } from '../import/page/json';
 
-export function isJsonObject(value: unknown): value is JsonObject {
-  return typeof value === 'object' && value !== null && !Array.isArray(value);
-}
+export { isJsonObject };
+export type { JsonObject } from '../import/page/json';
 
 /** A trimmed string or a non-zero number as text; otherwise empty. Exports use 0 for "unset". */
 export function readText(value: unknown): string {

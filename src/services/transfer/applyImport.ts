@@ -22,7 +22,7 @@ const BATCH_SIZE = 50;
 export interface ImportTarget {
   imageStore: Pick<ImageStore, 'writeImage' | 'deleteImage'>;
   clock: Clock;
-  /** Must reject only when it has kept none of `rows`, because their images are then deleted. */
+  /** A rejection ends the import. The images of `rows` are kept, because the store may retry the write. */
   addBatch(rows: LibraryRows): Promise<void>;
   restoreSettings(settings: Settings): Promise<void> | void;
 }
@@ -79,8 +79,8 @@ export async function applyImport(
     groceryItems = [],
   }: Partial<LibraryRows>) {
     await task.checkCancellation();
-    await target.addBatch({ recipes, meals, groceryItems });
     uncommittedImageNames = [];
+    await target.addBatch({ recipes, meals, groceryItems });
     result.recipeCount += recipes.length;
     result.mealCount += meals.length;
     result.groceryItemCount += groceryItems.length;

@@ -1,4 +1,4 @@
-import { format } from 'date-fns/format';
+import { lightFormat } from 'date-fns/lightFormat';
 import { strToU8 } from 'fflate';
 
 import { MAX_IMPORT_RECIPE_COUNT } from '../../domain/limits';
@@ -107,7 +107,10 @@ export async function createBackup(
   if (data.recipes.length > MAX_IMPORT_RECIPE_COUNT) {
     return { status: 'failed', reason: 'tooLarge' };
   }
-  const fileName = `Suppertide-backup-${format(options.now, 'yyyy-MM-dd')}.zip`;
+  const fileName = `Suppertide-backup-${lightFormat(
+    options.now,
+    'yyyy-MM-dd',
+  )}.zip`;
   let file: WritableFile | undefined;
   try {
     file = await services.files.createFile(fileName, 'application/zip');

@@ -11,7 +11,7 @@ import {
   readGzip,
   readZipEntry,
 } from './archive/readEntry';
-import { readZipDirectory } from './archive/zipDirectory';
+import { readZipDirectory, type ZipEntry } from './archive/zipDirectory';
 import { EntryError, getEntryFailure } from './errors';
 import type { ReadTask } from './task';
 import type { ReadBytes, UnreadableEntry } from './types';
@@ -29,24 +29,42 @@ interface DocumentVisitor {
   addUnreadableEntry(entry: UnreadableEntry): void;
 }
 
+/** The part of the whole file that an entry occupies, as fractions. */
+interface ProgressRange {
+  start: number;
+  length: number;
+}
+
 const SIGNATURE_BYTES = 2;
+const JSON_PREFIX_BYTES = 1024;
+
+function getProgressRange(
+  entry: ZipEntry,
+  source: ByteSource,
+  { start, length }: ProgressRange = { start: 0, length: 1 },
+): ProgressRange {
+  return {
+    start: start + length * Math.min(1, entry.headerOffset / source.size),
+    length: (length * entry.compressedSize) / source.size,
+  };
+}
 
 async function parseJson(bytes: Uint8Array, task: ReadTask): Promise<unknown> {
-  const text = strFromU8(isGzip(bytes) ? await readGzip(bytes, task) : bytes);
-  if (!/^\s*[[{]/.test(text)) {
+  const json = isGzip(bytes) ? await readGzip(bytes, task) : bytes;
+  if (!/^\s*[[{]/.test(strFromU8(json.subarray(0, JSON_PREFIX_BYTES)))) {
     throw new EntryError(
       'unsupported',
       'Document is not a JSON object or array',
     );
   }
-  return JSON.parse(text);
+  return JSON.parse(strFromU8(json));
 }
 
 async function visitArchive(
   source: ByteSource,
   visitor: DocumentVisitor,
   task: ReadTask,
-  isNested: boolean,
+  parentRange?: ProgressRange,
 ): Promise<void> {
   const entries = await readZipDirectory(source, task);
   const entriesByName = new Map(entries.map(entry => [entry.name, entry]));
@@ -56,8 +74,8 @@ async function visitArchive(
     await task.checkCancellation();
     const { name } = entry;
     const kind = getEntryKind(name);
-    const start = entry.headerOffset / source.size;
-    task.reportProgress(start);
+    const range = getProgressRange(entry, source, parentRange);
+    task.reportProgress(range.start);
     try {
       if (kind === 'document') {
         await visitor.visitDocument({
@@ -72,19 +90,9 @@ async function visitArchive(
               : undefined;
           },
         });
-      } else if (kind === 'archive' && !isNested) {
-        const share = entry.compressedSize / source.size;
-        const nestedTask = {
-          ...task,
-          reportProgress: (fraction: number) =>
-            task.reportProgress(start + fraction * share),
-        };
-        await visitArchive(
-          await openZipEntry(source, entry, task),
-          visitor,
-          nestedTask,
-          true,
-        );
+      } else if (kind === 'archive' && !parentRange) {
+        const nested = await openZipEntry(source, entry, task);
+        await visitArchive(nested, visitor, task, range);
       } else if (kind === 'archive' || kind === 'other') {
         visitor.addUnreadableEntry({ name, reason: 'unsupported' });
       }
@@ -103,7 +111,7 @@ export async function visitDocuments(
   const source = createFileSource(file);
   try {
     if (isZip(await source.readRange(0, SIGNATURE_BYTES, task))) {
-      await visitArchive(source, visitor, task, false);
+      await visitArchive(source, visitor, task);
     } else {
       assertEntrySize(source.size);
       await visitor.visitDocument({

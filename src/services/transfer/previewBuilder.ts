@@ -1,8 +1,5 @@
 import { getVideoSite } from '../../domain/import/link';
-import {
-  MAX_IMPORT_RECIPE_COUNT,
-  MAX_SOURCE_IMAGE_COUNT,
-} from '../../domain/limits';
+import { MAX_IMPORT_RECIPE_COUNT } from '../../domain/limits';
 import { createRecipe } from '../../domain/recipe/createRecipe';
 import type { Recipe } from '../../domain/recipe/types';
 import { DEFAULT_SETTINGS, type Settings } from '../../domain/settings';
@@ -11,20 +8,23 @@ import {
   type BackupContent,
   createColorSequence,
   createExternalDraft,
-  type ExternalRecipe,
   getBaseName,
-  getSiblingName,
   getSourceUrl,
   type ImportFormat,
   type LibraryData,
-  listImageNames,
 } from '../../domain/transfer';
 import type { ImportDocument } from './documents';
 import { createDuplicateFilter } from './duplicateFilter';
 import { RefusalError } from './errors';
-import { createImageReaders } from './externalImages';
+import {
+  findBackupImages,
+  findExternalImages,
+  type LocatedRecipe,
+  MAX_RETAINED_LENGTH,
+  type RecipeImages,
+} from './imageReaders';
 import type { ReadTask } from './task';
-import type { ImportPreview, PendingRecipe, ReadBytes } from './types';
+import type { ImportPreview } from './types';
 
 export interface RecipeContext {
   now: Timestamp;
@@ -57,6 +57,7 @@ export function createPreviewBuilder(
     unreadableEntries: [],
   };
   const filter = createDuplicateFilter(existingData, task);
+  const retentionBudget = { length: MAX_RETAINED_LENGTH };
   const getNextColor = createColorSequence(
     existingData.recipes.map(recipe => recipe.color),
   );
@@ -67,8 +68,16 @@ export function createPreviewBuilder(
     }
   }
 
-  function addRecipe(pending: PendingRecipe) {
-    if (preview.recipes.push(pending) > MAX_IMPORT_RECIPE_COUNT) {
+  function addRecipe(
+    recipe: Recipe,
+    format: ImportFormat,
+    { imageReaders, unreadableEntries }: RecipeImages,
+  ) {
+    unreadableEntries.forEach(entry => preview.unreadableEntries.push(entry));
+    if (
+      preview.recipes.push({ recipe, format, imageReaders }) >
+      MAX_IMPORT_RECIPE_COUNT
+    ) {
       throw new RefusalError(
         'tooLarge',
         `Recipe count exceeds ${MAX_IMPORT_RECIPE_COUNT}`,
@@ -76,25 +85,18 @@ export function createPreviewBuilder(
     }
   }
 
-  function addBackupRecipe(recipe: Recipe, document: ImportDocument) {
-    const imageReaders = new Map<string, ReadBytes>();
-    for (const name of listImageNames(recipe)) {
-      const readImage = document.findImage(name);
-      if (readImage) {
-        imageReaders.set(name, readImage);
-      } else {
-        preview.unreadableEntries.push({
-          name: getSiblingName(document.name, name),
-          reason: 'missing',
-        });
-      }
+  function countDuplicate({ type, value }: BackupContent) {
+    if (type === 'recipe') {
+      preview.duplicates.recipeTitles.push(value.title);
+    } else {
+      preview.duplicates[
+        type === 'meal' ? 'mealCount' : 'groceryItemCount'
+      ] += 1;
     }
-    addRecipe({ recipe, format: 'backup', imageReaders });
   }
 
   function addBackupContent(content: BackupContent, document: ImportDocument) {
     addFormat('backup');
-    const { duplicates } = preview;
     if (content.type === 'settings') {
       const isRestorable =
         hasDefaultValues(existingData.settings) &&
@@ -102,51 +104,20 @@ export function createPreviewBuilder(
       preview.settings = isRestorable ? content.value : null;
       return;
     }
-    const isNew = filter.registerId(content.type, content.value.id);
-    if (content.type === 'recipe') {
-      if (isNew) {
-        addBackupRecipe(content.value, document);
-      } else {
-        duplicates.recipeTitles.push(content.value.title);
-      }
+    if (!filter.registerId(content.type, content.value.id)) {
+      countDuplicate(content);
+    } else if (content.type === 'recipe') {
+      const images = findBackupImages(document, content.value);
+      addRecipe(content.value, 'backup', images);
     } else if (content.type === 'meal') {
-      if (isNew) {
-        preview.meals.push(content.value);
-      } else {
-        duplicates.mealCount += 1;
-      }
-    } else if (isNew) {
-      preview.groceryItems.push(content.value);
+      preview.meals.push(content.value);
     } else {
-      duplicates.groceryItemCount += 1;
+      preview.groceryItems.push(content.value);
     }
   }
 
-  function collectImageReaders(
-    readers: (ReadBytes | undefined)[],
-    label: string,
-  ) {
-    const imageReaders = new Map<string, ReadBytes>();
-    readers.forEach((readImage, index) => {
-      const name = `${label}, photo ${index + 1}`;
-      if (readImage && imageReaders.size <= MAX_SOURCE_IMAGE_COUNT) {
-        imageReaders.set(name, readImage);
-      } else {
-        preview.unreadableEntries.push({
-          name,
-          reason: readImage ? 'tooLarge' : 'missing',
-        });
-      }
-    });
-    return imageReaders;
-  }
-
-  async function addExternalRecipe(
-    external: ExternalRecipe,
-    document: ImportDocument,
-    recipeIndex: number,
-    label: string,
-  ) {
+  async function addExternalRecipe(located: LocatedRecipe) {
+    const { recipe: external, document, label } = located;
     const draft = createExternalDraft(external, getBaseName(document.name));
     if (!draft) {
       preview.unreadableEntries.push({ name: label, reason: 'tooLarge' });
@@ -157,11 +128,8 @@ export function createPreviewBuilder(
       preview.duplicates.recipeTitles.push(draft.title);
       return;
     }
-    const imageReaders = collectImageReaders(
-      createImageReaders(document, external, recipeIndex),
-      label,
-    );
-    const [photoName, ...otherNames] = imageReaders.keys();
+    const images = findExternalImages(located, retentionBudget);
+    const [photoName, ...otherNames] = images.imageReaders.keys();
     const sourceUrl = getSourceUrl(external);
     const recipe = createRecipe(
       draft,
@@ -174,7 +142,7 @@ export function createPreviewBuilder(
       },
       { now: context.now, createId: context.createId, color: getNextColor() },
     );
-    addRecipe({ recipe, format: external.format, imageReaders });
+    addRecipe(recipe, external.format, images);
   }
 
   return { preview, addBackupContent, addExternalRecipe };

@@ -74,7 +74,7 @@ export async function previewImport(
         recipes.length > 1
           ? `${document.name}, recipe ${index + 1}`
           : document.name;
-      await addExternalRecipe(recipe, document, index, label);
+      await addExternalRecipe({ recipe, document, recipeIndex: index, label });
       if (!document.isArchiveEntry) {
         task.reportProgress(index / recipes.length);
       }
