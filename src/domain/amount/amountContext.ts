@@ -1,27 +1,36 @@
-import type { Amount } from './types';
+import type { Amount, TextSpan } from './types';
 import { isMeasuredUnit } from './units';
-import { SIZED_NOUNS } from './wordLists';
+import { SIZED_NOUNS, UTENSIL_MODIFIERS } from './wordLists';
 import { createAlternation } from './words';
 
 const CONTEXT_LENGTH = 100;
-const SIZED_NOUN_PATTERN = new RegExp(
-  `^\\.?(?:\\s?[(/][^()]{0,20}?(?:\\)|(?=\\s[a-z]{3})))?[\\s-](?:(?:heavy|glass|deep|shallow|round|square|oval|mixing|large|small|sized?|liquid|ceramic|oven\\w*|non-?stick|pudding|pie|gratin|sauce|stock|soup)[\\s,-]+){0,3}` +
-    `${createAlternation(
-      SIZED_NOUNS,
-    )}(?:e?s)?\\b(?!\\s(?:powder|soda|flour|chocolate|mix|juices?|drippings?|crumbs|sauce|spray|potato|apple|yeast|coffee|rice|oat|batter|espresso))`,
+const SIZED_NOUN = `${createAlternation(SIZED_NOUNS)}(?:e?s)?`;
+/** An equivalent in brackets or after a slash. */
+const EQUIVALENT = '(?:\\s?\\([^()]{0,20}\\)|\\s?/\\S{1,12})';
+const SIZED_NOUN_SUFFIX_PATTERN = new RegExp(
+  `^\\.?${EQUIVALENT}?[\\s-]+(?:${createAlternation(
+    UTENSIL_MODIFIERS,
+  )}[\\s,-]+){0,3}` +
+    `${SIZED_NOUN}(?![\\w-]|\\s(?:juices?|drippings?|sauce|liquid)\\b)`,
   'i',
 );
+const UTENSIL_PREFIX_PATTERN =
+  /\b(?:scoop|ladle|ramekins?|cooker|dish)\s\((?:about\s)?$/i;
 
-export const getPrecedingText = (text: string, { startIndex }: Amount) =>
-  text.slice(Math.max(0, startIndex - CONTEXT_LENGTH), startIndex);
+// Both contexts have single plain spaces, which keeps the patterns that read them simple.
+export const getPrecedingText = (text: string, { startIndex }: TextSpan) =>
+  text
+    .slice(Math.max(0, startIndex - CONTEXT_LENGTH), startIndex)
+    .replace(/\s+/g, ' ');
 
-export const getFollowingText = (text: string, { endIndex }: Amount) =>
-  text.slice(endIndex, endIndex + CONTEXT_LENGTH);
+export const getFollowingText = (text: string, { endIndex }: TextSpan) =>
+  text.slice(endIndex, endIndex + CONTEXT_LENGTH).replace(/\s+/g, ' ');
 
 /** "A 2 quart saucepan", "50 g balls". "2 cups cake flour" is not one. */
 export const isUtensilOrPortionSize = (text: string, amount: Amount) =>
   (isMeasuredUnit(amount.unitMatch?.unit) || amount.quantity === null) &&
-  SIZED_NOUN_PATTERN.test(getFollowingText(text, amount));
+  (SIZED_NOUN_SUFFIX_PATTERN.test(getFollowingText(text, amount)) ||
+    UTENSIL_PREFIX_PATTERN.test(getPrecedingText(text, amount)));
 
 /** "Cut into 8 wedges": the result of a cut, not an amount to buy. */
 export const isCutResult = (text: string, amount: Amount) =>

@@ -5,7 +5,7 @@ import { NUMBER_WORDS } from './wordLists';
 import { LETTERS } from './words';
 
 const NUMBER_START_PATTERN = new RegExp(
-  `(?<![${LETTERS}\\d#$£€'’]|\\d[.,:])(?:[\\d${FRACTION_CHARACTERS}]|\\.\\d|` +
+  `(?<![${LETTERS}\\d#$£€'’]|\\d[.,:/]|\\b[lI]/)(?:[\\d${FRACTION_CHARACTERS}]|\\.\\d|` +
     `(?:${Object.keys(NUMBER_WORDS).join('|')}|half|an?)\\b)`,
   'gi',
 );

@@ -12,7 +12,7 @@ const MAX_NAME_LENGTH = 200;
 const NAME_PREFIX_PATTERN =
   /(?:[\s.,:-]|\([^()]{0,80}\)|(?:of|each)\s){0,12}/iy;
 const NAME_END_PATTERN = new RegExp(
-  `[,;:([*]|\\s(?:[-–—+]\\s|${createAlternation(
+  `[,;:()[\\]*]|\\s(?:[-–—+]\\s|${createAlternation(
     NAME_TERMINATORS,
   )}(?![^\\s,:]))|$`,
   'gi',
@@ -23,6 +23,7 @@ const adjectives = createWordSet(
 
 const isAdjectiveList = (text: string) =>
   text
+    .trim()
     .toLowerCase()
     .split(/[\s,]+/)
     .every(word => adjectives.has(word) || /.-(?:in|on)$/.test(word));
@@ -36,7 +37,7 @@ export function findFoodName(text: string, index: number): TextSpan {
     NAME_END_PATTERN.lastIndex = length + 1;
     length = NAME_END_PATTERN.exec(candidate)?.index ?? candidate.length;
   } while (
-    candidate[length] === ',' &&
+    /[,(]/.test(candidate.charAt(length)) &&
     isAdjectiveList(candidate.slice(0, length))
   );
   const name = candidate.slice(0, length).trimEnd();

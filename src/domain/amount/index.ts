@@ -1,11 +1,15 @@
-export { formatRange, roundQuantity } from './formatQuantity';
+export { formatRange } from './formatQuantity';
 export { inflectName } from './inflectName';
 export { memoizeByText } from './memoizeByText';
 export { findMentionedIngredients } from './mentions';
 export { parseIngredient } from './parseIngredient';
-export { readIngredientLine } from './readIngredientLine';
+export { type IngredientLine, readIngredientLine } from './readIngredientLine';
 export { getScaleFactor } from './scaleAmount';
-export { scaleIngredientText, segmentIngredientText } from './scaleIngredient';
+export {
+  hasFixedAmount,
+  scaleIngredientText,
+  segmentIngredientText,
+} from './scaleIngredient';
 export { scaleStepText, segmentStepText } from './scaleStep';
 export { applyTextEdits, joinSegments } from './textEdits';
 export type { ParsedIngredient, TextSegment, Unit } from './types';

@@ -1,18 +1,24 @@
 import { memoizeByText } from './memoizeByText';
 import { readIngredientLine } from './readIngredientLine';
 import {
+  COMPOUND_NAMES,
   DESCRIPTIVE_WORDS,
-  DISTINGUISHING_WORDS,
   GENERIC_NOUNS,
   NON_FOOD_WORDS,
   PREPARATION_WORDS,
+  PRODUCT_NOUNS,
 } from './wordLists';
 import { createWordSet, getWordStems } from './words';
 
 const ignoredWords = createWordSet(`${DESCRIPTIVE_WORDS} ${PREPARATION_WORDS}`);
 const genericNouns = createWordSet(GENERIC_NOUNS);
 const nonFoodWords = createWordSet(NON_FOOD_WORDS);
-const distinguishingWords = createWordSet(DISTINGUISHING_WORDS);
+const compoundNames = createWordSet(COMPOUND_NAMES);
+const productNouns = createWordSet(PRODUCT_NOUNS);
+
+/** Whether the stem at `index` forms a compound name with the one before it. */
+const endsCompoundName = (stems: string[], index: number) =>
+  compoundNames.has(`${stems[index - 1]}_${stems[index]}`);
 
 /** A run of word stems by which a step can refer to an ingredient. */
 interface Alias {
@@ -24,13 +30,13 @@ interface Alias {
 function createAliases(stems: string[]): Alias[] {
   const aliases = stems.map((_, index) => ({
     stems: stems.slice(index),
-    rank: index === 0 ? 0 : 1,
+    rank: Number(index > 0) + Number(endsCompoundName(stems, index)),
   }));
   // "The chicken" refers to "chicken thighs", and "the feta" to "feta cheese".
   if (stems.length > 1 && genericNouns.has(stems[stems.length - 1] ?? '')) {
     const shortAliases = createAliases(stems.slice(0, -1));
     aliases.push(
-      ...shortAliases.map(alias => ({ ...alias, rank: alias.rank + 2 })),
+      ...shortAliases.map(alias => ({ ...alias, rank: alias.rank + 3 })),
     );
   }
   return aliases;
@@ -38,7 +44,7 @@ function createAliases(stems: string[]): Alias[] {
 
 const MAX_NAME_WORD_COUNT = 6;
 
-export const getIngredientAliases = memoizeByText(text => {
+const getIngredientAliases = memoizeByText(text => {
   const { name } = readIngredientLine(text);
   return text
     .slice(name.startIndex, name.endIndex)
@@ -49,6 +55,10 @@ export const getIngredientAliases = memoizeByText(text => {
       ({ stems }) => stems.length > 1 || !nonFoodWords.has(stems[0] ?? ''),
     );
 });
+
+/** The nouns by which a step can count the ingredient: "egg" for "3 large eggs". */
+export const getIngredientNouns = (text: string) =>
+  getIngredientAliases(text).flatMap(({ stems }) => stems.slice(-1));
 
 interface Candidate extends Alias {
   ingredientIndex: number;
@@ -88,12 +98,11 @@ export function findMentionedIngredients(
         continue;
       }
       const length = best.stems.length;
-      // "Brown sugar" and "sugar syrup" are other foods than "sugar".
+      // "Brown sugar" is not "sugar", and "chicken stock" is not "chicken".
       const isOtherFood =
-        (distinguishingWords.has(stems[position - 1] ?? '') && position > 1) ||
-        /^(?:stock|broth|powder|paste|sauce)$/.test(
-          stems[position + length] ?? '',
-        );
+        endsCompoundName(stems, position) ||
+        endsCompoundName(stems, position + length) ||
+        productNouns.has(stems[position + length] ?? '');
       for (const match of isOtherFood ? [] : matches) {
         if (match.stems.length === length && match.rank === best.rank) {
           indexes.add(match.ingredientIndex);

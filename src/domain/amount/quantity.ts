@@ -5,9 +5,9 @@ import { LETTERS, matchAt } from './words';
 export const FRACTION_CHARACTERS = '¼-¾⅐-⅞';
 
 // Every repetition is bounded, so that a long run of digits or spaces takes linear time.
-const FRACTION = `(?:[${FRACTION_CHARACTERS}]|\\d{1,2}\\s?[/⁄∕]\\s?[1-9]\\d?(?!\\d))`;
+const FRACTION = `(?:[${FRACTION_CHARACTERS}]|\\d{1,2}\\s?[/⁄∕]\\s?(?:16|32|10|[2-8])(?!\\d))`;
 const NUMBER_PATTERN = new RegExp(
-  `(?:(\\d{1,3})(?:\\s{1,8}(?:and\\s|&\\s)?|-|(?=[${FRACTION_CHARACTERS}])))?(${FRACTION})` +
+  `(?:(\\d{1,6})(?:\\s{1,8}(?:and\\s|&\\s)?|-|(?=[${FRACTION_CHARACTERS}])))?(${FRACTION})` +
     '|([1-9]\\d{0,2},\\d{3}|\\d{0,6}[.,]\\d{1,4}|[1-9]\\d{0,6})(?!\\d)',
   'y',
 );

@@ -28,7 +28,7 @@ const SPLIT_COUNT_PATTERN = new RegExp(
   `(\\d+)\\s+(?=[${FRACTION_CHARACTERS}]|\\d/)`,
   'y',
 );
-const PLURAL_NAME_PATTERN = /[^,(.]{0,40}?[^s\s]s\b/y;
+const PLURAL_NAME_PATTERN = /[^,(.]{0,40}?[^s\s]s\b/iy;
 
 function readSingleMeasure(text: string, index: number): Measure | null {
   const quantity = readQuantity(text, index);
@@ -88,9 +88,13 @@ function readCountedAmount(text: string, quantity: Quantity): Amount {
     index = skipPattern(CLOSING_BRACKET_PATTERN, text, sizeIndex);
   } else if (size) {
     index = skipPattern(SIZE_SUFFIX_PATTERN, text, size.endIndex);
+  } else if (!measure && /[x×]\s/i.test(prefix)) {
+    index = sizeIndex - 1;
   }
   const unitMatch = readModifiedUnit(text, index);
-  const endIndex = unitMatch?.endIndex ?? (size ? index : quantity.endIndex);
+  const endIndex =
+    unitMatch?.endIndex ??
+    (size || !/[([]/.test(prefix) ? index : quantity.endIndex);
   const { startIndex } = quantity;
   // "9x13-inch pan" has two dimensions, while "2 x 5cm pieces" has a count.
   const isDimension =

@@ -24,7 +24,7 @@ export interface IngredientLine {
 }
 
 const LINE_PREFIX_PATTERN = new RegExp(
-  `(?:[^${LETTERS}\\d¼-¾⅐-⅞.(]|${createAlternation(
+  `(?:\\d{1,2}[.)]\\s|[^${LETTERS}\\d¼-¾⅐-⅞.(]|${createAlternation(
     APPROXIMATION_WORDS,
   )}\\b\\.?){0,40}`,
   'iy',
@@ -41,10 +41,13 @@ const LABEL_PREFIX_PATTERN = /[,:=–—-]\s*(?:about\s+)?$/i;
 const NOTE_PREFIX_PATTERN = /\b(?:into|in|or|per|every)\s+(?:about\s+)?$/i;
 const COUNT_SUFFIX_PATTERN = /\s*(?:$|[,(;]|large|medium|small)/iy;
 const NON_COUNT_PATTERN =
-  /[/-]?[a-z]*\d|\s?[x×]\s?\d|-[a-z]|\s?spice\b|[).:]\s/iy;
+  /\/\d|\s?[x×]\s?\d|-[a-z]|\s?spice\b|(?:st|nd|rd|th|up)\b/iy;
 const NAME_ABSENT_PATTERN = /\s*(?:$|,|\([^()]{0,80}\)\s*$)/y;
 const CONTEXT_LENGTH = 40;
 const trailingUnits = createWordSet(TRAILING_UNITS);
+
+const getLastWord = (text: string, span: TextSpan) =>
+  text.slice(span.startIndex, span.endIndex).split(/\s/).pop() ?? '';
 
 function isFoodAmount(text: string, amount: Amount): boolean {
   const { quantity, unitMatch, size, endIndex } = amount;
@@ -55,8 +58,7 @@ function isFoodAmount(text: string, amount: Amount): boolean {
     return true;
   }
   if (quantity?.notation === 'article') {
-    const name = findFoodName(text, endIndex);
-    const noun = text.slice(name.startIndex, name.endIndex).split(' ').pop();
+    const noun = getLastWord(text, findFoodName(text, endIndex));
     return (
       Boolean(noun && !isUncountableNoun(noun)) &&
       !matchAt(VAGUE_PATTERN, text, endIndex)
@@ -67,8 +69,9 @@ function isFoodAmount(text: string, amount: Amount): boolean {
 }
 
 function readTrailingUnit(text: string, name: TextSpan): UnitMatch | null {
-  const startIndex = text.lastIndexOf(' ', name.endIndex - 1) + 1;
-  const unit = findUnit(text.slice(startIndex, name.endIndex));
+  const word = getLastWord(text, name);
+  const startIndex = name.endIndex - word.length;
+  const unit = findUnit(word);
   if (!unit || startIndex <= name.startIndex || !trailingUnits.has(unit.name)) {
     return null;
   }

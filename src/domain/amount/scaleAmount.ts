@@ -5,6 +5,7 @@ import { isInflectedUnit } from './units';
 import { inflectNoun } from './words';
 
 const OUNCES_PER_POUND = 16;
+const EQUIVALENT_TOLERANCE = 0.2;
 
 /** An amount that scales, and the food whose plural follows it. */
 export interface ScalableAmount {
@@ -31,8 +32,34 @@ function formatCount(text: string, amount: Amount, factor: number) {
   }
   // Without the "x", "2 ¾-pound steaks" would read as one mixed number.
   const precedesFraction =
-    size?.startIndex === quantity.endIndex + 1 && size.quantity.value < 1;
+    size &&
+    size.quantity.value < 1 &&
+    !text.slice(quantity.endIndex, size.startIndex).trim();
   return precedesFraction ? { ...count, text: `${count.text} x` } : count;
+}
+
+/** In "4 (60 ml) tbsp" the bracket is an equivalent, while in "4 (240 ml) cups" it is a size. */
+function scaleInnerEquivalent(
+  text: string,
+  { quantity, unitMatch, size }: Amount,
+  suffix: string,
+  factor: number,
+) {
+  if (
+    !quantity ||
+    quantity.value === 1 ||
+    !unitMatch ||
+    size?.unitMatch?.unit.kind !== unitMatch.unit.kind
+  ) {
+    return suffix;
+  }
+  const ratio =
+    (size.quantity.value * size.unitMatch.unit.baseValue) /
+    (quantity.value * unitMatch.unit.baseValue);
+  const equivalent = formatCount(text, { ...size, size: null }, factor);
+  return Math.abs(ratio - 1) < EQUIVALENT_TOLERANCE
+    ? suffix.replace(sliceSpan(text, size.quantity), equivalent.text)
+    : suffix;
 }
 
 function scaleAmount(
@@ -55,6 +82,7 @@ function scaleAmount(
       suffix.slice(0, -word.length).replace(/^\sof\san?\b/i, '') +
       (isInflected ? inflectNoun(word, isPlural) : word);
   }
+  suffix = scaleInnerEquivalent(text, amount, suffix, factor);
   const wasPlural = (quantity?.maxValue ?? quantity?.value ?? 1) > 1;
   const changesNumber = name && !unitMatch && isPlural !== wasPlural;
   return [

@@ -34,7 +34,7 @@ export const CUSTOMARY_VOLUME_UNITS: MeasuredUnitRow[] = [
 export const PACKAGE_UNITS = `bag bar block bottle box can canister carton container envelope jar
   package/pkg/pack/packet/pkt pouch punnet sachet sleeve tin tub tube`;
 
-export const PIECE_UNITS = `ball batch branch bulb bunch bundle chunk clove cube ear head leaf link loaf lump
+export const PIECE_UNITS = `ball batch branch bulb bunch bundle chunk clove cube dozen ear head leaf link loaf lump
   pair piece/pc rack rasher recipe rib ring scoop sheet shot slab slice spear sprig square stalk stem stick strip wedge`;
 
 export const INFORMAL_UNITS = `dash dollop drizzle drop glug handful knob pinch shake splash sprinkle squeeze twist`;

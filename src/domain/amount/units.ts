@@ -18,16 +18,19 @@ const SYMBOL_ALIASES = new Map([
   ['℃', 'degree'],
 ]);
 const UNIT_PATTERN = new RegExp(
-  `(\\s{0,8}[-‐‑–]?\\s{0,8})(fl(?:uid)?\\.?[\\s-]?o(?:z|unce)s?\\b|[${LETTERS}]{1,16}|["”″%°º˚℉℃]|'')`,
+  `(\\s{0,8}[-‐‑–]?\\s{0,8})(fl(?:uid)?\\.?[\\s-]{0,2}o(?:z|unce)s?\\b|[${LETTERS}]{1,16}|["”″%°º˚℉℃]|'')`,
   'iy',
 );
 
-const INCH_SUFFIX_PATTERN = /\.|\s(?:\(|piece|thick|long|wide)/y;
+const INCH_SUFFIX_PATTERN = /\.|\s(?:\(|piece|thick|long|wide)/iy;
 /** Foods whose names start with a unit. */
 const UNIT_FOOD_PATTERN =
-  /(?:rib|strip|cube)\s?(?:eye|steak|roast|chop)|stem ginger|leaf lettuce/iy;
+  /(?:rib|strip|cube)\s?(?:eye|steak|roast|chop)|stem\s+ginger|leaf\s+lettuce/iy;
 
 function addPluralSuffix(word: string): string {
+  if (word === 'dozen') {
+    return word;
+  }
   if (word.endsWith('af')) {
     return `${word.slice(0, -1)}ves`;
   }
@@ -91,7 +94,7 @@ export function isInflectedUnit(word: string, unit: Unit): boolean {
   const lowerCaseWord = word.toLowerCase();
   return isMeasuredUnit(unit)
     ? !isAbbreviation(lowerCaseWord)
-    : !/^(?:pkg|pkt|pc)$/.test(lowerCaseWord);
+    : !/^(?:pkg|pkt|pc|dozen)$/.test(lowerCaseWord);
 }
 
 function resolveUnit(word: string, isAttached: boolean, value: number) {
@@ -117,13 +120,14 @@ export function readUnit(
   }
   const gap = match[1] ?? '';
   const endIndex = index + match[0].length;
+  const isSpaced = gap !== '' && gap.trim() === '';
   const isAttached =
-    gap !== ' ' || matchAt(INCH_SUFFIX_PATTERN, text, endIndex) !== null;
+    !isSpaced || matchAt(INCH_SUFFIX_PATTERN, text, endIndex) !== null;
   const unit = resolveUnit(match[2] ?? '', isAttached, value);
   // "T-bone" and "pound-cake" are names, while "inch-thick" is still a length.
   const isCompoundWord =
     text[endIndex] === '-' &&
-    gap === ' ' &&
+    isSpaced &&
     unit?.kind !== 'length' &&
     /[a-z]/i.test(text.charAt(endIndex + 1));
   const startIndex = index + gap.length;

@@ -30,8 +30,8 @@ export const UNIT_MODIFIERS = `big bushy crushed cut dried extra fat few finely 
   inner large leafy level lg lightly little long loosely md med medium minced more nice packed paper peeled plump rounded
   scant several size sized slightly sm small thick thin tightly tiny unpeeled us very well whole wide additional`;
 
-/** Words that can precede the first amount of a line. */
-export const APPROXIMATION_WORDS = `about approx approximately around roughly scant generous heaping heaped rounded slightly
+/** Words, as patterns, that can precede the first amount of a line. */
+export const APPROXIMATION_WORDS = `about a\\s+couple\\s+of a\\s+couple a\\s+few approximately approx around roughly scant generous heaping heaped rounded slightly
   optional plus another additional up to at least just under over`;
 
 /** After "a" or "an", these show that the article is not the number one. */
@@ -67,9 +67,11 @@ export const IRREGULAR_NOUNS = `brioche/brioches brownie/brownies chile/chiles c
   mango/mangoes octopus/octopuses pita/pitas quiche/quiches veggie/veggies ciabatta/ciabattas base/bases`;
 
 /** After a measure, these make it the size of a utensil or a portion: "2 quart saucepan". */
-export const SIZED_NOUNS = `baking ball basin bowl bundt cake capacity casserole cooker dish dutch increment instant jug ladle
-  loaf measure measuring mold mould muffin pan patty portion pot pressure ramekin saucepan scoop serving skillet slow
-  souffle springform stockpot`;
+export const SIZED_NOUNS = `ball basin bowl capacity casserole cooker dish increment jug ladle loaf measure mold mould oven pan
+  patty patties portion pot ramekin saucepan scoop serving skillet springform stockpot tin`;
+
+export const UTENSIL_MODIFIERS = `baking bundt cake ceramic cookie deep dutch glass gratin heavy instant large liquid measuring
+  mixing muffin nonstick oval ovenproof pie pressure pudding round sauce shallow size sized slow small souffl[eé] soup square stock`;
 
 /** Foods that are sold and weighed by the portion. */
 export const PORTION_NOUNS = `breast chop cutlet filet fillet steak`;
@@ -83,8 +85,13 @@ export const GENERIC_NOUNS = `bean breast bulb cheese chile chilli chip chop chu
 export const NON_FOOD_WORDS = `a all baking black brown dark dried dry green ground half hot light mix mixed mixture more of piece
   plain red side slice spring sweet taste the top white whole yellow`;
 
-/** Before a food, these name another food: "brown sugar", "sour cream". */
-export const DISTINGUISHING_WORDS = `almond bell brown coconut condensed ice icing peanut powdered sesame sour spring sweet`;
+/** Word pairs in which neither word refers to the ingredient of that name alone. */
+export const COMPOUND_NAMES = `almond_flour almond_milk baking_soda bell_pepper brown_sugar cayenne_pepper coconut_cream coconut_milk
+  coconut_oil condensed_milk confectioner_sugar cream_cheese cream_the cream_together egg_noodle green_onion ice_cream
+  icing_sugar olive_oil peanut_butter powdered_sugar rice_vinegar sesame_oil sour_cream spring_onion sweet_potato wine_vinegar`;
+
+/** After a food, these name a product made from it: "chicken stock". */
+export const PRODUCT_NOUNS = `broth paste powder sauce stock`;
 
 /** Words that cannot stand between a count and its food. */
 export const FUNCTION_WORDS = `a an and at before by for from if in into is it on onto or over so then to until when with x`;

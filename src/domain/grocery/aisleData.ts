@@ -6,7 +6,7 @@ export const AISLE_FOODS = {
     celery chard cherry chervil chicory chile chile_pepper chili chili_pepper chilli chive cilantro clementine collard coriander
     coriander_leaf corn courgette cranberry cress cucumber daikon dill edamame eggplant endive escarole fennel fig fruit galangal garlic
     garlic_clove ginger grape grapefruit green green_bean green_pepper habanero herb jalapeno jalapeno_pepper jicama kale kiwi kohlrabi leek
-    lemon lemon_juice lemongrass lettuce lime lime_juice lychee mandarin mangetout mango melon mint mushroom nectarine okra onion orange
+    lemon lemon_juice lemongrass lettuce lime lime_juice lychee mandarin mangetout mango melon mesclun mint mushroom nectarine okra onion orange
     pak_choi papaya parsley parsnip passion_fruit peach pear persimmon pineapple plantain plum poblano poblano_pepper pomegranate
     pomegranate_seed potato pumpkin quince radicchio radish raspberry red_pepper rhubarb rocket romaine rosemary runner_bean rutabaga sage salad
     scallion serrano serrano_pepper shallot shiitake snap_pea snow_pea sorrel spinach sprout squash strawberry swede sweet_pepper sweetcorn
@@ -31,14 +31,14 @@ export const AISLE_FOODS = {
   Spices: `allspice anise asafoetida bay caraway cardamom cayenne celery_seed chile_flake chili_flake chilli_flake cinnamon clove coriander_seed
     crushed_red_pepper cumin curry dry_mustard fennel_seed fenugreek juniper_berry mace marjoram masala msg mustard_seed nutmeg oregano paprika
     pepper pepper_flake peppercorn poppy_seed powder ras_el_hanout saffron salt seasoning sesame sesame_seed spice sumac turmeric zaatar`,
-  Baking: `agave baking_powder bicarbonate baking_soda cacao cake_mix candy caramel chocolate chocolate_chip cocoa cocoa_powder coconut coloring
+  Baking: `agave baking_powder bicarb bicarb_soda bicarbonate bicarbonate_of_soda baking_soda cacao cake_mix candy caramel chocolate chocolate_chip cocoa cocoa_powder coconut coloring
     colouring cornflour cornmeal cornstarch corn_syrup cream_of_tartar essence extract flour frosting gelatin gelatine golden_syrup lard marshmallow
     marzipan milk_powder molasses shortening sprinkle starch suet sugar sweetener treacle vanilla vanilla_bean vanilla_bean_paste yeast`,
-  'Nuts and snacks': `almond biscuit cashew chestnut chia chip cookie cracker crisp currant date flaxseed hazelnut macadamia nut peanut pecan
+  'Nuts and snacks': `almond biscuit cashew chestnut chia chip cookie cracker crisp currant date flaxseed hazelnut macadamia nut peanut pecan pepita
     pistachio popcorn pretzel prune raisin seed sultana wafer walnut`,
   Frozen: `filo ice ice_cream pastry pea phyllo pie_crust sorbet`,
   Drinks: `ale beer bitter bourbon brandy champagne cider coffee cognac cola espresso gin apple_juice cranberry_juice orange_juice pineapple_juice kirsch
-    lemonade liqueur madeira marsala port prosecco rum sake seltzer sherry soda stout tea tequila tonic vermouth vodka water whiskey whisky wine`,
+    lemonade liqueur madeira marsala port prosecco rum sake seltzer shaoxing sherry soda stout tea tequila tonic vermouth vodka water whiskey whisky wine`,
   Household: `bag battery bleach detergent foil napkin paper parchment plastic_wrap shampoo skewer soap sponge tissue toothpaste toothpick towel twine`,
 };
 

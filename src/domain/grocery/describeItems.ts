@@ -38,12 +38,17 @@ function describeMergedLines(lines: ScaledText[]): Description {
   );
   const amounts = totals.map(formatQuantity);
   let name = chooseName(entries);
-  if (totals.length === 1 && !totals[0]?.unit) {
+  const endsWithCount = totals.length > 0 && !totals[totals.length - 1]?.unit;
+  if (endsWithCount) {
     const span = { startIndex: 0, endIndex: name.length };
     name = joinSegments(
       applyTextEdits(
         name,
-        inflectName(name, span, amounts[0]?.isPlural ?? false),
+        inflectName(
+          name,
+          span,
+          amounts.length > 1 || amounts[0]?.isPlural === true,
+        ),
       ),
     );
   }

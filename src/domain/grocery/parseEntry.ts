@@ -2,6 +2,9 @@ import {
   createWordSet,
   DESCRIPTIVE_WORDS,
   getWordStems,
+  hasFixedAmount,
+  type IngredientLine,
+  isMeasuredUnit,
   memoizeByText,
   PREPARATION_WORDS,
   readIngredientLine,
@@ -58,14 +61,14 @@ function removeLeadingWords(name: string, ...wordSets: Set<string>[]): string {
 
 function readQuantities(
   text: string,
-  { amount, additions, trailingUnit }: ReturnType<typeof readIngredientLine>,
+  { amount, additions, trailingUnit }: IngredientLine,
 ): EntryQuantity[] {
   if (!amount) {
     return [];
   }
   const { size } = amount;
   let sizeText = '';
-  if (size) {
+  if (size && !isMeasuredUnit(amount.unitMatch?.unit)) {
     sizeText = text.slice(size.startIndex, size.endIndex);
   } else if (amount.unitMatch?.unit.kind === 'package') {
     sizeText =
@@ -81,11 +84,10 @@ function readQuantities(
 
 export const parseEntry = memoizeByText((text): GroceryEntry => {
   const line = readIngredientLine(text);
+  const nameEndIndex = line.trailingUnit?.startIndex ?? line.name.endIndex;
   const name = text
-    .slice(
-      line.name.startIndex,
-      (line.trailingUnit ?? { startIndex: line.name.endIndex }).startIndex,
-    )
+    .slice(line.name.startIndex, nameEndIndex)
+    .replace(/\([^()]*\)?/g, '')
     .replace(/[\s,]+/g, ' ')
     .trim();
   const fullName = removeLeadingWords(name, preparationWords);
@@ -100,7 +102,9 @@ export const parseEntry = memoizeByText((text): GroceryEntry => {
   const hasExtraAmount = EXTRA_AMOUNT_PATTERN.test(
     text.slice(line.name.startIndex),
   );
-  const hasUnreadAmount = !line.amount && /[\d¼-¾⅐-⅞]/.test(text);
+  const hasUnreadAmount = line.amount
+    ? hasFixedAmount(text, line)
+    : /[\d¼-¾⅐-⅞]/.test(text);
   return {
     mergeKey: key && !hasExtraAmount && !hasUnreadAmount ? key : null,
     fullName,

@@ -1,15 +1,10 @@
-import {
-  findUnit,
-  formatRange,
-  isMeasuredUnit,
-  roundQuantity,
-  type Unit,
-} from '../amount';
+import { findUnit, formatRange, isMeasuredUnit, type Unit } from '../amount';
 import { groupValues } from './groupValues';
 import type { EntryQuantity } from './parseEntry';
 
-/** The share by which rounding may change a total before it is listed unit by unit. */
-const MAX_ROUNDING_ERROR = 0.02;
+/** Above this count a small unit is awkward: 17 tbsp reads better as 1 cup + 1 tbsp. */
+const MAX_SMALL_UNIT_COUNT = 12;
+const EXACTNESS_TOLERANCE = 0.001;
 const LARGE_METRIC_VALUE = 1000;
 
 function groupQuantities(
@@ -20,7 +15,7 @@ function groupQuantities(
   return [...groups.keys()].sort().map(key => groups.get(key) ?? []);
 }
 
-/** The key also orders the parts: counts, weights, volumes, then other units. */
+/** The key also orders the parts: weights, volumes, other units, then the count, which is next to the name. */
 function getFamilyKey({ unit, sizeText }: EntryQuantity): string {
   if (unit && isMeasuredUnit(unit)) {
     return `1${unit.kind}`;
@@ -29,7 +24,7 @@ function getFamilyKey({ unit, sizeText }: EntryQuantity): string {
     .toLowerCase()
     .replace(/[\s-]|\.$/g, '')
     .replace(/ounces?/, 'oz');
-  return unit ? `2${unit.name}:${size}` : `0${size}`;
+  return unit ? `2${unit.name}:${size}` : `3${size}`;
 }
 
 const getBaseValue = ({ unit }: EntryQuantity) => unit?.baseValue ?? 1;
@@ -56,8 +51,17 @@ function sumInUnit(
   };
 }
 
-const isRoundedClosely = (value: number) =>
-  Math.abs(roundQuantity(value).value / value - 1) <= MAX_ROUNDING_ERROR;
+/** Cups come in thirds; spoons and weights do not. */
+function isMeasurable({ minValue, maxValue, unit }: EntryQuantity): boolean {
+  const stepCounts = unit?.name === 'cup' ? [4, 3] : [4];
+  return [minValue, maxValue].every(value =>
+    stepCounts.some(
+      count =>
+        Math.abs(value * count - Math.round(value * count)) <
+          EXACTNESS_TOLERANCE && value * count > 0.5,
+    ),
+  );
+}
 
 function sumFamily(quantities: EntryQuantity[]): EntryQuantity[] {
   const unitTotals = groupQuantities(quantities, ({ unit }) => unit?.name ?? '')
@@ -74,10 +78,14 @@ function sumFamily(quantities: EntryQuantity[]): EntryQuantity[] {
         : sumInUnit(unitTotals, findUnit(large)),
     ];
   }
-  const total = sumInUnit(unitTotals, unitTotals[0]?.unit);
-  return isRoundedClosely(total.minValue) && isRoundedClosely(total.maxValue)
-    ? [total]
-    : unitTotals;
+  const total = unitTotals
+    .map(({ unit }) => sumInUnit(unitTotals, unit))
+    .find(
+      (candidate, index) =>
+        isMeasurable(candidate) &&
+        (index === 0 || candidate.maxValue <= MAX_SMALL_UNIT_COUNT),
+    );
+  return total ? [total] : unitTotals;
 }
 
 /** One total per unit family, or one per unit where a single total would round badly. */
