@@ -136,6 +136,7 @@ export async function importLink(
   const photoName = photoUrl
     ? await downloadPhoto(photoUrl, imageStore, signal)
     : null;
+  // A stored photo is always returned, so that the caller can delete it.
   if (signal?.aborted && !photoName) {
     return { status: 'cancelled' };
   }

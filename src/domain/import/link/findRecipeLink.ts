@@ -4,6 +4,7 @@ import { UNRELATED_DOMAINS } from './unrelatedDomains';
 import { isOnDomain } from './url';
 import { getVideoSite } from './video';
 
+const SHORTENED_LINK = /(?:\.\.\.|…)$/;
 const RECIPE_LABEL = /recipe|ingredients|recette|receta|rezept|ricetta/i;
 const PROMOTION_LABEL =
   /book|shop|merch|sponsor|subscribe|newsletter|discount|% off|music|more recipes/i;
@@ -26,7 +27,7 @@ export function findRecipeLink(caption: string): string | null {
     .map(line => line.trim())
     .filter(Boolean);
   const candidates = lines.flatMap((line, index) => {
-    const link = findLink(line);
+    const link = SHORTENED_LINK.test(line) ? null : findLink(line);
     // A link on a line of its own is labelled by the line above.
     const label = line.includes(' ')
       ? line

@@ -1,3 +1,4 @@
+import { MAX_TITLE_LENGTH } from '../../limits';
 import { createDraft } from '../text';
 import { parseDescription } from './description';
 import { type HtmlElement, parseHtml } from './htmlTree';
@@ -5,6 +6,7 @@ import { readJsonLd } from './jsonLd';
 import { readMetadata } from './metadata';
 import { readMicrodata } from './microdata';
 import {
+  exceedsLimits,
   hasAmounts,
   hasLines,
   isComplete,
@@ -15,10 +17,17 @@ import {
 import { resolvePhotoUrl } from './schemaRecipe';
 import { readVisibleText } from './visibleText';
 
-const createPageRecipe = (source: RecipeSource, url: string): PageRecipe => ({
-  ...createDraft(source),
-  photoUrl: resolvePhotoUrl(source.photoUrl, url),
-});
+function createPageRecipe(
+  source: RecipeSource,
+  url: string,
+): PageRecipe | null {
+  return exceedsLimits(source)
+    ? null
+    : {
+        ...createDraft(source),
+        photoUrl: resolvePhotoUrl(source.photoUrl, url),
+      };
+}
 
 function addVisibleText(
   structured: RecipeSource,
@@ -58,7 +67,7 @@ export function extractRecipe(html: string, url: string): PageRecipe | null {
   return (
     draft && {
       ...draft,
-      title: draft.title || createDraft(source).title,
+      title: draft.title || source.title.slice(0, MAX_TITLE_LENGTH),
       photoUrl: resolvePhotoUrl(source.photoUrl, url),
     }
   );

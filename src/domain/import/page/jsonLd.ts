@@ -1,4 +1,4 @@
-import { decodeHTML } from 'entities';
+import { decodeHTML } from 'entities/decode';
 import { jsonrepair } from 'jsonrepair';
 
 import {
@@ -17,11 +17,11 @@ import { findSchemaRecipes, readSchemaSource } from './schemaRecipe';
 import { listValues, readUrl } from './schemaValues';
 
 /** jsonrepair is quadratic in the number of repairs, so a page gets a fixed budget. */
-const MAX_REPAIRED_LENGTH = 100_000;
+const MAX_REPAIRED_LENGTH = 50_000;
 const JSON_LD_TYPE = /ld(?:\+|&[#\w]+;)json/i;
 const RECIPE_MARKER = /recipe(?:Ingredient|Instructions|["'&])/i;
 
-/** Scans for script elements only: tokenizing the whole page takes 100 times longer. */
+/** Scans for script elements only: tokenizing the whole page dominates the time otherwise. */
 function* findJsonLdScripts(html: string): Generator<string> {
   const startTag = /<script\b[^<>]*>/gi;
   const endTag = /<\/script/gi;

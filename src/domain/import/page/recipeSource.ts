@@ -1,3 +1,4 @@
+import { MAX_RECIPE_LINE_COUNT, MAX_TEXT_LENGTH } from '../../limits';
 import type { RecipeDraft } from '../../recipe/types';
 
 export interface SourceLine {
@@ -42,6 +43,20 @@ export function hasAmounts({ ingredients }: RecipeSource): boolean {
     /[\d¼-¾⅐-⅞]/.test(text),
   ).length;
   return amountCount > 0 && amountCount * 4 >= ingredients.length;
+}
+
+export function exceedsLimits({
+  title,
+  notes,
+  ingredients,
+  steps,
+}: RecipeSource): boolean {
+  const lines = [...ingredients, ...steps];
+  const length = lines.reduce(
+    (total, { text }) => total + text.length,
+    title.length + notes.length,
+  );
+  return lines.length > MAX_RECIPE_LINE_COUNT || length > MAX_TEXT_LENGTH;
 }
 
 /** Fills the empty fields of `primary` from `fallback`. */

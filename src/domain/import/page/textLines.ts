@@ -1,4 +1,4 @@
-import { decodeHTML } from 'entities';
+import { decodeHTML } from 'entities/decode';
 
 import { collapseSpaces } from '../text/cleanText';
 import { findElements, type HtmlElement, parseHtml } from './htmlTree';
@@ -24,6 +24,7 @@ const SCREEN_READER_CLASS = /sr-only|screen-reader|visually-?hidden/;
 const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u;
 /** The last character of one element and the first of the next. */
 const WORD_BOUNDARY = /^(?:[\p{L}\p{N})][\p{L}\p{N}(]|[.,:;!?][\p{L}(])/u;
+const LINE_TAG = /<(?:p|li|br|div)\b/i;
 const HTML_TAG = /<\/?[a-z][a-z\d]*(?:\s[^<>]*)?\/?>/i;
 
 const isHidden = ({ name, attributes }: HtmlElement) =>
@@ -114,12 +115,13 @@ export const getElementText = (element: HtmlElement) =>
 export function splitMarkupLines(markup: string): string[] {
   // Many publishers escape their text twice ("&amp;frac12;").
   const text = markup.includes('&') ? decodeHTML(decodeHTML(markup)) : markup;
-  return HTML_TAG.test(text)
-    ? getTextLines(parseHtml(text.replace(/\n/g, '<br>'))).map(
-        line => line.text,
-      )
-    : text
-        .split(/[\r\n]/)
-        .map(collapseSpaces)
-        .filter(Boolean);
+  if (!HTML_TAG.test(text)) {
+    return text
+      .split(/[\r\n]/)
+      .map(line => line.trim())
+      .filter(Boolean);
+  }
+  // With inline markup only, the string's own line breaks still separate its lines.
+  const html = LINE_TAG.test(text) ? text : text.replaceAll('\n', '<br>');
+  return getTextLines(parseHtml(html)).map(line => line.text);
 }

@@ -1,3 +1,5 @@
+import { parseIngredient } from '../../amount';
+import { MAX_RECIPE_LINE_COUNT } from '../../limits';
 import type { PageLine } from './lineRoles';
 
 const MAX_ITEM_LENGTH = 160;
@@ -14,6 +16,18 @@ const canBeItem = (line: PageLine, tagName: string) =>
   line.block.name === tagName &&
   line.text.length <= MAX_ITEM_LENGTH &&
   (isMeasured(line) || !/[.!?]$/.test(line.text));
+
+/** Tells an ingredient list from other short lines with numbers, such as ratings and prices. */
+export function hasIngredientAmounts(list: PageLine[]): boolean {
+  const amounts = list
+    .slice(0, MAX_RECIPE_LINE_COUNT)
+    .map(({ text }) => parseIngredient(text))
+    .filter(({ quantity }) => quantity !== null);
+  const unitCount = amounts.filter(({ unit }) => unit !== null).length;
+  const isMostlyAmounts =
+    amounts.length >= 2 && amounts.length > list.length / 2;
+  return unitCount >= (isMostlyAmounts ? 1 : 2);
+}
 
 /** Finds the run of short lines in the same kind of element that has the most amounts. */
 export function findMeasuredRun(lines: PageLine[]): PageLine[] {

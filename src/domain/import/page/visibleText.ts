@@ -1,9 +1,8 @@
-import { hasMeasuredIngredients } from './description';
 import { findElements, type HtmlElement } from './htmlTree';
 import { type PageLine, readPageLines } from './lineRoles';
 import { EMPTY_SOURCE, type RecipeSource } from './recipeSource';
 import { splitSections } from './sections';
-import { findMeasuredRun } from './unlabelledLists';
+import { findMeasuredRun, hasIngredientAmounts } from './unlabelledLists';
 import {
   isTypicalLine,
   type ListKind,
@@ -71,21 +70,19 @@ function findLabelledList(
     : selectBestList([...afterHeadings, ...inContainers], kind);
 }
 
-/** Accepts a list without known units, such as "3 eggs", when most lines start with a count. */
-function hasIngredientAmounts(list: PageLine[]): boolean {
-  const countedLines = list.filter(({ text }) =>
-    /^\p{N}[\p{N}/]* /u.test(text),
-  );
-  return countedLines.length * 2 >= list.length || hasMeasuredIngredients(list);
-}
-
 function findIngredients(root: HtmlElement, lines: PageLine[]): PageLine[] {
   const labelledList = findLabelledList(root, lines, INGREDIENTS);
-  if (labelledList.length > 1 && hasIngredientAmounts(labelledList)) {
+  // A labelled list needs no known unit ("3 eggs") when most of its lines start with a count.
+  const countedLineCount = labelledList.filter(({ text }) =>
+    /^\p{N}[\p{N}/]* /u.test(text),
+  ).length;
+  const isCounted =
+    countedLineCount >= 2 && countedLineCount * 2 >= labelledList.length;
+  if (isCounted || hasIngredientAmounts(labelledList)) {
     return labelledList;
   }
   const run = findMeasuredRun(lines);
-  return hasMeasuredIngredients(run) ? run : [];
+  return hasIngredientAmounts(run) ? run : [];
 }
 
 /** Compares by content, because a container's lines are rendered separately from the page's. */
@@ -101,7 +98,7 @@ function findYieldText(lines: PageLine[], ingredientIndex: number): string {
     Math.max(0, ingredientIndex - MAX_YIELD_DISTANCE),
     ingredientIndex + 1,
   );
-  return nearbyLines.findLast(line => line.role === 'yield')?.text ?? '';
+  return nearbyLines.filter(line => line.role === 'yield').at(-1)?.text ?? '';
 }
 
 function findSteps(
@@ -110,7 +107,9 @@ function findSteps(
   ingredients: PageLine[],
 ): PageLine[] {
   const labelledList = findLabelledList(root, lines, STEPS);
-  const lastIngredient = ingredients.findLast(line => line.role === 'content');
+  const lastIngredient = ingredients
+    .filter(line => line.role === 'content')
+    .at(-1);
   if (labelledList.length > 0 || !lastIngredient) {
     return labelledList;
   }
