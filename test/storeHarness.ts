@@ -1,6 +1,7 @@
+import fc from 'fast-check';
+
 import type { CookingAction } from '../src/domain/cooking/types';
 import type { Recipe } from '../src/domain/recipe/types';
-import { addDish, createMeal } from '../src/domain/schedule';
 import type { Meal } from '../src/domain/schedule/types';
 import { HOUR_MS } from '../src/domain/time';
 import {
@@ -19,7 +20,8 @@ import {
   undoableActionsAtom,
   waitUntilIdle,
 } from '../src/store';
-import { buildRecipe, buildStep, createTestId } from './builders/recipe';
+import { buildMeal } from './builders/meal';
+import { buildRecipe, buildStep } from './builders/recipe';
 import { createFakeServices, type FakeServices } from './fakes/services';
 
 export const START_TIME = Date.UTC(2027, 0, 11, 16);
@@ -73,22 +75,12 @@ export function getPersistedState(store: AppStore) {
   };
 }
 
-export function buildMeal(recipes: Recipe[], serveAt = Date.now() + HOUR_MS) {
-  return recipes.reduce<Meal>((meal, recipe) => {
-    const result = addDish(meal, recipe);
-    if (typeof result === 'string') {
-      throw new Error(`addDish rejected "${recipe.title}": ${result}`);
-    }
-    return result;
-  }, createMeal({ id: createTestId(), serveAt, mode: 'holiday' }));
-}
-
 /** Saves `recipes` and schedules them for an hour from now. The default has two 10-minute steps. */
 export function planMeal(
   store: AppStore,
   recipes = [buildRecipe({ steps: [buildStep(), buildStep()] })],
 ) {
-  const meal = buildMeal(recipes);
+  const meal = buildMeal(recipes, { serveAt: Date.now() + HOUR_MS });
   recipes.forEach(recipe => store.set(saveRecipeAtom, recipe));
   store.set(saveMealAtom, meal);
   return {
@@ -108,3 +100,30 @@ export function startTimer(store: AppStore, recipes?: Recipe[]) {
   plan.dispatchAction({ type: 'startStep', stepId: plan.stepId });
   return { ...plan, endsAt: plan.getMeal().steps[0]!.endsAt! };
 }
+
+const STEP_ACTION_TYPES = [
+  'startStep',
+  'pauseStep',
+  'startNextTimer',
+  'completeStep',
+  'skipStep',
+  'dismissAlarm',
+] as const;
+
+/** Yields functions that choose an action for a meal. Many of the actions do not apply. */
+export const cookingActionArbitrary = fc
+  .tuple(fc.noBias(fc.nat(1000)), fc.noBias(fc.nat(1000)))
+  .map(([actionIndex, stepIndex]) => ({ steps }: Meal): CookingAction => {
+    const stepId = steps[stepIndex % steps.length]?.id ?? 'missing';
+    const actions: CookingAction[] = [
+      ...STEP_ACTION_TYPES.map(type => ({ type, stepId })),
+      { type: 'startStep', stepId },
+      { type: 'addTime', stepId, durationSec: 60 },
+      { type: 'startCooking' },
+      { type: 'applyDelay', delayMin: 5 },
+      { type: 'serveAtEarliestTime' },
+      { type: 'resolveConflicts' },
+      { type: 'resolveConflictsWithDelay' },
+    ];
+    return actions[actionIndex % actions.length]!;
+  });

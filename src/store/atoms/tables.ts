@@ -17,3 +17,6 @@ export const TABLE_ATOMS: {
   pasteText: createTableAtom(),
   dismissedNotice: createTableAtom(),
 };
+
+/** The meals that can have alarms, indexed so that a cooking action does not scan past meals. */
+export const activeMealIndexAtom = createTableAtom<RowTypes['meal']>();

@@ -1,46 +1,57 @@
 import { atom, type Getter, type Setter } from 'jotai/vanilla';
 
+import { hasAlarms } from '../../domain/cooking/status';
 import { runtimeAtom } from '../atoms/runtime';
 import { isHydratedAtom, storedCorruptRowsAtom } from '../atoms/status';
-import { TABLE_ATOMS } from '../atoms/tables';
+import { activeMealIndexAtom, TABLE_ATOMS } from '../atoms/tables';
 import { refreshClockAtom } from '../atoms/time';
-import {
-  deleteRow,
-  getRowKey,
-  type RowChange,
-  type RowTypes,
-  TABLE_NAMES,
-  type TableName,
-} from './tables';
+import { deleteRow, getRowKey, type RowChange, type TableName } from './tables';
 
-function updateTable<Table extends TableName>(
-  get: Getter,
-  set: Setter,
-  table: Table,
+function getTableChanges<Table extends TableName>(
   changes: readonly RowChange[],
+  table: Table,
 ) {
-  const tableChanges = changes.filter(
+  return changes.filter(
     (change): change is RowChange<Table> => change.table === table,
   );
-  if (tableChanges.length === 0) {
-    return;
+}
+
+/** Returns `rows` itself when `changes` has no effect, so that no subscriber is notified. */
+function updateRows<Row>(
+  rows: ReadonlyMap<string, Row>,
+  changes: { id: string; row: Row | null }[],
+): ReadonlyMap<string, Row> {
+  if (changes.every(({ id, row }) => (rows.get(id) ?? null) === row)) {
+    return rows;
   }
-  const rows = new Map<string, RowTypes[Table]>(get(TABLE_ATOMS[table]));
-  for (const { id, row } of tableChanges) {
+  const nextRows = new Map(rows);
+  for (const { id, row } of changes) {
     if (row === null) {
-      rows.delete(id);
+      nextRows.delete(id);
     } else {
-      rows.set(id, row);
+      nextRows.set(id, row);
     }
   }
-  set(TABLE_ATOMS[table], rows);
+  return nextRows;
 }
 
 /** Changes memory only. */
 export const applyChangesAtom = atom(
   null,
-  (get, set, changes: readonly RowChange[]) => {
-    TABLE_NAMES.forEach(table => updateTable(get, set, table, changes));
+  (_get, set, changes: readonly RowChange[]) => {
+    new Set(changes.map(({ table }) => table)).forEach(
+      <Table extends TableName>(table: Table) =>
+        set(TABLE_ATOMS[table], rows =>
+          updateRows(rows, getTableChanges(changes, table)),
+        ),
+    );
+    const indexChanges = getTableChanges(changes, 'meal').map(
+      ({ id, row }) => ({
+        id,
+        row: row && hasAlarms(row) ? row : null,
+      }),
+    );
+    set(activeMealIndexAtom, meals => updateRows(meals, indexChanges));
   },
 );
 
