@@ -11,6 +11,8 @@ import {
 import { DETERMINERS } from './words/foods';
 import {
   APPROXIMATION_WORDS,
+  ELAPSED_WORDS,
+  PERFECT_PHRASES,
   OFFSET_PREFIXES,
   OFFSET_SUFFIXES,
   OR_QUALIFIERS,
@@ -49,6 +51,11 @@ export function isOffsetOrName(
   const prefixIndex = findPrefixIndex(tokens, phrase);
   const prefix = getText(tokens, prefixIndex);
   const suffix = getText(tokens, phrase.end);
+  if (
+    prefix === 'first' &&
+    OFFSET_PREFIXES.has(getText(tokens, prefixIndex - 2))
+  )
+    return true;
   const isMinimum =
     prefix === 'than' && getText(tokens, prefixIndex - 1) !== 'longer';
   if (
@@ -136,6 +143,12 @@ export function isAlternative(
   previous: TimePhrase,
   clause: Clause,
 ): boolean {
+  // "Set a timer for 30 minutes and rest the dough for 30 minutes."
+  if (
+    previous.durationSec === phrase.durationSec &&
+    getText(tokens, previous.start - 2) === 'timer'
+  )
+    return true;
   let isOpen = false;
   let isInParentheses = false;
   for (let index = previous.end; index < phrase.start; index += 1) {
@@ -156,7 +169,7 @@ export function isAlternative(
     }
   }
   if (isOpen) return true;
-  const suffixRange = { start: phrase.end, end: phrase.end + 3 };
+
   const isTotal =
     getText(tokens, phrase.end) === 'total' ||
     getPair(tokens, phrase.end) === 'in_total' ||
@@ -167,9 +180,25 @@ export function isAlternative(
     return isInParentheses && getText(tokens, clause.start - 1) === '(';
   const isContinuation =
     hasWord(tokens, { start: previous.end, end: phrase.end }, SEQUENCE_WORDS) ||
-    ['more', 'longer'].includes(getText(tokens, suffixRange.start));
+    ['more', 'longer'].includes(getText(tokens, phrase.end));
   const isPerVariant =
     getText(tokens, previous.end) === 'for' &&
     getText(tokens, phrase.end) === 'for';
   return isInParentheses || isPerVariant || !isContinuation;
+}
+
+/** True when the phrase recalls a time that an earlier step stated. */
+export function isElapsed(
+  tokens: readonly Token[],
+  phrase: TimePhrase,
+  clause: Clause,
+): boolean {
+  const start = Math.max(clause.start, phrase.start - 2 * CONTEXT_LENGTH);
+  const range = { start, end: phrase.start };
+  return (
+    hasPair(tokens, range, PERFECT_PHRASES) ||
+    (!clause.action &&
+      hasWord(tokens, range, ELAPSED_WORDS) &&
+      getText(tokens, findPrefixIndex(tokens, phrase)) === 'for')
+  );
 }

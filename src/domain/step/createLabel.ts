@@ -1,7 +1,7 @@
 import type { Token } from './tokenizeText';
 import { TRAILING_WORDS } from './words/foods';
 
-export const MAX_LABEL_LENGTH = 24;
+const MAX_LABEL_LENGTH = 24;
 const DEFAULT_LABEL = 'Next step';
 const VERB_NAMES = new Map([
   ['bring_to_boil', 'bring to a boil'],
@@ -31,7 +31,8 @@ function capitalizeText(text: string): string {
 export function createLabel(verb: string, food: string | null): string {
   const name = VERB_NAMES.get(verb) ?? verb.replace('_', ' ');
   let label = `${name} ${food}`;
-  if (verb === 'rise') label = `let ${food} rise`;
+  if (verb === 'wait') label = name;
+  else if (verb === 'rise') label = `let ${food} rise`;
   else if (verb === 'bring_to_boil') label = `bring ${food} to a boil`;
   else if (verb === 'set_aside') label = `set ${food} aside`;
   return capitalizeText(
@@ -49,7 +50,7 @@ export function createFallbackLabel(
   let completeCount = 0;
   for (const { type, text, startIndex, endIndex } of tokens) {
     if (type !== 'word') {
-      if (words.length > 0) break;
+      if (completeCount > 0) break;
       continue;
     }
     const word = source

@@ -62,10 +62,23 @@ export function setStepDuration(step: Step, durationMin: number | null): Step {
   });
 }
 
-/** Confirms the step with its estimate. An estimate sets no timer, because the recipe states none. */
+/** Sets the length of the other work in a preheat step; `setStepDuration` sets the preheat's. */
+export function setAdditionalTaskDuration(
+  step: Step,
+  durationMin: number,
+): Step {
+  return step.additionalTask
+    ? {
+        ...step,
+        additionalTask: setTaskDuration(step.additionalTask, durationMin),
+      }
+    : step;
+}
+
+/** Confirms the step with its estimate. A duration that is already set stays; an estimate sets no timer. */
 export function acceptSuggestedDuration(step: Step): Step {
   const accepted: Step =
-    step.suggestedDurationMin === null
+    step.durationMin !== null || step.suggestedDurationMin === null
       ? step
       : {
           ...step,
@@ -82,6 +95,7 @@ function serializeStatedTimes(step: ParsedStep): string {
   return JSON.stringify([
     step.kind === 'preheat',
     step.durationMin,
+    step.additionalTask !== null,
     getDurations(step),
     getDurations(step.additionalTask),
     getTimeCheckReason(step),
@@ -122,6 +136,14 @@ export function setStepText(step: Step, text: string): Step {
     ...(step.durationSource === 'user'
       ? setTaskDuration(reparsed, step.durationMin)
       : reparsed),
+    additionalTask:
+      parsed.additionalTask && step.additionalTask
+        ? {
+            ...parsed.additionalTask,
+            durationMin: step.additionalTask.durationMin,
+            timers: step.additionalTask.timers,
+          }
+        : parsed.additionalTask,
     durationMin: step.durationMin,
     durationSource: step.durationSource,
     kind: step.kind === previous.kind ? parsed.kind : step.kind,

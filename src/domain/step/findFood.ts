@@ -1,83 +1,80 @@
 import type { Clause } from './splitSentences';
 import { getText, type Token } from './tokenizeText';
+import { MIXING_VERBS } from './words/actions';
 import {
-  DETERMINERS,
+  CUT_NAMES,
   GENERIC_NOUNS,
   MAIN_FOODS,
   OBJECT_TERMINATORS,
   OTHER_FOODS,
   STAPLE_FOODS,
+  VESSELS,
 } from './words/foods';
 
 export interface Food {
   name: string;
   /** `staple` also covers nouns that no list has. */
-  role: 'main' | 'other' | 'staple';
+  role: 'main' | 'other' | 'staple' | 'vessel';
 }
 
-const MAX_OBJECT_LENGTH = 9;
+const MAX_OBJECT_LENGTH = 12;
 
-function isListed(words: ReadonlySet<string>, text: string): boolean {
+const ROLES = new Map<string, Food['role']>();
+for (const [role, names] of [
+  ['vessel', VESSELS],
+  ['staple', STAPLE_FOODS],
+  ['other', OTHER_FOODS],
+  ['main', MAIN_FOODS],
+] as const) {
+  names.forEach(name => ROLES.set(name, role));
+}
+
+function getRole(text: string): Food['role'] | undefined {
+  const role = ROLES.get(text);
+  if (role || !text.endsWith('s')) return role;
   return (
-    words.has(text) ||
-    (text.endsWith('s') &&
-      (words.has(text.slice(0, -1)) ||
-        (text.endsWith('es') && words.has(text.slice(0, -2)))))
+    ROLES.get(text.slice(0, -1)) ??
+    (text.endsWith('oes') || text.endsWith('hes')
+      ? ROLES.get(text.slice(0, -2))
+      : undefined)
   );
 }
 
-function getRole(text: string): Food['role'] | null {
-  if (isListed(MAIN_FOODS, text)) return 'main';
-  if (isListed(OTHER_FOODS, text)) return 'other';
-  return isListed(STAPLE_FOODS, text) ? 'staple' : null;
-}
-
-/** Cuts that say less than the word before them: "chicken thighs" is "chicken". */
-function isCut(text: string): boolean {
-  return /^(thigh|fillet|filet|drumstick|loin|tenderloin|cutlet|meat|chop)s?$/.test(
-    text,
-  );
-}
-
-/** The head noun of the verb's direct object. */
+/** The head noun of the verb's first direct object. */
 export function findFood(
   tokens: readonly Token[],
-  { objectStart, end }: Clause,
+  { action, objectStart, end }: Clause,
 ): Food | null {
-  const limit = Math.min(end, objectStart + MAX_OBJECT_LENGTH);
+  const hasParticle =
+    MIXING_VERBS.has(action?.verb ?? '') &&
+    ['in', 'over'].includes(getText(tokens, objectStart)) &&
+    getText(tokens, objectStart + 1) !== 'a';
+  const start =
+    objectStart +
+    (hasParticle ||
+    (action?.category === 'minor' && getText(tokens, objectStart) === 'with')
+      ? 1
+      : 0);
+  const limit = Math.min(end, start + MAX_OBJECT_LENGTH);
   let food: Food | null = null;
-  let index = objectStart;
+  let index = start;
   for (; index < limit; index += 1) {
     const text = getText(tokens, index);
-    const isParticle =
-      index === objectStart &&
-      text === 'in' &&
-      /^(stir|mix|whisk|fold|beat|add|pour|tip|toss)$/.test(
-        getText(tokens, index - 1),
-      ) &&
-      getText(tokens, index + 1) !== 'a';
-    if (
-      (!isParticle && OBJECT_TERMINATORS.has(text)) ||
-      text === ',' ||
-      text === '.' ||
-      text === 'and'
-    )
-      break;
+    if (OBJECT_TERMINATORS.has(text)) break;
     const role = getRole(text);
-    if (role && !(food && isCut(text))) food = { name: text, role };
+    if (role && !(food && CUT_NAMES.has(text))) food = { name: text, role };
     else if (food) break;
   }
-  if (food) return food;
-  // An unlisted noun is trusted only as the single word after an article: "toast the farro".
-  const noun = tokens[objectStart + 1];
+  if (food) return hasParticle && food.role === 'vessel' ? null : food;
+  // An unlisted noun is trusted only as the single word after "the": "toast the farro".
+  const noun = tokens[start + 1];
   const isSingleNoun =
-    DETERMINERS.has(getText(tokens, objectStart)) &&
-    getText(tokens, objectStart).length > 2 &&
-    index === objectStart + 2;
+    getText(tokens, start) === 'the' &&
+    index === start + 2 &&
+    noun?.type === 'word';
   return isSingleNoun &&
-    noun?.type === 'word' &&
     !GENERIC_NOUNS.has(noun.text) &&
-    !/(ed|ly)$/.test(noun.text)
+    !noun.text.endsWith('ed')
     ? { name: noun.text, role: 'staple' }
     : null;
 }

@@ -1,21 +1,25 @@
 import {
   findPrefixIndex,
   isAlternative,
+  isElapsed,
   isOffsetOrName,
   isPerSide,
   isPerWeight,
 } from './classifyPhrase';
 import { findTimePhrases, type TimePhrase } from './findTimePhrases';
 import { getFirstWord, type Clause, type Sentence } from './splitSentences';
-import { getPair, getText, hasWord, type Token } from './tokenizeText';
+import { getPair, getText, hasPair, hasWord, type Token } from './tokenizeText';
 import { OVERLAP_PHRASES } from './words/actions';
 import {
   ASIDE_OPENERS,
+  CONTINUATION_WORDS,
   DAY_SEC,
   HOUR_SEC,
   LONG_STORAGE_WORDS,
   MONTH_SEC,
+  STORAGE_PHRASES,
   STORAGE_WORDS,
+  VARIANT_OPENERS,
 } from './words/times';
 
 /** A time that the cook spends on the step. */
@@ -68,7 +72,9 @@ function findSentenceTimes(
 ): StatedTime[] {
   const overnightClause = findOvernightClause(tokens, sentence);
   if (phrases.length === 0 && !overnightClause) return [];
-  const allowsLongTime = !hasWord(tokens, sentence, LONG_STORAGE_WORDS);
+  const allowsLongTime =
+    !hasWord(tokens, sentence, LONG_STORAGE_WORDS) &&
+    !hasPair(tokens, sentence, STORAGE_PHRASES);
   const times: StatedTime[] = [];
   let previous: TimePhrase | null = null;
   let clauseIndex = 0;
@@ -94,7 +100,9 @@ function findSentenceTimes(
     if (
       isStorage ||
       phrase.durationSec >= MONTH_SEC ||
-      (shortestSec >= DAY_SEC && !allowsLongTime)
+      (shortestSec >= DAY_SEC &&
+        (!allowsLongTime ||
+          ['in', 'up'].includes(getText(tokens, phrase.start - 1))))
     )
       continue;
     const lastTime = times[times.length - 1];
@@ -104,7 +112,16 @@ function findSentenceTimes(
       if (!isSameClause) times.push(createTime(phrase, 'perWeight', clause));
       continue;
     }
-    if (isOffsetOrName(tokens, phrase, clause)) {
+    // "Serve warm, or chill for an hour" offers a choice.
+    const isOptional =
+      times.length === 0 &&
+      getPair(tokens, clause.start - 2) === ',_or' &&
+      clause.action?.category === 'wait';
+    if (
+      isOptional ||
+      isOffsetOrName(tokens, phrase, clause) ||
+      isElapsed(tokens, phrase, clause)
+    ) {
       previous &&= phrase;
       continue;
     }
@@ -159,6 +176,25 @@ export function getTotalSeconds(times: readonly StatedTime[]): number {
   );
 }
 
+/** True when `sentence` gives another way to do what `lastTime` timed. */
+function isVariant(
+  tokens: readonly Token[],
+  sentence: Sentence,
+  lastTime: StatedTime,
+): boolean {
+  const firstWord = getFirstWord(tokens, sentence);
+  if (ASIDE_OPENERS.has(firstWord) || getText(tokens, sentence.start) === '(')
+    return true;
+  // "For the sauce, simmer" starts another component; "For minis, bake" repeats the verb.
+  const isIntroduced =
+    VARIANT_OPENERS.has(firstWord) &&
+    getText(tokens, sentence.start + 1) !== 'the';
+  return (
+    isIntroduced &&
+    sentence.clauses.some(clause => clause.action === lastTime.clause.action)
+  );
+}
+
 /** The times that add up to the step's length, in order. */
 export function findStatedTimes(
   tokens: readonly Token[],
@@ -167,7 +203,19 @@ export function findStatedTimes(
   const phrases = findTimePhrases(tokens);
   const times: StatedTime[] = [];
   let phraseIndex = 0;
+  let hasNewAction = false;
   for (const sentence of sentences) {
+    // What follows "To reheat" or "To freeze" is advice for another day.
+    if (
+      getText(tokens, sentence.start) === 'to' &&
+      hasPair(
+        tokens,
+        { start: sentence.start, end: sentence.start + 3 },
+        STORAGE_PHRASES,
+      )
+    )
+      break;
+    hasNewAction ||= sentence.clauses.some(clause => clause.action);
     const firstIndex = phraseIndex;
     while ((phrases[phraseIndex]?.start ?? Infinity) < sentence.end)
       phraseIndex += 1;
@@ -177,14 +225,28 @@ export function findStatedTimes(
       phrases.slice(firstIndex, phraseIndex),
     );
     const lastTime = times[times.length - 1];
+    const firstWord = getFirstWord(tokens, sentence);
+    if (firstWord === 'alternatively' || firstWord === 'or') continue;
     if (lastTime && sentenceTimes.length > 0) {
-      const firstWord = getFirstWord(tokens, sentence);
       const isConcurrent =
         (OVERLAP_PHRASES.has(firstWord) || firstWord === 'while') &&
         getTotalSeconds(sentenceTimes) <= lastTime.durationSec;
-      if (isConcurrent || ASIDE_OPENERS.has(firstWord)) continue;
+      // "Takes about 2 hours." with no new verb restates the preceding time.
+      const isRestatement =
+        !hasNewAction &&
+        lastTime.clause.action !== null &&
+        !hasWord(tokens, sentence, CONTINUATION_WORDS);
+      if (
+        isConcurrent ||
+        isRestatement ||
+        isVariant(tokens, sentence, lastTime)
+      )
+        continue;
     }
     sentenceTimes.forEach(time => times.push(time));
+    const finalClause = sentence.clauses[sentence.clauses.length - 1];
+    if (sentenceTimes.length > 0)
+      hasNewAction = times[times.length - 1]?.clause !== finalClause;
   }
   return times;
 }

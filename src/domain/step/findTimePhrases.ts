@@ -2,11 +2,9 @@ import { readFractionSuffix, readNumber } from './readNumber';
 import {
   getText,
   isAttached,
-  tokenizeText,
   type Token,
   type TokenRange,
 } from './tokenizeText';
-import type { DurationMatch } from './types';
 import {
   FRACTION_WORDS,
   HOUR_SEC,
@@ -17,7 +15,6 @@ import {
   SUFFIX_UNIT_SECONDS,
   UNIT_MODIFIERS,
   UNIT_SECONDS,
-  VAGUE_COUNTS,
 } from './words/times';
 
 export interface TimePhrase extends TokenRange {
@@ -229,35 +226,4 @@ export function findTimePhrases(tokens: readonly Token[]): TimePhrase[] {
     nextIndex = phrase.end;
   });
   return phrases;
-}
-
-/** The approximate length of the first "a few minutes" in `range`, or null. It is never a timer. */
-export function findVagueMinutes(
-  tokens: readonly Token[],
-  { start, end }: TokenRange,
-): number | null {
-  const VAGUE_COUNT = 3;
-  for (let index = start; index < end; index += 1) {
-    if (
-      !VAGUE_COUNTS.has(getText(tokens, index)) ||
-      getText(tokens, index - 1) === 'every'
-    )
-      continue;
-    const unitSec = UNIT_SECONDS.get(
-      getText(tokens, index + (getText(tokens, index + 1) === 'more' ? 2 : 1)),
-    );
-    if (unitSec && unitSec <= HOUR_SEC)
-      return Math.ceil((VAGUE_COUNT * unitSec) / MINUTE_SEC);
-  }
-  return null;
-}
-
-/** Every time phrase in `text`, whether or not it becomes a timer. */
-export function findDurations(text: string): DurationMatch[] {
-  const tokens = tokenizeText(text);
-  return findTimePhrases(tokens).map(({ durationSec, start, end }) => ({
-    durationSec,
-    startIndex: tokens[start]?.startIndex ?? 0,
-    endIndex: tokens[end - 1]?.endIndex ?? 0,
-  }));
 }

@@ -1,11 +1,12 @@
 export {
   acceptSuggestedDuration,
   canConfirmStep,
+  setAdditionalTaskDuration,
   setStepDuration,
   setStepText,
 } from './editStep';
 export { findMissingPreheat } from './findMissingPreheat';
-export { findDurations } from './findTimePhrases';
+export { findDurations } from './findDurations';
 export { isInstructionText } from './isInstructionText';
 export { parseStep, parseSteps } from './parseStep';
 export type {

@@ -1,19 +1,18 @@
 import { MAX_STEP_DURATION_MIN } from '../limits';
+import {
+  analyzeStep,
+  type StepAnalysis,
+  type StepContent,
+} from './analyzeStep';
+import { createEstimateContexts } from './createEstimateContexts';
 import { createTask } from './createTask';
-import { estimateMinutes } from './estimateMinutes';
-import { findOvenTemperatures } from './findOvenTemperatures';
-import { findStatedTimes, type StatedTime } from './findStatedTimes';
-import { resolveActivities, type Activity } from './resolveActivities';
-import { splitSentences } from './splitSentences';
-import { startsWithOverlap } from './startsWithOverlap';
-import { tokenizeText, type Token } from './tokenizeText';
+import {
+  estimateMinutes,
+  NEUTRAL_CONTEXT,
+  type EstimateContext,
+} from './estimateMinutes';
+import type { Activity } from './resolveActivities';
 import type { ParsedStep } from './types';
-
-/** What the preceding steps of a recipe established. */
-interface RecipeContext {
-  ovenTemperatureF: number | null;
-  mainFood: string | null;
-}
 
 type StepTiming = Omit<ParsedStep, 'overlapsPreviousStep' | 'ovenTemperatureF'>;
 
@@ -25,12 +24,11 @@ const isPreheat = (activity: Activity) =>
   activity.action?.category === 'preheat';
 
 function createWorkStep(
-  source: string,
-  tokens: readonly Token[],
-  activities: readonly Activity[],
-  times: readonly StatedTime[],
+  content: StepContent,
+  context: EstimateContext,
 ): StepTiming {
-  const task = createTask(source, tokens, activities, times);
+  const { times } = content;
+  const task = createTask(content, context);
   const requiresDuration = times.some(time => time.type === 'perWeight');
   const isOverLimit = (task.durationMin ?? 0) > MAX_STEP_DURATION_MIN;
   const requiresAdvancePrep =
@@ -38,7 +36,7 @@ function createWorkStep(
     (isOverLimit || times.some(time => time.type === 'overnight'));
   const checkFlag = requiresDuration || requiresAdvancePrep;
   let suggestedDurationMin =
-    times.length === 0 ? estimateMinutes(tokens, activities) : null;
+    times.length === 0 ? estimateMinutes(content, context) : null;
   if (requiresAdvancePrep && !isOverLimit)
     suggestedDurationMin = task.durationMin;
   return {
@@ -56,45 +54,43 @@ function createWorkStep(
 
 /** Null when the step's time needs a Check, which only the step's own duration can resolve. */
 function createPreheatStep(
-  source: string,
-  tokens: readonly Token[],
-  activities: readonly Activity[],
-  times: readonly StatedTime[],
-  temperatureF: number | null,
+  analysis: StepAnalysis,
+  context: EstimateContext,
 ): StepTiming | null {
-  const preheats = activities.filter(isPreheat);
+  const preheats = analysis.activities.filter(isPreheat);
+  if (preheats.length === 0) return null;
   const preheatClauses = new Set(preheats.map(activity => activity.clause));
-  const otherActivities = activities.filter(activity => !isPreheat(activity));
-  const otherTimes = times.filter(time => !preheatClauses.has(time.clause));
   const preheat = createWorkStep(
-    source,
-    tokens,
-    preheats,
-    times.filter(time => preheatClauses.has(time.clause)),
+    {
+      ...analysis,
+      activities: preheats,
+      times: analysis.times.filter(time => preheatClauses.has(time.clause)),
+    },
+    context,
   );
+  const activities = analysis.activities.filter(
+    activity => !isPreheat(activity),
+  );
+  const times = analysis.times.filter(time => !preheatClauses.has(time.clause));
   const hasOtherWork =
-    otherTimes.length > 0 ||
-    otherActivities.some(activity => activity.action && !activity.isAside);
+    times.length > 0 ||
+    activities.some(activity => activity.action && !activity.isAside);
   const work = hasOtherWork
-    ? createWorkStep(source, tokens, otherActivities, otherTimes)
+    ? createWorkStep({ ...analysis, activities, times }, context)
     : null;
   if (preheat.checkFlag || work?.checkFlag) return null;
-  const usesOven = preheats.some(activity => activity.usesOven);
+  const isHot =
+    preheat.usesOven && (analysis.ovenTemperatureF ?? 0) >= HOT_OVEN_F;
   return {
     ...preheat,
     kind: 'preheat',
-    durationMin:
-      preheat.durationMin ??
-      (usesOven && (temperatureF ?? 0) >= HOT_OVEN_F
-        ? HOT_PREHEAT_MIN
-        : PREHEAT_MIN),
+    durationMin: preheat.durationMin ?? (isHot ? HOT_PREHEAT_MIN : PREHEAT_MIN),
     suggestedDurationMin: null,
     usesHeat: false,
-    usesOven,
     additionalTask: work && {
       label: work.label,
       kind: work.kind,
-      durationMin: work.durationMin ?? work.suggestedDurationMin,
+      durationMin: work.durationMin ?? work.suggestedDurationMin ?? 1,
       timers: work.timers,
       usesHeat: work.usesHeat,
       usesOven: work.usesOven,
@@ -102,55 +98,37 @@ function createPreheatStep(
   };
 }
 
-function parseStepInContext(
-  text: string,
-  context: RecipeContext,
-): { step: ParsedStep; context: RecipeContext } {
-  const tokens = tokenizeText(text);
-  const sentences = splitSentences(tokens);
-  const times = findStatedTimes(tokens, sentences);
-  const { activities, mainFood } = resolveActivities(
-    tokens,
-    sentences,
-    context.mainFood,
-  );
-  const temperatures = activities.some(activity => activity.usesOven)
-    ? findOvenTemperatures(tokens, sentences)
-    : [];
-  const temperatureF = temperatures[0] ?? context.ovenTemperatureF;
+function createStep(
+  analysis: StepAnalysis,
+  context: EstimateContext,
+): ParsedStep {
   const timing =
-    (activities.some(isPreheat)
-      ? createPreheatStep(text, tokens, activities, times, temperatureF)
-      : null) ?? createWorkStep(text, tokens, activities, times);
+    createPreheatStep(analysis, context) ?? createWorkStep(analysis, context);
   return {
-    step: {
-      ...timing,
-      overlapsPreviousStep: startsWithOverlap(tokens, sentences),
-      ovenTemperatureF:
-        timing.usesOven || timing.additionalTask?.usesOven
-          ? temperatureF
-          : null,
-    },
-    context: {
-      ovenTemperatureF:
-        temperatures[temperatures.length - 1] ?? context.ovenTemperatureF,
-      mainFood,
-    },
+    ...timing,
+    overlapsPreviousStep: analysis.overlapsPreviousStep,
+    ovenTemperatureF:
+      timing.usesOven || timing.additionalTask?.usesOven
+        ? analysis.ovenTemperatureF
+        : null,
   };
 }
 
-const EMPTY_CONTEXT: RecipeContext = { ovenTemperatureF: null, mainFood: null };
-
 export function parseStep(text: string): ParsedStep {
-  return parseStepInContext(text, EMPTY_CONTEXT).step;
+  return createStep(analyzeStep(text), NEUTRAL_CONTEXT);
 }
 
-/** Parses a recipe's steps in order, so that each inherits the oven temperature and the food before it. */
+/**
+ * Parses the steps of one recipe. Each inherits the oven temperature and the food before it, and
+ * estimates allow for what the other steps state.
+ */
 export function parseSteps(texts: readonly string[]): ParsedStep[] {
-  let context = EMPTY_CONTEXT;
-  return texts.map(text => {
-    const result = parseStepInContext(text, context);
-    context = result.context;
-    return result.step;
-  });
+  const analyses: StepAnalysis[] = [];
+  texts.forEach((text, index) =>
+    analyses.push(analyzeStep(text, analyses[index - 1])),
+  );
+  const contexts = createEstimateContexts(analyses);
+  return analyses.map((analysis, index) =>
+    createStep(analysis, contexts[index] ?? NEUTRAL_CONTEXT),
+  );
 }

@@ -4,6 +4,7 @@ import {
   AMBIGUOUS_VERBS,
   COMPOUND_VERB_HEADS,
   GERUND_OPENERS,
+  INTRODUCTION_ENDINGS,
   NAME_PHRASES,
   NON_INSTRUCTION_HEADS,
   OBJECT_OPENERS,
@@ -27,6 +28,8 @@ export interface ActionMatch {
 
 interface VerbContext {
   isSentenceStart: boolean;
+  /** True after the sentence's first verb. */
+  hasVerb: boolean;
   /** True after "let", "leave" or "allow" in the same sentence. */
   followsCausative: boolean;
 }
@@ -94,6 +97,13 @@ function isVerbPosition(
     NON_INSTRUCTION_HEADS.has(getText(tokens, index - 2))
   )
     return false;
+  // "Set the oven to broil" names a setting.
+  if (
+    previous.text === 'to' &&
+    action.verb === 'broil' &&
+    OVEN_WORDS.has(getText(tokens, index - 2))
+  )
+    return false;
   if (previous.type === 'symbol') {
     return (
       previous.text !== '-' ||
@@ -117,6 +127,7 @@ function isVerbPosition(
   // A missing comma: "In a large bowl whisk the eggs".
   const next = getText(tokens, index + 1);
   return (
+    (!context.hasVerb && INTRODUCTION_ENDINGS.has(previous.text)) ||
     next === 'the' ||
     next === 'together' ||
     (next === 'for' && action.isHandsOff)

@@ -1,4 +1,3 @@
-import { createLabel } from './createLabel';
 import { findFood, type Food } from './findFood';
 import { getFirstWord, type Clause, type Sentence } from './splitSentences';
 import { getPair, getText, hasPair, hasWord, type Token } from './tokenizeText';
@@ -7,24 +6,37 @@ import {
   CAUSATIVE_VERBS,
   COLD_STORAGE_WORDS,
   HEAT_PHRASES,
+  MIXING_VERBS,
+  OPTION_WORDS,
+  PLACEMENT_VERBS,
+  REMARK_OPENERS,
+  RISING_VERBS,
   type Action,
 } from './words/actions';
+import { UNBAKED_FOODS, UNCOOKED_FORMS } from './words/foods';
 import {
   APPLIANCE_NAMES,
   NON_OVEN_PHRASES,
+  OUTDOOR_APPLIANCES,
+  OVEN_FITTINGS,
   OVEN_SUBSTITUTES,
   OVEN_WORDS,
   REMOVAL_WORDS,
 } from './words/oven';
-import { ASIDE_OPENERS, STORAGE_WORDS } from './words/times';
+import {
+  ASIDE_OPENERS,
+  DAY_WORDS,
+  STORAGE_PHRASES,
+  STORAGE_WORDS,
+} from './words/times';
 
 /** What a clause has the cook do, with the gaps in its wording filled from its context. */
 export interface Activity {
   clause: Clause;
   sentence: Sentence;
   action: Action | null;
-  /** Null when `action` is null. */
-  label: string | null;
+  /** What the action is done to: a food, or the appliance of a preheat. */
+  food: string | null;
   usesOven: boolean;
   /** In a variant, a tip or storage advice. */
   isAside: boolean;
@@ -60,56 +72,48 @@ function resolveAction(
   isInOven: boolean,
 ): Action | null {
   const { action } = clause;
-  if (!action) return null;
-  const isPlacement =
-    /^(place|put|pop|return|transfer|slide|set|leave|let|keep)$/.test(
-      action.verb,
-    );
-  if (
-    isInOven &&
-    (isPlacement || action.verb === 'cook') &&
-    !hasWord(tokens, clause, RACK_WORDS)
-  )
-    return ACTIONS.get('bake') ?? action;
-  return isPlacement && hasWord(tokens, clause, COLD_STORAGE_WORDS)
+  if (!action || !(PLACEMENT_VERBS.has(action.verb) || action.verb === 'cook'))
+    return action;
+  if (isInOven) return ACTIONS.get('bake') ?? action;
+  return hasWord(tokens, clause, COLD_STORAGE_WORDS)
     ? ACTIONS.get('chill') ?? action
     : action;
 }
 
-const RACK_WORDS = new Set(['stone', 'racks']);
-
-/** Null for the oven. */
 function findAppliance(
   tokens: readonly Token[],
-  { objectStart, end }: Clause,
-): string | null {
+  { start, objectStart, end }: Clause,
+): string {
   for (let index = objectStart; index < end; index += 1) {
     const text = getText(tokens, index);
     if (OVEN_WORDS.has(text))
-      return getText(tokens, index - 1) === 'dutch' ? 'pot' : null;
+      return getText(tokens, index - 1) === 'dutch' ? 'pot' : 'oven';
     const name = APPLIANCE_NAMES.get(text);
     if (name) return name;
   }
-  return null;
+  return hasWord(tokens, { start: start - 6, end: start }, OUTDOOR_APPLIANCES)
+    ? 'grill'
+    : 'oven';
 }
 
-/** The food that a verb with no object of its own acts on. */
+/** The food that a verb with no object acts on. `recentFood` is the step's latest object. */
 function getImpliedFood(
   { category, verb }: Action,
-  sentenceFood: Food | null,
+  recentFood: Food | null,
   mainFood: string | null,
 ): string | null {
-  if (category === 'minor' || category === 'work') return null;
-  if (verb === 'rise' || verb === 'proof' || verb === 'prove') return 'dough';
-  if (category === 'stove' && sentenceFood?.role === 'other')
-    return sentenceFood.name;
-  if (
-    category === 'oven' &&
-    mainFood &&
-    /^(sauce|batter|filling|syrup|gravy|caramel|soup|salad)$/.test(mainFood)
-  )
-    return null;
-  return category === 'stove' && sentenceFood?.role === 'staple' && !mainFood
+  if (RISING_VERBS.has(verb)) return 'dough';
+  if (category === 'minor' || category === 'work') {
+    return recentFood &&
+      recentFood.role !== 'vessel' &&
+      (category === 'work' || MIXING_VERBS.has(verb))
+      ? recentFood.name
+      : null;
+  }
+  if (category === 'stove' && recentFood?.role === 'other')
+    return recentFood.name;
+  if (verb === 'melt' || verb === 'heat') return recentFood?.name ?? null;
+  return category === 'oven' && UNBAKED_FOODS.has(mainFood ?? '')
     ? null
     : mainFood;
 }
@@ -121,54 +125,70 @@ export function resolveActivities(
   precedingFood: string | null,
 ): { activities: Activity[]; mainFood: string | null } {
   const activities: Activity[] = [];
-  const hasOvenSubstitute = hasWord(
-    tokens,
-    { start: 0, end: tokens.length },
-    OVEN_SUBSTITUTES,
-  );
   let mainFood = precedingFood;
   let recentFood: Food | null = null;
   for (const sentence of sentences) {
-    const isAside =
-      ASIDE_OPENERS.has(getFirstWord(tokens, sentence)) ||
-      hasWord(tokens, sentence, STORAGE_WORDS);
+    const firstWord = getFirstWord(tokens, sentence);
+    let isAside =
+      ASIDE_OPENERS.has(firstWord) ||
+      hasPair(tokens, sentence, STORAGE_PHRASES) ||
+      (REMARK_OPENERS.has(firstWord) &&
+        !hasWord(
+          tokens,
+          { start: sentence.start, end: sentence.start + 3 },
+          DAY_WORDS,
+        ));
     let subject: Food | null = null;
     for (const clause of sentence.clauses) {
-      const isInOven = mentionsOven(tokens, clause);
+      const isFitting =
+        clause.action?.category === 'minor' &&
+        hasWord(
+          tokens,
+          { start: clause.start, end: clause.start + 5 },
+          OVEN_FITTINGS,
+        );
+      const isInOven = !isFitting && mentionsOven(tokens, clause);
       const action = resolveAction(tokens, clause, isInOven);
+      isAside ||=
+        (getText(tokens, clause.start - 1) === 'can' &&
+          action?.isHandsOff === true) ||
+        OPTION_WORDS.has(getText(tokens, clause.start - 1)) ||
+        STORAGE_WORDS.has(getText(tokens, clause.start)) ||
+        getPair(tokens, clause.start - 1) === 'will_keep';
       if (action?.category === 'preheat') {
-        const appliance = findAppliance(tokens, clause);
+        const food = findAppliance(tokens, clause);
         activities.push({
           clause,
           sentence,
           action,
-          isAside,
-          label: createLabel('preheat', appliance ?? 'oven'),
-          usesOven: !appliance,
+          food,
+          usesOven: food === 'oven',
+          isAside: false,
         });
         continue;
       }
-      const food: Food | null = (action && findFood(tokens, clause)) ?? subject;
-      subject = action && CAUSATIVE_VERBS.has(action.verb) ? food : null;
-      const isVessel =
-        food !== null && action !== clause.action && food.role === 'staple';
-      const foodName =
-        food && !isVessel
-          ? food.name
-          : action && getImpliedFood(action, recentFood, mainFood);
-      if (food && food.name !== 'ingredients') recentFood = food;
-      if (food?.role === 'main') mainFood = food.name;
-      const isOvenVerb =
-        action?.category === 'oven' &&
-        (!hasOvenSubstitute || action.verb !== 'roast' || sentences.length > 1);
-      activities.push({
-        clause,
-        sentence,
-        action,
-        isAside,
-        label: action && createLabel(action.verb, foodName),
-        usesOven: isOvenVerb || (isInOven && action !== null),
-      });
+      const object: Food | null =
+        (action && findFood(tokens, clause)) ?? subject;
+      subject = action && CAUSATIVE_VERBS.has(action.verb) ? object : null;
+      // "Put the pan in the oven" bakes the food, not the pan.
+      const isNamed =
+        object &&
+        (object.role !== 'vessel' ||
+          action?.category === 'minor' ||
+          action?.verb === 'heat' ||
+          action?.verb === 'prepare');
+      const food = isNamed
+        ? object.name
+        : action && getImpliedFood(action, recentFood, mainFood);
+      recentFood = object ?? recentFood;
+      if (object?.role === 'main') mainFood = object.name;
+      if (action?.category === 'oven' && UNCOOKED_FORMS.has(mainFood ?? ''))
+        mainFood = null;
+      const usesOven =
+        action?.category === 'oven'
+          ? isInOven || !hasWord(tokens, clause, OVEN_SUBSTITUTES)
+          : isInOven && action !== null;
+      activities.push({ clause, sentence, action, food, usesOven, isAside });
     }
   }
   return { activities, mainFood };

@@ -1,7 +1,7 @@
 import { readAction } from './readAction';
 import { getText, type Token, type TokenRange } from './tokenizeText';
 import { CAUSATIVE_VERBS, type Action } from './words/actions';
-import { createWordSet } from './words/createWordSet';
+import { ABBREVIATIONS, UNIT_ABBREVIATIONS } from './words/times';
 
 /** An instruction verb and the tokens up to the next one. */
 export interface Clause extends TokenRange {
@@ -15,10 +15,11 @@ export interface Sentence extends TokenRange {
   clauses: Clause[];
 }
 
-const ABBREVIATIONS = createWordSet(
-  'approx appr ca tbsp tbs tsp oz lb lbs deg pkg qt',
-);
-const UNIT_ABBREVIATIONS = createWordSet('min mins hr hrs sec secs');
+const createVerbContext = () => ({
+  isSentenceStart: true,
+  hasVerb: false,
+  followsCausative: false,
+});
 
 function isSentenceEnd(tokens: readonly Token[], index: number): boolean {
   const text = getText(tokens, index);
@@ -26,18 +27,17 @@ function isSentenceEnd(tokens: readonly Token[], index: number): boolean {
   const previous = getText(tokens, index - 1);
   if (!UNIT_ABBREVIATIONS.has(previous)) return !ABBREVIATIONS.has(previous);
   // Case is not consulted, so that text in capitals reads the same.
+  const next = getText(tokens, index + 1);
   return (
-    readAction(tokens, index + 1, {
-      isSentenceStart: true,
-      followsCausative: false,
-    }) !== null
+    tokens[index + 1]?.type === 'word' &&
+    !['or', 'per', 'on', 'each', 'until', 'and', 'to'].includes(next)
   );
 }
 
 export function splitSentences(tokens: readonly Token[]): Sentence[] {
   const sentences: Sentence[] = [];
   let clauses: Clause[] = [];
-  const context = { isSentenceStart: true, followsCausative: false };
+  let context = createVerbContext();
   let start = 0;
   for (let index = 0; index < tokens.length; ) {
     const isWord = tokens[index]?.type === 'word';
@@ -54,23 +54,24 @@ export function splitSentences(tokens: readonly Token[]): Sentence[] {
     } else {
       clause.end = end;
     }
-    if (match)
+    if (match) {
+      context.hasVerb = true;
       context.followsCausative = CAUSATIVE_VERBS.has(match.action.verb);
+    }
     if (isWord) context.isSentenceStart = false;
     else if (getText(tokens, index) === ':') context.isSentenceStart = true;
     if (end >= tokens.length || (!isWord && isSentenceEnd(tokens, index))) {
       sentences.push({ start, end, clauses });
       clauses = [];
+      context = createVerbContext();
       start = end;
-      context.isSentenceStart = true;
-      context.followsCausative = false;
     }
     index = end;
   }
   return sentences;
 }
 
-/** The text of the sentence's first word. */
+/** Empty when the range has no word. */
 export function getFirstWord(
   tokens: readonly Token[],
   { start, end }: TokenRange,

@@ -33,44 +33,44 @@ const ACTION_ROWS: ActionRow[] = [
   ['oven', true, 20, 'bake roast blind_bake'],
   ['oven', false, 4, 'broil'],
   ['stove', true, 240, 'slow_cook'],
-  ['stove', true, 60, 'braise stew smoke'],
-  ['stove', true, 12, 'simmer steam poach air_fry pressure_cook'],
+  ['stove', true, 45, 'braise stew smoke'],
+  ['stove', true, 10, 'simmer steam poach air_fry pressure_cook'],
   ['stove', true, 10, 'boil parboil'],
-  ['stove', true, 6, 'bring_to_boil'],
+  ['stove', true, 8, 'bring_to_boil'],
   ['stove', false, 10, 'grill barbecue deep_fry caramelize caramelise'],
   [
     'stove',
     false,
-    7,
+    5,
     'cook fry saute sear brown sweat soften stir_fry pan_fry griddle char render',
   ],
   [
     'stove',
     false,
     3,
-    'heat reheat warm melt toast microwave blanch scramble deglaze scald wilt thicken sizzle',
+    'heat reheat warm melt toast microwave blanch blanche scramble deglaze scald wilt thicken sizzle',
   ],
   ['wait', true, 60, 'rise proof prove ferment brine cure thaw defrost freeze'],
-  ['wait', true, 30, 'chill refrigerate marinate soak macerate'],
-  ['wait', true, 10, 'cool rest stand sit steep infuse'],
+  ['wait', true, 20, 'chill refrigerate marinate soak macerate'],
+  ['wait', true, 5, 'cool rest stand sit steep infuse'],
   ['wait', true, 0, 'set_aside leave let allow wait'],
   [
     'work',
     false,
-    8,
-    'knead shape form roll stuff assemble wrap_up decorate frost pipe thread dredge churn',
+    5,
+    'knead shape form roll stuff assemble decorate frost pipe thread dredge churn',
   ],
   [
     'work',
     false,
-    5,
+    3,
     `chop dice slice mince peel grate cut shred trim julienne core cube halve quarter carve
     pound debone devein hull prepare prep make`,
   ],
   [
     'work',
     false,
-    4,
+    3,
     'beat whip cream blend puree process pulse blitz grind mash crush',
   ],
   ['work', false, 3, 'mix combine whisk sift fold toss rub massage dissolve'],
@@ -86,13 +86,13 @@ const ACTION_ROWS: ActionRow[] = [
     'minor',
     false,
     1,
-    `add stir pour place put transfer season sprinkle top drizzle garnish serve remove take
+    `add stir pour place put transfer season sprinkle top drizzle garnish remove take
     return cover uncover turn flip lay set bring reduce lower increase raise adjust taste check discard
     reserve scatter dust spray scrape shake swirl tip pop drop ladle slide lift invert unmold seal close open
     prick pierce poke tuck nestle dot dollop smooth pinch crimp tie skim wipe insert pack plate finish
-    repeat use get grab keep continue start begin throw dump work push pull move butter oil flour salt`,
+    repeat use get grab keep continue start begin throw dump work push pull move tap pile introduce butter oil flour salt`,
   ],
-  ['minor', false, 0, 'enjoy eat store'],
+  ['minor', false, 0, 'serve enjoy eat store'],
 ];
 
 export const ACTIONS = new Map<string, Action>(
@@ -105,7 +105,7 @@ export const ACTIONS = new Map<string, Action>(
 
 /** First words of the two-word verbs in `ACTIONS`. */
 export const COMPOUND_VERB_HEADS = createWordSet(
-  'blind slow air pressure deep stir pan set wrap',
+  'blind slow air pressure deep stir pan set',
 );
 
 /** Usually nouns or adjectives; verbs only at the start of a sentence or before `OBJECT_OPENERS`. */
@@ -140,9 +140,6 @@ export const NON_INSTRUCTION_HEADS = createWordSet(
 export const INTRODUCTORY_WORDS =
   createWordSet(`in into on to with using when once after before while whilst
   meanwhile over working if as at for from then now next first finally lastly just`);
-export const SKIPPED_COOKING_WORDS = createWordSet(
-  'stirring whisking tossing turning flipping',
-);
 export const UNATTENDED_WORDS = createWordSet(
   'cover covered lid simmer slow pressure crockpot package packet',
 );
@@ -155,7 +152,6 @@ export const HEAT_PHRASES =
   createWordSet(`low_heat medium_heat high_heat moderate_heat gentle_heat med_heat
   over_medium over_high over_low over_heat reduce_heat lower_heat the_stove the_hob the_grill hot_oil
   hot_pan hot_skillet boiling_water simmering_water low_flame medium_flame high_flame`);
-export const COOKWARE_WORDS = createWordSet('pan skillet pot saucepan wok');
 export const OVERLAP_PHRASES = createWordSet(
   'meanwhile meantime mean_time mean_while',
 );
@@ -166,3 +162,33 @@ export const MANNER_WORDS = createWordSet(
 export const PROGRESS_VERBS = createWordSet(
   'cook cooks cooking bake bakes baking roast roasts roasting simmers simmering boils rests chills cools heats',
 );
+/** After one of these a verb needs no comma: "In a large bowl whisk the eggs". */
+export const INTRODUCTION_ENDINGS =
+  createWordSet(`bowl pan skillet pot saucepan wok dish heat mixer processor
+  blender attachment method spatula knife spoon fork hands fingers hot done cooked ready boiling melted cooled`);
+/** A verb after one of these is a choice, not part of the step. */
+export const OPTION_WORDS = createWordSet('also or');
+export const OPEN_ENDED_PHRASES =
+  createWordSet(`until_ready until_needed until_serving until_you until_required
+  until_use cool_slightly while_you while_the for_later up_to while_preparing while_making`);
+export const PLACEMENT_VERBS = createWordSet(
+  'place put pop return transfer slide set leave let keep',
+);
+/** Take no time themselves, so a time beside one measures cooking or waiting. */
+export const MOMENTARY_VERBS =
+  createWordSet(`add pour place put transfer season sprinkle top remove take return
+  cover uncover turn flip lay set bring reduce lower increase raise adjust check reserve drop seal close open
+  repeat use get keep continue start begin move finish serve make prepare arrange spread`);
+/** Take "in" or "over" before their object: "stir in the cream". */
+export const MIXING_VERBS = createWordSet(
+  'stir mix whisk fold beat add pour tip toss sift sprinkle scatter drizzle crack',
+);
+export const RISING_VERBS = createWordSet('rise proof prove');
+export const ENGLISH_WORDS = createWordSet(
+  'the and you it this with be are will should your',
+);
+/** Open a sentence that describes instead of instructing: "It will help the dough to rise". */
+export const REMARK_OPENERS = createWordSet(
+  'it this the these they that there i we',
+);
+export const HEADING_VERBS = createWordSet('make prepare prep');

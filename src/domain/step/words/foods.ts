@@ -11,7 +11,7 @@ export const MAIN_FOODS =
   loaves roll bun bagel biscuit scone muffin cupcake cake cheesecake brownie bar cookie pie tart quiche cobbler
   crumble pudding custard meringue donut doughnut pancake crepe waffle fritter dumpling pizza flatbread tortilla
   taco enchilada quesadilla burrito sandwich casserole gratin frittata omelet omelette soup stew curry sauce
-  gravy salad slaw granola skewer kebab ball batter filling syrup caramel jam fudge`);
+  gravy salad slaw granola skewers kebab ball batter filling syrup caramel jam fudge`);
 
 /** Named when the sentence itself handles them. Singular forms. */
 export const OTHER_FOODS =
@@ -21,19 +21,38 @@ export const OTHER_FOODS =
   cranberries cherries lemon lime orange mango pineapple rhubarb date raisin fruit nut almond walnut pecan peanut
   cashew hazelnut pistachio coconut seed oat egg yolk whites bacon pancetta chorizo prosciutto mince cheese
   parmesan mozzarella cheddar feta ricotta yogurt yoghurt cream chocolate marshmallow breadcrumb crumb crouton
-  herb parsley cilantro coriander basil mint spice dressing vinaigrette marinade glaze frosting icing buttercream
+  herb chive parsley cilantro coriander basil mint spice dressing vinaigrette marinade glaze frosting icing buttercream
   ganache topping salsa pesto paste dip mayonnaise stuffing yeast gelatin ingredients`);
 
 /** Named only as a verb's own object: "Melt butter", never "Bake butter". */
 export const STAPLE_FOODS =
   createWordSet(`oil butter ghee water milk buttermilk stock broth wine vinegar juice flour sugar
-  honey cornstarch vanilla coffee tea liquid pan skillet pot wok tin dish tray grill`);
+  honey cornstarch vanilla coffee tea liquid`);
+
+export const VESSELS = createWordSet(
+  'pan skillet pot saucepan wok tin dish tray sheet rack grill blender mixer',
+);
+
+/** Say less than the word before them: "chicken thighs" is "chicken". */
+export const CUT_NAMES =
+  createWordSet(`thigh thighs fillet fillets filet filets drumstick drumsticks loin
+  tenderloin cutlet cutlets meat chops rib ribs mince`);
+
+/** "Bake" with no object does not refer to these. */
+export const UNBAKED_FOODS = createWordSet(
+  'sauce batter filling syrup gravy caramel soup salad slaw jam',
+);
+
+/** No longer the food's name once it is baked. */
+export const UNCOOKED_FORMS = createWordSet(
+  'batter dough filling sauce ball balls',
+);
 
 /** End a verb's direct object. */
 export const OBJECT_TERMINATORS =
   createWordSet(`in into on onto over under with without to for until till at from
-  of_the by as if when while so then before after according about through between among across around
-  using that which is are it them`);
+  by as if when while so then before after according about through between among across around
+  using that which is are it them , . ; ! and or`);
 
 export const DETERMINERS = createWordSet(
   'the a an your each this that any some',
@@ -42,7 +61,7 @@ export const DETERMINERS = createWordSet(
 export const GENERIC_NOUNS =
   createWordSet(`mixture mix heat temperature oven top tops bottom side sides edge edges end ends
   rest remaining half whole other same two lid bowl time speed contents center centre middle surface piece pieces
-  excess process steps way first second last`);
+  excess process cover mass palms hands thickness consistency seasoning back inside outside following video recipe steps way first second last`);
 
 /** A fallback label does not end on one of these. */
 export const TRAILING_WORDS =

@@ -31,6 +31,8 @@ export const APPLIANCE_NAMES = new Map([
   ['maker', 'iron'],
   ['oil', 'oil'],
 ]);
+/** Named before the verb, these are what "preheat" refers to: "clean the grill and preheat". */
+export const OUTDOOR_APPLIANCES = createWordSet('grill barbecue bbq smoker');
 /** Appliances that bake or roast without the oven. */
 export const OVEN_SUBSTITUTES = createWordSet(
   'fryer airfryer skillet wok waffle',
@@ -45,3 +47,5 @@ export const DEGREE_WORDS = createWordSet(
 export const FAHRENHEIT_WORDS = createWordSet('f of ℉ fahrenheit');
 export const CELSIUS_WORDS = createWordSet('c oc ℃ celsius centigrade');
 export const FAN_WORDS = createWordSet('fan convection umluft');
+/** Put in the oven before the food is. */
+export const OVEN_FITTINGS = createWordSet('rack racks shelf stone steel');

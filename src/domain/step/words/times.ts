@@ -106,3 +106,25 @@ export const ASIDE_OPENERS = createWordSet(
   'if alternatively alternately or otherwise optional optionally note notes tip tips',
 );
 export const VAGUE_COUNTS = createWordSet('few several');
+/** A period after one of these does not end the sentence. */
+export const ABBREVIATIONS = createWordSet(
+  'approx appr ca tbsp tbs tsp oz lb lbs deg pkg qt',
+);
+/** A period after one of these may or may not end the sentence. */
+export const UNIT_ABBREVIATIONS = createWordSet('min mins hr hrs sec secs');
+/** Introduce a time that has already passed: "once it has rested for 10 minutes". */
+export const ELAPSED_WORDS = createWordSet('once after when');
+export const PERFECT_PHRASES = createWordSet(
+  'has_been have_been s_been ve_been',
+);
+/** Open a sentence about a variant when a comma follows: "For mini muffins, bake 12 minutes". */
+export const VARIANT_OPENERS = createWordSet('for to');
+export const STORAGE_PHRASES = createWordSet(
+  'to_reheat to_store make_ahead do_ahead to_freeze from_frozen keep_warm in_advance',
+);
+/** "The next day, …" opens an instruction although it starts with an article. */
+export const DAY_WORDS = createWordSet('day night morning');
+/** Mark a sentence with no known verb as further work. */
+export const CONTINUATION_WORDS = createWordSet(
+  'then more another additional further longer for',
+);
