@@ -15,7 +15,7 @@ const SIZED_NOUN_SUFFIX_PATTERN = new RegExp(
   'i',
 );
 const UTENSIL_PREFIX_PATTERN =
-  /\b(?:scoop|ladle|ramekins?|cooker|dish)\s\((?:about\s)?$/i;
+  /\b(?:scoop|ladle|ramekins?|cooker|dish)\s\((?:about\s)?$|\b(?:balls|patties|pieces|portions)\s(?:of|weighing)\s(?:about\s)?$/i;
 
 // Both contexts have single plain spaces, which keeps the patterns that read them simple.
 export const getPrecedingText = (text: string, { startIndex }: TextSpan) =>

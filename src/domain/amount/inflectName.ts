@@ -1,10 +1,18 @@
+import { isAdjective } from './foodName';
 import type { TextEdit, TextSpan } from './types';
-import { ALTERNATIVE_NOUNS } from './wordLists';
-import { createWordSet, inflectNoun, LETTERS } from './words';
+import { ALTERNATIVE_NOUNS, PREPARATION_WORDS } from './wordLists';
+import {
+  createAlternation,
+  createWordSet,
+  inflectNoun,
+  LETTERS,
+} from './words';
 
-/** The last word of a name, of each alternative in it, or before "of". */
+/** The last word of a name or of an alternative in it, or the word before "of" or "chopped". */
 const HEAD_WORD_PATTERN = new RegExp(
-  `(?<![${LETTERS}'’])[${LETTERS}]{3,}(?=(\\s(?:or|and)\\s)|\\s(?:of|de|\\w+ly|\\w{3,}ed$)\\b|$)`,
+  `(?<![${LETTERS}'’])[${LETTERS}]{3,}(?=(\\s+(?:or|and)\\s)|\\s+${createAlternation(
+    `of de ${PREPARATION_WORDS}`,
+  )}\\b|$)`,
   'gi',
 );
 const alternativeNouns = createWordSet(ALTERNATIVE_NOUNS);
@@ -21,11 +29,10 @@ export function inflectName(
   const edits: TextEdit[] = [];
   for (const match of nameText.matchAll(HEAD_WORD_PATTERN)) {
     const [word, conjunction] = match;
-    const isAdjective = conjunction
+    const isModifier = conjunction
       ? isPlural && !alternativeNouns.has(word.toLowerCase())
-      : isParticipleOrAdverb(word) ||
-        (match.index === 0 && /\s\w+ed\s/.test(nameText));
-    if (isAdjective) {
+      : isParticipleOrAdverb(word) || isAdjective(word);
+    if (isModifier) {
       continue;
     }
     const startIndex = name.startIndex + match.index;
@@ -34,7 +41,7 @@ export function inflectName(
     edits.push({ text: form, kind: 'plain', startIndex, endIndex });
     // What follows has its own number: "1 egg or 2 yolks", "1 leg of lamb".
     const remainder = nameText.slice(match.index + word.length);
-    if (!conjunction || /^\s\w+\s(?:\d|an?\s|[¼-¾])/.test(remainder)) {
+    if (!conjunction || /^\s+\w+\s+(?:\d|an?\s|[¼-¾])/i.test(remainder)) {
       break;
     }
   }

@@ -13,12 +13,13 @@ const NUMBER_PATTERN = new RegExp(
 );
 const CARDINAL = Object.keys(NUMBER_WORDS).join('|');
 const NUMBER_WORD_PATTERN = new RegExp(
-  `(?:(?:(${CARDINAL})\\sand\\s)?(?:(a|one|two|three)[\\s-])?(half|third|quarter|fourth)s?(?:(?:\\sof)?\\s(an?))?` +
+  `(?:(?:(${CARDINAL})\\s{1,8}and\\s{1,8})?(?:(a|one|two|three)[\\s-]{1,8})?(half|third|quarter|fourth)s?(?:(?:\\s{1,8}of)?\\s{1,8}(an?))?` +
     `|(${CARDINAL})|an?)(?![${LETTERS}'’])`,
   'iy',
 );
 export const RANGE_SEPARATOR_PATTERN =
-  /\s{0,8}(?:-?\s?(?:to|or)[\s-]|[-‐‑–—~])\s{0,8}/iy;
+  /\s{0,8}(?:-?\s{0,8}(?:to|or)[\s-]|[-‐‑–—~])\s{0,8}/iy;
+const LETTER_PATTERN = /[A-Za-z]/y;
 const THOUSANDS_PATTERN = /^[1-9]\d*,\d{3}$/;
 
 function createQuantity(
@@ -84,7 +85,9 @@ function readNumberWords(text: string, index: number): Quantity | null {
 }
 
 const readNumber = (text: string, index: number) =>
-  readDigits(text, index) ?? readNumberWords(text, index);
+  matchAt(LETTER_PATTERN, text, index)
+    ? readNumberWords(text, index)
+    : readDigits(text, index);
 
 /** Reads a number or a range that starts exactly at `index`. */
 export function readQuantity(text: string, index: number): Quantity | null {

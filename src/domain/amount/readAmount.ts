@@ -4,24 +4,20 @@ import {
   readQuantity,
 } from './quantity';
 import type { Amount, Measure, Quantity, UnitMatch } from './types';
-import { isFoodUnit, isMeasuredUnit, readUnit } from './units';
+import { findUnit, isFoodUnit, isMeasuredUnit, readUnit } from './units';
 import { UNIT_MODIFIERS } from './wordLists';
-import { createAlternation, matchAt, skipPattern } from './words';
+import { createWordSet, matchAt, skipPattern } from './words';
 
-const MODIFIERS_PATTERN = new RegExp(
-  `,?(?:[\\s,-]{0,8}(?:${createAlternation(
-    UNIT_MODIFIERS,
-  )}|of\\san?)\\b\\.?){0,4}`,
-  'iy',
-);
+const MAX_MODIFIER_COUNT = 5;
+const WORD_PATTERN = /[\s,-]{0,8}([A-Za-z]{1,16})\.?/y;
 const SIZE_PREFIX_PATTERN =
   /\s{0,8}(?:[x×*]\s{0,8}|-\s)?(?:[([]\s?(?:about\s|approx\.?\s)?)?/iy;
 const CLOSING_BRACKET_PATTERN = /[^()]{0,60}[)\]]/y;
 /** Equivalents and dimensions that continue a size: "/14oz", " (400 g)", "-thick", " x 2-inch". */
 const SIZE_SUFFIX_PATTERN = new RegExp(
-  `\\.?(?:\\s?(?:[/x×]|-?by-?|-?\\sto\\s|(?<=lb)\\s)\\s?[\\d${FRACTION_CHARACTERS}][\\d${FRACTION_CHARACTERS}./-]{0,10}\\s?` +
-    `(?:fl\\s?)?(?:[kc]?g|[mc]?l|oz|lbs?|[cm]m|in|inch|ounces?|pounds?|grams?|pints?)\\b\\.?` +
-    `|\\s?\\([^()]{0,40}\\)|[\\s-](?:thick|long|wide|diameter|square)\\b){0,4}`,
+  `\\.?(?:\\s{0,4}(?:[/x×]|-?by-?|-?\\sto\\s|(?<=lb)\\s)\\s{0,4}[\\d${FRACTION_CHARACTERS}][\\d${FRACTION_CHARACTERS}./-]{0,10}\\s{0,4}` +
+    `(?:fl\\s{0,4})?(?:[kc]?g|[mc]?l|oz|lbs?|[cm]m|in|inch|ounces?|pounds?|grams?|pints?)\\b\\.?` +
+    `|\\s{0,4}\\([^()]{0,40}\\)|[\\s-](?:thick|long|wide|diameter|square)\\b){0,4}`,
   'iy',
 );
 const SPLIT_COUNT_PATTERN = new RegExp(
@@ -29,6 +25,8 @@ const SPLIT_COUNT_PATTERN = new RegExp(
   'y',
 );
 const PLURAL_NAME_PATTERN = /[^,(.]{0,40}?[^s\s]s\b/iy;
+
+const modifiers = createWordSet(UNIT_MODIFIERS);
 
 function readSingleMeasure(text: string, index: number): Measure | null {
   const quantity = readQuantity(text, index);
@@ -67,8 +65,18 @@ export function readMeasure(text: string, index: number): Measure | null {
 
 /** Reads a unit of food at `index`, after any adjectives: "large cloves". */
 function readModifiedUnit(text: string, index: number): UnitMatch | null {
-  const match = readUnit(text, skipPattern(MODIFIERS_PATTERN, text, index), 1);
-  return match && isFoodUnit(match.unit) ? match : null;
+  let wordIndex = index;
+  for (let count = 0; count <= MAX_MODIFIER_COUNT; count += 1) {
+    const match = matchAt(WORD_PATTERN, text, wordIndex);
+    const word = match?.[1] ?? '';
+    if (!match || !modifiers.has(word.toLowerCase())) {
+      const unitIndex = wordIndex + Number(text[wordIndex] === ',');
+      const unitMatch = findUnit(word) && readUnit(text, unitIndex, 1);
+      return unitMatch && isFoodUnit(unitMatch.unit) ? unitMatch : null;
+    }
+    wordIndex += match[0].length;
+  }
+  return null;
 }
 
 const isSizeUnit = ({ unitMatch }: Measure) =>

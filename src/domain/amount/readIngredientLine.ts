@@ -30,7 +30,7 @@ const LINE_PREFIX_PATTERN = new RegExp(
   'iy',
 );
 const CONTINUATION_PATTERN =
-  /\.?\s{0,8}(?:(\/|or\s)|(\+|plus\s|and\s))?\s{0,8}/iy;
+  /\.?\s{0,8}(?:(\/|or\s)|(\+|plus\s|and\s)|(?=[\d¼-¾⅐-⅞]))\s{0,8}/iy;
 const VAGUE_PATTERN = new RegExp(
   `\\s+(?:\\w+\\s+)?${createAlternation(VAGUE_WORDS)}\\b`,
   'iy',
@@ -91,15 +91,14 @@ function readFromAmount(text: string, amount: Amount): IngredientLine {
   let previousUnit = amount.unitMatch?.unit;
   while (previousUnit) {
     const connector = matchAt(CONTINUATION_PATTERN, text, index);
-    const measure = readMeasure(text, index + (connector?.[0].length ?? 0));
+    const measure = connector && readMeasure(text, index + connector[0].length);
     const unit = measure?.unitMatch?.unit;
-    if (!measure || !unit || !isFoodUnit(unit)) {
+    if (!connector || !measure || !unit || !isFoodUnit(unit)) {
       break;
     }
-    isEquivalent ||= Boolean(connector?.[1]);
+    isEquivalent ||= Boolean(connector[1]);
     const isAddition =
-      connector?.[2] ||
-      (isMeasuredUnit(unit) && unit.kind === previousUnit.kind);
+      connector[2] || (isMeasuredUnit(unit) && unit.kind === previousUnit.kind);
     if (!isEquivalent && isAddition) {
       additions.push(measure);
     }

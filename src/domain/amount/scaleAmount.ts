@@ -79,7 +79,7 @@ function scaleAmount(
     const word = sliceSpan(text, unitMatch);
     const isInflected = isInflectedUnit(word, unitMatch.unit);
     suffix =
-      suffix.slice(0, -word.length).replace(/^\sof\san?\b/i, '') +
+      suffix.slice(0, -word.length).replace(/^\s+of\s+an?\b/i, '') +
       (isInflected ? inflectNoun(word, isPlural) : word);
   }
   suffix = scaleInnerEquivalent(text, amount, suffix, factor);

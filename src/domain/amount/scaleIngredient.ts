@@ -15,7 +15,7 @@ import { isMeasuredUnit } from './units';
 const UNSCALED_AMOUNT_PATTERN =
   /^[^\w¼-¾]{0,8}(?:[1-9¼-¾⅐-⅞](?!\d?\s?-?(?:%|spice|up\b))|[lI]\/\d)|\b(?:few|couple|several|dozen)\b/i;
 const PER_PIECE_PATTERN =
-  /^,?\s\(?(?:per|for each)\s(?!package|recipe|instruction|direction|taste|the|your)/i;
+  /^,?\s\(?(?:per|for each|for every)\s(?!package|recipe|instruction|direction|taste|the|your)/i;
 /** "11/2" is probably 1 1/2 with its space lost. */
 const MISREAD_FRACTION_PATTERN = /^\d\d\/\d(?!\d)/;
 

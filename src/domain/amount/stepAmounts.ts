@@ -98,19 +98,25 @@ function getScalableAmount(
   ingredients: IngredientsByNoun,
 ): ScalableAmount | null {
   const { quantity, unitMatch, endIndex } = amount;
-  if (!quantity || (unitMatch && !isFoodUnit(unitMatch.unit))) {
+  if (unitMatch && !isFoodUnit(unitMatch.unit)) {
     return null;
   }
   const foodWord = findFoodWord(text, endIndex, ingredients);
   const isPartitive = /^\.?\sof\s/i.test(getFollowingText(text, amount));
-  // "A cup of water" is an amount, but "with a tablespoon" and "divide into 50 g" are not.
-  const needsFood =
-    quantity.notation === 'article' || isCutResult(text, amount);
-  const isFoodAmount = isMeasuredUnit(unitMatch?.unit)
-    ? !needsFood ||
-      isPartitive ||
-      (foodWord !== null && quantity.notation !== 'article')
-    : foodWord !== null && isFoodCount(text, amount, foodWord);
+  let isFoodAmount;
+  if (amount.size && unitMatch?.unit.kind === 'package') {
+    isFoodAmount = foodWord !== null;
+  } else if (!isMeasuredUnit(unitMatch?.unit)) {
+    isFoodAmount = foodWord !== null && isFoodCount(text, amount, foodWord);
+  } else if (quantity?.notation === 'article') {
+    // "A cup of water" is an amount, but "with a tablespoon" is not.
+    isFoodAmount = isPartitive;
+  } else {
+    // "Whisk into 1 cup milk" is an amount, but "divide into 50 g lots" is not.
+    isFoodAmount =
+      quantity !== null &&
+      (isPartitive || foodWord !== null || !isCutResult(text, amount));
+  }
   return isFoodAmount &&
     !isUtensilOrPortionSize(text, amount) &&
     !isPerPieceAmount(text, amount)

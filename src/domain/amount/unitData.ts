@@ -23,7 +23,7 @@ export const CUSTOMARY_VOLUME_UNITS: MeasuredUnitRow[] = [
   ['tsp', 'teaspoon teaspoonful teasp t ts', 5],
   ['dessertspoon', 'dsp', 10],
   ['tbsp', 'tablespoon tablespoonful tb tbs tbl tblsp', 15],
-  ['fl oz', 'floz fluidounce flounce fluidoz', 30],
+  ['fl oz', 'floz', 30],
   ['cup', 'cupful c', 240],
   ['pint', 'pt', 480],
   ['quart', 'qt', 960],
@@ -34,12 +34,12 @@ export const CUSTOMARY_VOLUME_UNITS: MeasuredUnitRow[] = [
 export const PACKAGE_UNITS = `bag bar block bottle box can canister carton container envelope jar
   package/pkg/pack/packet/pkt pouch punnet sachet sleeve tin tub tube`;
 
-export const PIECE_UNITS = `ball batch branch bulb bunch bundle chunk clove cube dozen ear head leaf link loaf lump
+export const PIECE_UNITS = `ball batch branch bulb bunch bundle chunk clove cube dozen ear glass head leaf link loaf lump
   pair piece/pc rack rasher recipe rib ring scoop sheet shot slab slice spear sprig square stalk stem stick strip wedge`;
 
 export const INFORMAL_UNITS = `dash dollop drizzle drop glug handful knob pinch shake splash sprinkle squeeze twist`;
 
-export const LENGTH_UNITS = `inch cm/centimeter/centimetre mm/millimeter/millimetre foot/feet/ft`;
+export const LENGTH_UNITS = `inch/in cm/centimeter/centimetre mm/millimeter/millimetre foot/feet/ft`;
 
 export const INVARIANT_UNITS = `second/sec minute/min hour/hr/h day night week month year
   degree/deg f fahrenheit celsius centigrade percent proof time count/ct watt/w psi part`;

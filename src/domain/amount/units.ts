@@ -18,11 +18,10 @@ const SYMBOL_ALIASES = new Map([
   ['℃', 'degree'],
 ]);
 const UNIT_PATTERN = new RegExp(
-  `(\\s{0,8}[-‐‑–]?\\s{0,8})(fl(?:uid)?\\.?[\\s-]{0,2}o(?:z|unce)s?\\b|[${LETTERS}]{1,16}|["”″%°º˚℉℃]|'')`,
+  `(\\s{0,8}(?:[-‐‑–]\\s{0,8})?)(?:(fl(?:uid)?\\.?[\\s-]{0,2}o(?:z|unce)s?\\b)|([${LETTERS}]{1,16}|["”″%°º˚℉℃]|''))`,
   'iy',
 );
-
-const INCH_SUFFIX_PATTERN = /\.|\s(?:\(|piece|thick|long|wide)/iy;
+const INCH_SUFFIX_PATTERN = /\.|\s+(?:\(|piece|thick|long|wide)/iy;
 /** Foods whose names start with a unit. */
 const UNIT_FOOD_PATTERN =
   /(?:rib|strip|cube)\s?(?:eye|steak|roast|chop)|stem\s+ginger|leaf\s+lettuce/iy;
@@ -34,7 +33,7 @@ function addPluralSuffix(word: string): string {
   if (word.endsWith('af')) {
     return `${word.slice(0, -1)}ves`;
   }
-  return /(?:ch|sh|x)$/.test(word) ? `${word}es` : `${word}s`;
+  return /(?:ch|sh|ss|x)$/.test(word) ? `${word}es` : `${word}s`;
 }
 
 const unitsByAlias = new Map<string, Unit>();
@@ -97,15 +96,33 @@ export function isInflectedUnit(word: string, unit: Unit): boolean {
     : !/^(?:pkg|pkt|pc|dozen)$/.test(lowerCaseWord);
 }
 
-function resolveUnit(word: string, isAttached: boolean, value: number) {
-  // "in" is a preposition unless it is attached to the number, and "180 C" is not cups.
-  if (word.toLowerCase() === 'in') {
-    return isAttached ? findUnit('inch') : undefined;
+function resolveUnit(word: string, value: number) {
+  // "180 C" is not cups.
+  const isCelsius =
+    value >= MIN_CELSIUS_TEMPERATURE && word.toLowerCase() === 'c';
+  return findUnit(isCelsius ? 'celsius' : word);
+}
+
+/** Whether a word that is spelled like `unit` means something else here. */
+function isOrdinaryWord(
+  text: string,
+  { unit, startIndex, endIndex }: UnitMatch,
+  isSpaced: boolean,
+): boolean {
+  if (unit.kind === 'length') {
+    // "in" is a preposition unless it is attached to the number or describes a piece.
+    const isBareIn =
+      isSpaced && text.slice(startIndex, endIndex).toLowerCase() === 'in';
+    return isBareIn && !matchAt(INCH_SUFFIX_PATTERN, text, endIndex);
   }
-  if (value >= MIN_CELSIUS_TEMPERATURE && word.toLowerCase() === 'c') {
-    return findUnit('celsius');
-  }
-  return findUnit(word) ?? findUnit(word.replace(/[\s.-]/g, ''));
+  // "T-bone", "pound-cake" and "rib eye" are foods.
+  return (
+    (isSpaced &&
+      text[endIndex] === '-' &&
+      /[a-z]/i.test(text.charAt(endIndex + 1))) ||
+    (unit.kind === 'piece' &&
+      matchAt(UNIT_FOOD_PATTERN, text, startIndex) !== null)
+  );
 }
 
 /** Reads the unit at `index`, where a quantity of `value` ends. */
@@ -115,25 +132,16 @@ export function readUnit(
   value: number,
 ): UnitMatch | null {
   const match = matchAt(UNIT_PATTERN, text, index);
-  if (!match) {
+  const unit = match && resolveUnit(match[3] ?? 'fl oz', value);
+  if (!match || !unit) {
     return null;
   }
   const gap = match[1] ?? '';
-  const endIndex = index + match[0].length;
+  const unitMatch = {
+    unit,
+    startIndex: index + gap.length,
+    endIndex: index + match[0].length,
+  };
   const isSpaced = gap !== '' && gap.trim() === '';
-  const isAttached =
-    !isSpaced || matchAt(INCH_SUFFIX_PATTERN, text, endIndex) !== null;
-  const unit = resolveUnit(match[2] ?? '', isAttached, value);
-  // "T-bone" and "pound-cake" are names, while "inch-thick" is still a length.
-  const isCompoundWord =
-    text[endIndex] === '-' &&
-    isSpaced &&
-    unit?.kind !== 'length' &&
-    /[a-z]/i.test(text.charAt(endIndex + 1));
-  const startIndex = index + gap.length;
-  const isFoodName =
-    unit?.kind === 'piece' && matchAt(UNIT_FOOD_PATTERN, text, startIndex);
-  return unit && !isCompoundWord && !isFoodName
-    ? { unit, startIndex, endIndex }
-    : null;
+  return isOrdinaryWord(text, unitMatch, isSpaced) ? null : unitMatch;
 }

@@ -26,7 +26,7 @@ export const FRACTION_WORDS: Record<string, number> = {
 };
 
 /** Words that can stand between a quantity and its unit: "2 heaped tbsp". */
-export const UNIT_MODIFIERS = `big bushy crushed cut dried extra fat few finely firmly fresh full generous good heaped heaping
+export const UNIT_MODIFIERS = `a of big bushy crushed cut dried extra fat few finely firmly fresh full generous good heaped heaping
   inner large leafy level lg lightly little long loosely md med medium minced more nice packed paper peeled plump rounded
   scant several size sized slightly sm small thick thin tightly tiny unpeeled us very well whole wide additional`;
 

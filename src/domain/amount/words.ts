@@ -1,5 +1,6 @@
 import pluralize from 'pluralize';
 
+import { memoizeByText } from './memoizeByText';
 import { IRREGULAR_NOUNS, UNCOUNTABLE_NOUNS } from './wordLists';
 
 /** For use inside a character class: Latin letters and combining accents. */
@@ -55,13 +56,13 @@ export function inflectNoun(word: string, isPlural: boolean): string {
   return word.charAt(0) + form.slice(1);
 }
 
+const getSingular = memoizeByText(word => inflectNoun(word, false));
+
 /** Lowercase, unaccented, singular words, for comparing the names of foods. */
 export function getWordStems(text: string): string[] {
   const plainText = text
     .normalize('NFD')
     .replace(/[\u0300-\u036f'’]/g, '')
     .toLowerCase();
-  return (plainText.match(WORD_PATTERN) ?? []).map(word =>
-    inflectNoun(word, false),
-  );
+  return (plainText.match(WORD_PATTERN) ?? []).map(getSingular);
 }

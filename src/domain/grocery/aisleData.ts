@@ -27,7 +27,7 @@ export const AISLE_FOODS = {
     coconut_milk condensed_milk cornichon crushed_tomato diced_tomato dried_tomato evaporated_milk gherkin hominy jam jelly kimchi marmalade
     olive passata peanut_butter almond_butter pickle preserve puree sardine sauerkraut soup stock tomato_paste tomato_sauce tuna water_chestnut`,
   'Oils and sauces': `chutney dijon dressing gochujang harissa hoisin honey horseradish hummus ketchup marinara mayo mayonnaise mirin miso mustard
-    oil paste pesto relish salsa sauce soy spray sriracha syrup tabasco tahini tamari tamarind vinaigrette vinegar wasabi worcestershire`,
+    oil paste pesto relish salsa sambal sauce soy spray sriracha syrup tabasco tahini tamari tamarind vinaigrette vinegar wasabi worcestershire`,
   Spices: `allspice anise asafoetida bay caraway cardamom cayenne celery_seed chile_flake chili_flake chilli_flake cinnamon clove coriander_seed
     crushed_red_pepper cumin curry dry_mustard fennel_seed fenugreek juniper_berry mace marjoram masala msg mustard_seed nutmeg oregano paprika
     pepper pepper_flake peppercorn poppy_seed powder ras_el_hanout saffron salt seasoning sesame sesame_seed spice sumac turmeric zaatar`,

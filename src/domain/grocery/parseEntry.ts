@@ -92,7 +92,8 @@ export const parseEntry = memoizeByText((text): GroceryEntry => {
     .trim();
   const fullName = removeLeadingWords(name, preparationWords);
   const baseName = removeLeadingWords(name, preparationWords, descriptiveWords);
-  const stems = getWordStems(baseName);
+  const fullStems = getWordStems(fullName);
+  const stems = baseName === fullName ? fullStems : getWordStems(baseName);
   // Stems hold only Latin letters, so any other letter or digit must stay in the key.
   const otherCharacters = baseName
     .normalize('NFD')
@@ -109,8 +110,8 @@ export const parseEntry = memoizeByText((text): GroceryEntry => {
     mergeKey: key && !hasExtraAmount && !hasUnreadAmount ? key : null,
     fullName,
     baseName,
-    fullNameKey: getWordStems(fullName).join(''),
+    fullNameKey: fullStems.join(''),
     quantities: readQuantities(text, line),
-    aisle: findAisle(getWordStems(name), line.amount?.unitMatch?.unit),
+    aisle: findAisle(fullStems, line.amount?.unitMatch?.unit),
   };
 });

@@ -6,6 +6,11 @@ import type { EntryQuantity } from './parseEntry';
 const MAX_SMALL_UNIT_COUNT = 12;
 const EXACTNESS_TOLERANCE = 0.001;
 const LARGE_METRIC_VALUE = 1000;
+const MAX_ROUNDING_ERROR = 0.05;
+const REMAINDER_UNITS: Record<string, string[]> = {
+  cup: ['tbsp', 'tsp'],
+  lb: ['oz'],
+};
 
 function groupQuantities(
   quantities: EntryQuantity[],
@@ -63,6 +68,42 @@ function isMeasurable({ minValue, maxValue, unit }: EntryQuantity): boolean {
   );
 }
 
+/** Splits cups or pounds into whole quarters and a remainder: 1¾ cups + 1 tbsp. */
+function splitTotal(
+  total: EntryQuantity,
+  unitCount: number,
+): EntryQuantity[] | null {
+  const { minValue, maxValue, unit } = total;
+  const remainderUnits = REMAINDER_UNITS[unit?.name ?? ''];
+  const roundingError = Math.abs(
+    formatRange(minValue, null, '').value / minValue - 1,
+  );
+  if (
+    !remainderUnits ||
+    minValue !== maxValue ||
+    (unitCount === 1 && roundingError < MAX_ROUNDING_ERROR)
+  ) {
+    return null;
+  }
+  const withValue = (value: number) => ({
+    ...total,
+    minValue: value,
+    maxValue: value,
+  });
+  const mainValue = Math.floor(minValue * 4) / 4;
+  const remainders = remainderUnits.map(name =>
+    sumInUnit([withValue(minValue - mainValue)], findUnit(name)),
+  );
+  const remainder = remainders.filter(
+    (candidate, index) =>
+      isMeasurable(candidate) || index === remainders.length - 1,
+  );
+  return [
+    ...(mainValue > 0 ? [withValue(mainValue)] : []),
+    ...remainder.slice(0, 1),
+  ];
+}
+
 function sumFamily(quantities: EntryQuantity[]): EntryQuantity[] {
   const unitTotals = groupQuantities(quantities, ({ unit }) => unit?.name ?? '')
     .map(group => sumInUnit(group, group[0]?.unit))
@@ -85,10 +126,16 @@ function sumFamily(quantities: EntryQuantity[]): EntryQuantity[] {
         isMeasurable(candidate) &&
         (index === 0 || candidate.maxValue <= MAX_SMALL_UNIT_COUNT),
     );
-  return total ? [total] : unitTotals;
+  if (total) {
+    return [total];
+  }
+  return (
+    splitTotal(sumInUnit(unitTotals, unitTotals[0]?.unit), unitTotals.length) ??
+    unitTotals
+  );
 }
 
-/** One total per unit family, or one per unit where a single total would round badly. */
+/** One total per unit family, in several units where a single one would round badly. */
 export const sumQuantities = (quantities: EntryQuantity[]) =>
   groupQuantities(quantities, getFamilyKey).flatMap(sumFamily);
 
