@@ -1,10 +1,13 @@
 import type { DescribedLine } from './describeLines';
+import { scoreLine } from './scoreLine';
+import type { Zone } from './types';
 
-import { isChatText, startsWithAmount } from './lineKinds';
-import { NUMBER_WORDS } from './vocabulary';
-
-const ZONES = ['introduction', 'ingredients', 'steps', 'closing'] as const;
-export type Zone = (typeof ZONES)[number];
+const ZONES: readonly Zone[] = [
+  'introduction',
+  'ingredients',
+  'steps',
+  'closing',
+];
 /** Added to each line's score. A zone that is absent is excluded. */
 export type ZoneBiases = Partial<Record<Zone, number>>;
 
@@ -15,53 +18,6 @@ const RETURN_COST = 7;
 const SECTION_RETURN_COST = 2;
 /** Few recipes have no ingredients. */
 const NO_INGREDIENTS_COST = 1.5;
-
-const AMOUNT_WORD = new RegExp(
-  `^(?:an?|half|${NUMBER_WORDS.replaceAll(' ', '|')}) `,
-  'i',
-);
-
-const weigh = (condition: boolean, weight: number) => (condition ? weight : 0);
-
-function scoreLine(line: DescribedLine): Record<Zone, number> {
-  const { text, wordCount, isInstruction, isSentence } = line;
-  const isNumbered = line.marker?.type === 'number';
-  if (line.isSection) {
-    // A section heading belongs with the lines below it; see getBoundaryCost.
-    return { introduction: 0, ingredients: 0.2, steps: 0.2, closing: 0 };
-  }
-  const hasLeadingAmount =
-    startsWithAmount(text) || (line.hasAmount && AMOUNT_WORD.test(text));
-  const isChat = !isNumbered && isChatText(text);
-  const isProse = wordCount > 8 && !hasLeadingAmount;
-  const uncertainty = weigh(line.checkReason !== undefined, -0.5);
-  return {
-    introduction:
-      uncertainty +
-      weigh(isProse, 1) +
-      weigh(isProse && isSentence && !isInstruction, 1.5),
-    ingredients:
-      weigh(hasLeadingAmount, 2) +
-      weigh(line.hasAmount, 1) +
-      weigh(line.hasUnit, 1) +
-      weigh(line.marker?.type === 'bullet', 1) +
-      weigh(wordCount <= 4, 1) +
-      weigh(wordCount <= 8, 0.5) +
-      weigh(wordCount > 14, -1) +
-      weigh(wordCount > 30, -2) +
-      weigh(isSentence && wordCount > 4, -1) +
-      weigh(isInstruction, -2) +
-      weigh(isChat, -2),
-    steps:
-      weigh(isInstruction, 2.5) +
-      weigh(isNumbered, 2) +
-      weigh(isSentence, 0.75) +
-      weigh(isProse, 1) +
-      weigh(hasLeadingAmount, -1.5) +
-      weigh(isChat && !isInstruction, -1),
-    closing: uncertainty + weigh(isChat && !isInstruction, 2),
-  };
-}
 
 /** The cost, beyond the boundary's own, of changing zones at `line`. */
 function getTransitionCost(from: Zone, to: Zone, line: DescribedLine): number {
@@ -74,7 +30,7 @@ function getTransitionCost(from: Zone, to: Zone, line: DescribedLine): number {
   if (ZONES.indexOf(to) < ZONES.indexOf(from)) {
     return Infinity;
   }
-  return weigh(from === 'introduction' && to === 'steps', NO_INGREDIENTS_COST);
+  return from === 'introduction' && to === 'steps' ? NO_INGREDIENTS_COST : 0;
 }
 
 function getBoundaryCost(
@@ -123,10 +79,9 @@ export function assignZones(
             previous.score +
             scores[zone] +
             (biases[zone] ?? -Infinity) -
-            weigh(
-              previous.zone !== zone,
-              boundaryCost + getTransitionCost(previous.zone, zone, line),
-            ),
+            (previous.zone === zone
+              ? 0
+              : boundaryCost + getTransitionCost(previous.zone, zone, line)),
         })),
       ),
     );

@@ -9,7 +9,7 @@ export function splitLines(text: string): string[] {
     .normalize('NFC')
     .replace(/[\u00AD\u200B\u200E\u200F\u2060\uFEFF]/g, '')
     .split(/\r\n|[\n\r\v\f\u0085\u2028\u2029]/)
-    .map(line => line.replace(/\s/g, ' ').trimEnd());
+    .map(line => line.replace(/[\s\p{Cc}]/gu, ' ').trimEnd());
 }
 
 export function collapseSpaces(text: string): string {

@@ -75,7 +75,7 @@ function getStepRole(line: DescribedLine, context: ListContext): Role {
   const isAttached =
     lastItem &&
     (line.marker
-      ? line.isIndented
+      ? line.indentWidth > lastItem.indentWidth
       : !line.followsBlankLine && !line.isInstruction);
   if (isBetweenItems || isUnderLabel || isAttached) {
     return 'continuation';

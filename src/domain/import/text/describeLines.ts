@@ -1,5 +1,5 @@
 import { parseIngredient } from '../../amount';
-import { isInstructionText } from '../../step';
+import { findDurations, isInstructionText } from '../../step';
 import { countWords, endsSentence } from './cleanText';
 import {
   isSectionHeading,
@@ -22,6 +22,7 @@ export interface DescribedLine extends TextLine {
   /** The amount has a unit, as in "2 cups" and unlike "2 eggs". */
   hasUnit: boolean;
   isInstruction: boolean;
+  hasDuration: boolean;
   isSentence: boolean;
   /** The line names a section by its markup or wording. */
   isSection: boolean;
@@ -55,9 +56,14 @@ function describeLine(
     kind: getKind(line),
     heading: marker?.type === 'number' ? null : readPartHeading(text),
     wordCount: countWords(text.replace(/ \([^()]*\)/g, '')),
-    hasAmount: hasUnit || Boolean(amount?.quantity) || startsWithAmount(text),
+    // The "A" of "A family favorite" is not an amount.
+    hasAmount:
+      hasUnit ||
+      startsWithAmount(text) ||
+      (Boolean(amount?.quantity) && !/^an? /i.test(text)),
     hasUnit,
     isInstruction,
+    hasDuration: findDurations(text.slice(0, MAX_INGREDIENT_LENGTH)).length > 0,
     isSentence: endsSentence(text),
     isSection:
       marker?.type === 'heading' ||

@@ -1,4 +1,3 @@
-import { findDurations } from '../../step';
 import { MAX_TITLE_LENGTH } from '../../limits';
 import type { DescribedLine } from './describeLines';
 import { isSectionHeading } from './headings';
@@ -34,7 +33,7 @@ function isRecipeBody(line: DescribedLine, nextLine?: DescribedLine): boolean {
   if (line.isInstruction) {
     return (
       text.endsWith('.') ||
-      findDurations(text).length > 0 ||
+      line.hasDuration ||
       (!nextLine.followsBlankLine &&
         !nextLine.hasAmount &&
         line.wordCount > MAX_INSTRUCTION_TITLE_WORD_COUNT)

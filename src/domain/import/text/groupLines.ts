@@ -1,6 +1,6 @@
-import { assignZones, type Zone, type ZoneBiases } from './assignZones';
+import { assignZones, type ZoneBiases } from './assignZones';
 import type { DescribedLine } from './describeLines';
-import type { RecipePart } from './types';
+import type { RecipePart, Zone } from './types';
 
 /** Consecutive content lines of one zone. */
 export interface LineGroup {

@@ -1,4 +1,4 @@
-import { findDurations, parseStep } from '../../step';
+import { parseStep } from '../../step';
 import type { DescribedLine } from './describeLines';
 import type { LineGroup } from './groupLines';
 import { hasCookingWord, isChatText, startsWithAmount } from './lineKinds';
@@ -16,13 +16,17 @@ const isAmountLine = (line: DescribedLine) =>
   !isChatText(line.text);
 
 /** 0 for the imperatives of other texts, such as "Press the button for 10 seconds". */
-function countCookingSigns({ text, isInstruction }: DescribedLine): number {
+function countCookingSigns({
+  text,
+  isInstruction,
+  hasDuration,
+}: DescribedLine): number {
   if (!isInstruction || isChatText(text)) {
     return 0;
   }
   const signCount =
     Number(parseStep(text).usesHeat) + Number(hasCookingWord(text));
-  return signCount && signCount + Number(findDurations(text).length > 0);
+  return signCount && signCount + Number(hasDuration);
 }
 
 function selectZone(

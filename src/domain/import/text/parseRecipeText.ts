@@ -7,6 +7,10 @@ import { createSourceLines } from './readLines';
 import { readRecipeLines } from './readRecipeLines';
 import { readSharedText } from './sharedText';
 import type { SourceLine } from './types';
+import { splitLines } from './cleanText';
+
+/** Leaves room for wrapped lines and for the page around a recipe of the greatest length. */
+const MAX_SOURCE_LINE_COUNT = MAX_RECIPE_LINE_COUNT * 10;
 
 export type TextImportResult =
   | { status: 'parsed'; draft: RecipeDraft }
@@ -33,6 +37,9 @@ export function importRecipeText(text: string): TextImportResult {
   }
   if (text.trim() === '') {
     return { status: 'empty' };
+  }
+  if (splitLines(text).filter(Boolean).length > MAX_SOURCE_LINE_COUNT) {
+    return { status: 'tooManyLines' };
   }
   const draft = parseText(text);
   if (!draft) {

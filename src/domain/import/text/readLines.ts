@@ -6,6 +6,7 @@ import {
 } from './cleanText';
 import { readListMarker } from './readListMarker';
 import type { ListMarker, SourceLine, TextLine } from './types';
+import { readPartHeading } from './headings';
 
 const MIN_WRAP_WIDTH = 28;
 const MAX_WRAP_WIDTH = 132;
@@ -56,10 +57,9 @@ export function readLines(sourceLines: readonly SourceLine[]): TextLine[] {
         text,
         markedText,
         marker:
-          pendingMarker ??
-          marker ??
+          (pendingMarker && !readPartHeading(text) ? pendingMarker : marker) ??
           (isBold ? { type: 'heading', style: '**' } : null),
-        isIndented: sourceLine.text.startsWith(' '),
+        indentWidth: sourceLine.text.search(/\S/),
         followsBlankLine,
       });
       followsBlankLine = false;

@@ -12,6 +12,11 @@ type GetMarker = (index: number) => string;
 const getBullet: GetMarker = () => '• ';
 const getStepNumber: GetMarker = index => `${index + 1}. `;
 
+/** A name that begins like a list item is set off by a space, so that it is not read as one. */
+function formatSection(section: string): string {
+  return /^(?:•|\d+\.) /.test(section) ? ` ${section}:` : `${section}:`;
+}
+
 function formatList(
   heading: string,
   entries: readonly DraftEntry[],
@@ -22,7 +27,7 @@ function formatList(
       (section ?? '') !== (entries[index - 1]?.section ?? '');
     return [
       ...(isNewSection && index > 0 ? [''] : []),
-      ...(isNewSection && section ? [`${section}:`] : []),
+      ...(isNewSection && section ? [formatSection(section)] : []),
       getMarker(index) + text.replaceAll('\n', `\n${INDENT}`),
     ];
   });
@@ -54,7 +59,7 @@ function readList(text: string, getMarker: GetMarker): DraftEntry[] {
         section,
       });
     } else {
-      section = line.slice(0, -1);
+      section = line.slice(0, -1).trimStart();
     }
   }
   return entries;

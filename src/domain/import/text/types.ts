@@ -23,11 +23,14 @@ export interface TextLine extends SourceLine {
   /** `text` with its list marker. */
   markedText: string;
   marker: ListMarker | null;
-  isIndented: boolean;
+  indentWidth: number;
   followsBlankLine: boolean;
 }
 
 export type RecipePart = 'ingredients' | 'steps' | 'notes';
+
+/** Where a line stands in a recipe's text. */
+export type Zone = 'introduction' | 'ingredients' | 'steps' | 'closing';
 
 export interface DraftEntry extends LineOrigin {
   text: string;

@@ -95,4 +95,5 @@ export const ABBREVIATIONS =
 /** Word stems that an instruction outside the kitchen seldom has. */
 export const COOKING_STEMS =
   'bak(?:e|ing)|boil|simmer|whisk|stir|knead|chop|minc|marinat|mix|blend|chill|refrigerat|fridge|freez|season|sprinkl|' +
-  'drizzl|garnish|serve\\b|pour|peel|slic|grate|mash|toss|soak|oven|bowl|skillet|saucepan|dough|butter|salt\\b|sugar|flour';
+  'drizzl|garnish|serve\\b|pour|peel|slic|grate|mash|toss|soak|oven|bowl|skillet|saucepan|dough|butter|salt\\b|sugar|flour|' +
+  'pan\\b|pot\\b|sauce|dic(?:e|ing)|cook(?:ed|ing)?\\b|fry|roast|grill|oil\\b|garlic|onion|pepper|spice|eggs?\\b|cheese';

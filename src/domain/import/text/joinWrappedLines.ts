@@ -1,14 +1,14 @@
-import { parseIngredient } from '../../amount';
 import { isInstructionText } from '../../step';
 import { countWords, endsSentence, startsInLowerCase } from './cleanText';
 import { canNameSection, isSectionHeading, readPartHeading } from './headings';
-import { isFigureLabel, isNoteText, startsWithAmount } from './lineKinds';
+import { isNoteText, startsWithAmount } from './lineKinds';
 import { mergeLines } from './mergeLines';
 import { isYieldStatement } from './parseServings';
 import type { TextLine } from './types';
 import { CONNECTING_WORDS } from './vocabulary';
 
-const MAX_FRAGMENT_LENGTH = 20;
+/** An item this long has probably wrapped, even where the wrap width is unknown. */
+const MIN_WRAPPED_ITEM_LENGTH = 40;
 const MIN_PROSE_WORD_COUNT = 4;
 const OPEN_ENDING = new RegExp(`(?: (?:${CONNECTING_WORDS})|[,&(])$`, 'i');
 
@@ -20,6 +20,8 @@ interface JoinContext {
   nextLine?: TextLine;
 }
 
+const isIndented = (line: TextLine, firstLine: TextLine) =>
+  line.indentWidth > firstLine.indentWidth;
 const isListItem = (line?: TextLine) =>
   line?.marker?.type === 'bullet' || line?.marker?.type === 'number';
 
@@ -39,7 +41,7 @@ function hasFalseMarker({
   }
   return (
     isListItem(firstLine) &&
-    !line.isIndented &&
+    !isIndented(line, firstLine) &&
     marker.number !== 1 &&
     !/[.!:]$/.test(previousLine.text) &&
     (marker.type === 'number' || /^[-–—+*>]$/.test(marker.style))
@@ -63,7 +65,7 @@ function isStandalone({ previousLine, line }: JoinContext): boolean {
 
 function continuesListItem(context: JoinContext): boolean {
   const { firstLine, previousLine, line, nextLine } = context;
-  if (previousLine.isFullWidth || line.isIndented) {
+  if (previousLine.isFullWidth || isIndented(line, firstLine)) {
     return true;
   }
   const isHeading =
@@ -71,7 +73,7 @@ function continuesListItem(context: JoinContext): boolean {
     (canNameSection(line.text) && isListItem(nextLine));
   return (
     startsInLowerCase(line.text) &&
-    (!isHeading || firstLine.text.length > MAX_FRAGMENT_LENGTH * 2) &&
+    (!isHeading || firstLine.text.length > MIN_WRAPPED_ITEM_LENGTH) &&
     !line.text.endsWith(':') &&
     !endsSentence(previousLine.text)
   );
@@ -117,7 +119,7 @@ function isContinuation(context: JoinContext): boolean {
   if (isStandalone(context)) {
     return false;
   }
-  if (OPEN_ENDING.test(previousLine.text.slice(-MAX_FRAGMENT_LENGTH))) {
+  if (OPEN_ENDING.test(previousLine.text)) {
     const isCommaList =
       previousLine.text.endsWith(',') && !previousLine.isFullWidth;
     if (!isCommaList) {
@@ -154,48 +156,5 @@ export function joinWrappedLines(lines: readonly TextLine[]): TextLine[] {
       joinedLines.push(line);
     }
   });
-  return joinedLines;
-}
-
-function isAmountOnly(text: string): boolean {
-  return startsWithAmount(text) && !/\p{L}/u.test(parseIngredient(text).name);
-}
-
-function joinFragment(fragment: TextLine, line: TextLine): TextLine | null {
-  if (fragment.text.length > MAX_FRAGMENT_LENGTH || line.marker) {
-    return null;
-  }
-  if (startsWithAmount(line.text)) {
-    const isLabel =
-      isFigureLabel(fragment.text) ||
-      (!/\d/.test(fragment.text) && isYieldStatement(`${fragment.text} 1`));
-    return isLabel ? mergeLines(fragment, line) : null;
-  }
-  if (!isAmountOnly(fragment.text) || readPartHeading(line.text)) {
-    return null;
-  }
-  const isStepNumber =
-    /^\d{1,2}$/.test(fragment.text) &&
-    (isInstructionText(line.text) || endsSentence(line.text)) &&
-    countWords(line.text) > 1;
-  return isStepNumber
-    ? {
-        ...line,
-        marker: { type: 'number', style: '0', number: Number(fragment.text) },
-      }
-    : mergeLines(fragment, line);
-}
-
-/** Joins an amount, a step number or a label that stands alone to the line below it. */
-export function joinFragments(lines: readonly TextLine[]): TextLine[] {
-  const joinedLines: TextLine[] = [];
-  for (const line of lines) {
-    const fragment = joinedLines.at(-1);
-    const joinedLine = fragment && joinFragment(fragment, line);
-    if (joinedLine) {
-      joinedLines.pop();
-    }
-    joinedLines.push(joinedLine ?? line);
-  }
   return joinedLines;
 }
