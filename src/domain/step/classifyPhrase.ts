@@ -8,17 +8,15 @@ import {
   isAttached,
   type Token,
 } from './tokenizeText';
-import { DETERMINERS } from './words/foods';
+import { DETERMINERS, MAIN_FOODS, OTHER_FOODS } from './words/foods';
 import {
   APPROXIMATION_WORDS,
   ELAPSED_WORDS,
   PERFECT_PHRASES,
   OFFSET_PREFIXES,
   OFFSET_SUFFIXES,
-  OR_QUALIFIERS,
   PER_SIDE_PHRASES,
   RATE_WORDS,
-  SEQUENCE_WORDS,
   WEIGHT_UNITS,
 } from './words/times';
 
@@ -75,7 +73,11 @@ export function isOffsetOrName(
     getText(tokens, phrase.end - 2) === '-' &&
     isAttached(tokens, phrase.end - 1);
   const isAttributive =
-    isSingular && (isHyphenated || (DETERMINERS.has(prefix) && prefix !== 'a'));
+    isSingular &&
+    (isHyphenated ||
+      MAIN_FOODS.has(suffix) ||
+      OTHER_FOODS.has(suffix.replace(/s$/, '')) ||
+      (DETERMINERS.has(prefix) && prefix !== 'a'));
   return (
     isAttributive &&
     prefix !== 'for' &&
@@ -131,60 +133,6 @@ export function isPerSide(
       PER_SIDE_PHRASES,
     )
   );
-}
-
-/**
- * True when `phrase` restates or replaces `previous`, the preceding time in its sentence:
- * "12 minutes, or microwave for 5", "4 minutes per side, 8 minutes in total".
- */
-export function isAlternative(
-  tokens: readonly Token[],
-  phrase: TimePhrase,
-  previous: TimePhrase,
-  clause: Clause,
-): boolean {
-  // "Set a timer for 30 minutes and rest the dough for 30 minutes."
-  if (
-    previous.durationSec === phrase.durationSec &&
-    getText(tokens, previous.start - 2) === 'timer'
-  )
-    return true;
-  let isOpen = false;
-  let isInParentheses = false;
-  for (let index = previous.end; index < phrase.start; index += 1) {
-    const text = getText(tokens, index);
-    if (text === 'then' || text === ';') isOpen = false;
-    else if (text === '(' || text === ')') isInParentheses = text === '(';
-    else if (text === 'halfway' || text === 'if') isOpen = true;
-    else if (text === 'or' && !OR_QUALIFIERS.has(getText(tokens, index + 1))) {
-      const followsTime =
-        index - previous.end <= 3 &&
-        getText(tokens, previous.end) !== ',' &&
-        getText(tokens, previous.end) !== 'and';
-      isOpen ||=
-        followsTime ||
-        tokens[index - 1]?.type === 'symbol' ||
-        index + 1 === clause.start ||
-        phrase.start - index <= 2;
-    }
-  }
-  if (isOpen) return true;
-
-  const isTotal =
-    getText(tokens, phrase.end) === 'total' ||
-    getPair(tokens, phrase.end) === 'in_total' ||
-    getPair(tokens, phrase.start - 2) === 'total_of';
-  if (isTotal || getText(tokens, findPrefixIndex(tokens, phrase)) === 'first')
-    return true;
-  if (previous.start < clause.start)
-    return isInParentheses && getText(tokens, clause.start - 1) === '(';
-  const isContinuation =
-    hasWord(tokens, { start: previous.end, end: phrase.end }, SEQUENCE_WORDS) ||
-    ['more', 'longer'].includes(getText(tokens, phrase.end));
-  const isPerVariant =
-    getText(tokens, previous.end) === 'for' &&
-    getText(tokens, phrase.end) === 'for';
-  return isInParentheses || isPerVariant || !isContinuation;
 }
 
 /** True when the phrase recalls a time that an earlier step stated. */

@@ -1,7 +1,8 @@
 import type { StepContent } from './analyzeStep';
 import { createFallbackLabel, createLabel } from './createLabel';
 import { getActivityMinutes, type EstimateContext } from './estimateMinutes';
-import { getTotalSeconds, type StatedTime } from './findStatedTimes';
+import type { StatedTime } from './findSentenceTimes';
+import { getTotalSeconds } from './findStatedTimes';
 import { isOnHeat, type Activity } from './resolveActivities';
 import type { Clause } from './splitSentences';
 import { hasWord, type Token } from './tokenizeText';

@@ -5,6 +5,7 @@ test.each<[string, number[]]>([
   ['1-1/2 hours', [5400]],
   ['1,5 Stunden', [5400]],
   ['1h30', [5400]],
+  ['1 hour 30.', [5400]],
   ['1h 30m', [5400]],
   ['1 hr. 30 min.', [5400]],
   ['an hour and a half', [5400]],

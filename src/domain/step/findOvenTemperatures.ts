@@ -18,6 +18,11 @@ interface Temperature {
   scale: (typeof SCALES)[number];
 }
 
+interface OvenSetting {
+  temperatureF: number;
+  tokenIndex: number;
+}
+
 const MIN_OVEN_F = 170;
 const MAX_OVEN_F = 600;
 /** A bare number from here up is in Fahrenheit. */
@@ -33,7 +38,7 @@ function readTemperature(
   tokens: readonly Token[],
   index: number,
 ): Temperature | null {
-  const value = Number(getText(tokens, index));
+  const value = Math.round(Number(getText(tokens, index)));
   const previous = getText(tokens, index - 1);
   if (
     previous === 'gas' ||
@@ -79,8 +84,8 @@ function readTemperature(
 export function findOvenTemperatures(
   tokens: readonly Token[],
   sentences: readonly Sentence[],
-): number[] {
-  const settings: Temperature[] = [];
+): OvenSetting[] {
+  const settings: (Temperature & OvenSetting)[] = [];
   for (const { clauses } of sentences) {
     let lastIndex = -Infinity;
     for (const { start, end, action } of clauses) {
@@ -108,12 +113,12 @@ export function findOvenTemperatures(
           continue;
         const last = settings[settings.length - 1];
         if (!last || index - lastIndex > MAX_SETTING_GAP)
-          settings.push(temperature);
+          settings.push({ ...temperature, tokenIndex: index });
         else if (SCALES.indexOf(temperature.scale) < SCALES.indexOf(last.scale))
-          settings[settings.length - 1] = temperature;
+          Object.assign(last, temperature);
         lastIndex = index;
       }
     }
   }
-  return settings.map(setting => Math.round(setting.temperatureF));
+  return settings;
 }

@@ -97,10 +97,10 @@ function readRemainder(
     );
   }
   const minutes = Number(getText(tokens, end));
-  return unitSec === HOUR_SEC &&
-    isAttached(tokens, end) &&
-    minutes > 0 &&
-    minutes < 60
+  // With a space, only a number that ends the sentence is minutes: "1 hour 30."
+  const isMinuteCount =
+    isAttached(tokens, end) || ['', '.'].includes(getText(tokens, end + 1));
+  return unitSec === HOUR_SEC && isMinuteCount && minutes > 0 && minutes < 60
     ? { durationSec: minutes * MINUTE_SEC, unitSec, end: end + 1 }
     : null;
 }

@@ -81,6 +81,8 @@ test.each<[string, number[]]>([
   ['Brown on both sides, about 6 minutes.', [6]],
   ['Roast 40 minutes, turning after 20 minutes.', [40]],
   ['Roast 1 hour (15 minutes per pound).', [60]],
+  ['Roast 15 minutes per pound, about 3 hours.', [180]],
+  ['Fry the leftover rice for 5 minutes.', [5]],
   ['Rest 10 minutes before slicing.', [10]],
   ['Rest 10 minutes. Store for up to 4 days.', [10]],
   ['Chill 2 hours or overnight.', [120]],
@@ -98,6 +100,7 @@ test.each<[string, number[]]>([
   ['Eat it in a day or two.', []],
   ['To reheat, bake for 15 minutes.', []],
   ['Stir the overnight oats.', []],
+  ['Use 5 minute oats.', []],
 ])('sets the timers of %s', (text, expectedMinutes) => {
   expect(summarizeStep(text)).toMatchObject({
     timersSec: expectedMinutes.map(minutes => minutes * 60),
@@ -252,7 +255,7 @@ test.each([
 
 test.each<[string, number | null]>([
   ['Peel and dice the carrots.', 5],
-  ['Bake until golden.', 20],
+  ['Bake until golden.', 15],
   ['Rest for a few minutes.', 3],
   ['Chill until ready to serve.', 1],
   ['Make the sauce:', null],

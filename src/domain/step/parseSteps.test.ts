@@ -114,3 +114,16 @@ test('case, spacing and Unicode form change nothing', () => {
     { numRuns: 500 },
   );
 });
+
+test('a step that ends by announcing other work makes the next step overlap', () => {
+  const steps = parseSteps([
+    'Bake 30 minutes. While it bakes, make the glaze.',
+    'Whisk the sugar and milk.',
+    'Drizzle it on.',
+  ]);
+  expect(steps.map(step => step.overlapsPreviousStep)).toEqual([
+    false,
+    true,
+    false,
+  ]);
+});

@@ -20,7 +20,7 @@ import {
   PREHEAT_WORDS,
 } from './words/oven';
 
-export interface ActionMatch {
+interface ActionMatch {
   action: Action;
   /** The index after the verb's last token. */
   end: number;
@@ -157,8 +157,9 @@ export function readAction(
   }
   if (
     (text === 'boil' || text === 'simmer') &&
-    previous !== 'to' &&
-    isReachedState(tokens, index)
+    (previous === 'to'
+      ? text === 'boil' && context.hasVerb && !context.followsCausative
+      : isReachedState(tokens, index))
   ) {
     return createMatch('bring_to_boil', index + 1);
   }

@@ -1,7 +1,7 @@
 import { getText, isAttached, type Token } from './tokenizeText';
 import { FRACTION_WORDS, NUMBER_WORDS } from './words/times';
 
-export interface NumberMatch {
+interface NumberMatch {
   value: number;
   /** The index after the number's last token. */
   end: number;

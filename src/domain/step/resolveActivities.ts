@@ -105,6 +105,9 @@ function getImpliedFood(
   if (RISING_VERBS.has(verb)) return 'dough';
   if (category === 'minor' || category === 'work') {
     return recentFood &&
+      (recentFood.role === 'main' ||
+        recentFood.role === 'other' ||
+        MIXING_VERBS.has(verb)) &&
       recentFood.role !== 'vessel' &&
       (category === 'work' || MIXING_VERBS.has(verb))
       ? recentFood.name

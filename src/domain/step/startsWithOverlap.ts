@@ -1,6 +1,11 @@
 import type { Sentence } from './splitSentences';
 import { getPair, getText, hasWord, type Token } from './tokenizeText';
-import { MANNER_WORDS, OVERLAP_PHRASES, PROGRESS_VERBS } from './words/actions';
+import {
+  HEADING_VERBS,
+  MANNER_WORDS,
+  OVERLAP_PHRASES,
+  PROGRESS_VERBS,
+} from './words/actions';
 
 /** True when `sentence` is work to do during the preceding step: "Meanwhile…", "…while the rice cooks". */
 function isOverlapSentence(
@@ -51,4 +56,19 @@ export function startsWithOverlap(
       sentence.clauses.some(clause => clause.action),
     ) ?? sentences[0];
   return opening !== undefined && isOverlapSentence(tokens, opening);
+}
+
+/** True when the last sentence only announces overlapping work: "While it bakes, make the glaze." */
+export function endsWithOverlapHeading(
+  tokens: readonly Token[],
+  sentences: readonly Sentence[],
+): boolean {
+  const closing = sentences[sentences.length - 1];
+  return (
+    closing !== undefined &&
+    closing.clauses.every(
+      ({ action }) => !action || HEADING_VERBS.has(action.verb),
+    ) &&
+    isOverlapSentence(tokens, closing)
+  );
 }

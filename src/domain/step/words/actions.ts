@@ -30,7 +30,7 @@ type ActionRow = [
 
 const ACTION_ROWS: ActionRow[] = [
   ['preheat', true, 0, 'preheat'],
-  ['oven', true, 20, 'bake roast blind_bake'],
+  ['oven', true, 15, 'bake roast blind_bake'],
   ['oven', false, 4, 'broil'],
   ['stove', true, 240, 'slow_cook'],
   ['stove', true, 45, 'braise stew smoke'],
@@ -52,12 +52,12 @@ const ACTION_ROWS: ActionRow[] = [
   ],
   ['wait', true, 60, 'rise proof prove ferment brine cure thaw defrost freeze'],
   ['wait', true, 20, 'chill refrigerate marinate soak macerate'],
-  ['wait', true, 5, 'cool rest stand sit steep infuse'],
+  ['wait', true, 3, 'cool rest stand sit steep infuse'],
   ['wait', true, 0, 'set_aside leave let allow wait'],
   [
     'work',
     false,
-    5,
+    8,
     'knead shape form roll stuff assemble decorate frost pipe thread dredge churn',
   ],
   [
@@ -73,7 +73,7 @@ const ACTION_ROWS: ActionRow[] = [
     3,
     'beat whip cream blend puree process pulse blitz grind mash crush',
   ],
-  ['work', false, 3, 'mix combine whisk sift fold toss rub massage dissolve'],
+  ['work', false, 2, 'mix combine whisk sift fold toss rub massage dissolve'],
   [
     'minor',
     false,
@@ -90,7 +90,7 @@ const ACTION_ROWS: ActionRow[] = [
     return cover uncover turn flip lay set bring reduce lower increase raise adjust taste check discard
     reserve scatter dust spray scrape shake swirl tip pop drop ladle slide lift invert unmold seal close open
     prick pierce poke tuck nestle dot dollop smooth pinch crimp tie skim wipe insert pack plate finish
-    repeat use get grab keep continue start begin throw dump work push pull move tap pile introduce butter oil flour salt`,
+    repeat use get grab keep continue start begin throw dump work push pull move tap level pile introduce butter oil flour salt`,
   ],
   ['minor', false, 0, 'serve enjoy eat store'],
 ];
@@ -111,7 +111,7 @@ export const COMPOUND_VERB_HEADS = createWordSet(
 /** Usually nouns or adjectives; verbs only at the start of a sentence or before `OBJECT_OPENERS`. */
 export const AMBIGUOUS_VERBS =
   createWordSet(`butter oil flour salt cream juice zest ice brown warm toast dry
-  smooth clean mince stew smoke brine glaze plate form core cube quarter pound pinch dollop tip spray taste
+  smooth clean mince stew smoke brine glaze plate form core cube quarter pound pinch dollop level tip spray taste
   heat skewer portion split open close lower mash puree griddle barbecue crumble ladle spoon pack`);
 export const OBJECT_OPENERS =
   createWordSet(`the a an your it them each all both for on in into over until
@@ -134,7 +134,7 @@ export const GERUND_OPENERS = createWordSet(
 export const CAUSATIVE_VERBS = createWordSet('let leave allow');
 /** "To" after one of these introduces no instruction: "ready to bake". */
 export const NON_INSTRUCTION_HEADS = createWordSet(
-  'ready not enough how time going about begin begins start starts started starting',
+  'ready not easy easier enough how time going about begin begins start starts started starting',
 );
 /** Open a direction before its verb: "In a large bowl, whisk". */
 export const INTRODUCTORY_WORDS =

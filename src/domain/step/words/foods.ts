@@ -15,7 +15,7 @@ export const MAIN_FOODS =
 
 /** Named when the sentence itself handles them. Singular forms. */
 export const OTHER_FOODS =
-  createWordSet(`onion shallot leek scallion garlic ginger chili chile chilli jalapeno carrot celery
+  createWordSet(`onion shallot leek scallion garlic ginger chili chilies chillies chile chilli jalapeno carrot celery
   peppers mushroom tomato zucchini courgette spinach kale cabbage greens lettuce cucumber pea corn fennel parsnip
   turnip radish okra avocado olive apple pear peach plum banana berries strawberries blueberries raspberries
   cranberries cherries lemon lime orange mango pineapple rhubarb date raisin fruit nut almond walnut pecan peanut
