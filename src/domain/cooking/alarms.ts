@@ -1,7 +1,7 @@
 import { getDependencies } from '../schedule/dependencies';
 import { getDishSteps } from '../schedule/plan';
 import { getEntries } from '../schedule/timeline';
-import type { Meal, ScheduledStep } from '../schedule/types';
+import type { Meal } from '../schedule/types';
 import { SECOND_MS, type Timestamp } from '../time';
 import {
   getAllRunningSteps,
@@ -29,19 +29,21 @@ function createAlarm(
   };
 }
 
-/** The first pending step that waits for the end of `step`. */
+/** The first pending step that waits for the end of `step`, other than an oven preheat. */
 function findSuccessor({ meal, dish, step }: MealEntry) {
   const steps = getDishSteps(meal, dish);
   const reachedIndexes = new Set([steps.indexOf(step)]);
-  let successor: ScheduledStep | undefined;
   for (const { fromIndex, toIndex, type } of getDependencies(steps)) {
     if (type === 'finishToStart' && reachedIndexes.has(fromIndex)) {
       reachedIndexes.add(toIndex);
-      successor ??=
-        steps[toIndex]!.state === 'pending' ? steps[toIndex] : successor;
     }
   }
-  return successor;
+  return steps.find(
+    (successor, index) =>
+      reachedIndexes.has(index) &&
+      successor.state === 'pending' &&
+      !(successor.kind === 'preheat' && successor.usesOven),
+  );
 }
 
 function getTimerInstruction(entry: MealEntry): string {

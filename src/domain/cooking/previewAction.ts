@@ -3,7 +3,7 @@ import { getServeTime } from '../schedule/plan';
 import { resolveConflictsWithDelay } from '../schedule/resolveConflicts';
 import { getTimeline } from '../schedule/timeline';
 import type { Dish, Meal, TimelineEntry } from '../schedule/types';
-import { getWaitMin } from '../schedule/waiting';
+import { getDishWait } from '../schedule/waiting';
 import type { Timestamp } from '../time';
 import { applyCookingAction } from './applyCookingAction';
 import { getStepStatus } from './status';
@@ -18,6 +18,8 @@ export interface WaitingDish {
   dish: Dish;
   /** The idle time that the action adds, between steps or before serving. */
   waitMin: number;
+  /** The part of `waitMin` that the dish spends finished; the rest is between its steps. */
+  beforeServingMin: number;
 }
 
 export interface ActionPreview {
@@ -33,6 +35,21 @@ export interface ActionPreview {
   remainingConflicts: Conflict[];
   /** When `resolveConflicts` lacks the time, the serve time of `resolveConflictsWithDelay`. */
   laterServeTime: Timestamp | null;
+}
+
+function findWaitingDishes(
+  meal: Meal,
+  result: Meal,
+  now: Timestamp,
+): WaitingDish[] {
+  return meal.dishes.flatMap(dish => {
+    const oldWait = getDishWait(meal, dish, now);
+    const newWait = getDishWait(result, dish, now);
+    const waitMin = newWait.totalMin - oldWait.totalMin;
+    const addedMin = newWait.beforeServingMin - oldWait.beforeServingMin;
+    const beforeServingMin = Math.max(0, Math.min(waitMin, addedMin));
+    return waitMin > 0 ? [{ dish, waitMin, beforeServingMin }] : [];
+  });
 }
 
 function findLaterServeTime(meal: Meal, now: Timestamp): Timestamp | null {
@@ -61,12 +78,7 @@ export function previewAction(
       .filter(({ oldStart, newStart }) => oldStart !== newStart),
     oldServeTime: getServeTime(meal),
     newServeTime: getServeTime(result),
-    waitingDishes: meal.dishes
-      .map(dish => ({
-        dish,
-        waitMin: getWaitMin(result, dish, now) - getWaitMin(meal, dish, now),
-      }))
-      .filter(({ waitMin }) => waitMin > 0),
+    waitingDishes: findWaitingDishes(meal, result, now),
     runningTimerCount: result.steps.filter(
       step =>
         getStepStatus(step, now) === 'running' &&

@@ -1,33 +1,26 @@
 import { scaleStepText } from '../amount';
 import type { Timestamp } from '../time';
 import { getScaleFactor } from './dish';
-import { getServeTime } from './plan';
+import { getDishSteps, getServeTime } from './plan';
 import { getTimeline } from './timeline';
 import type { AdvancePrepStep, Dish, Meal, TimelineEntry } from './types';
 
-function formatDirection(dish: Dish, { number, text }: AdvancePrepStep) {
+function formatDirection(
+  dish: Dish,
+  { number, text }: AdvancePrepStep,
+  qualifier = '',
+): string {
   const factor = getScaleFactor(dish);
   const scaledText = scaleStepText(text, dish.ingredientTexts, factor);
-  return `${dish.title}, step ${number}: ${scaledText}`;
+  return `${dish.title}, step ${number}${qualifier}: ${scaledText}`;
 }
 
 function formatEntry(meal: Meal, { dish, step }: TimelineEntry): string {
-  // A preheat that shares its direction with other work would repeat the text.
-  const isSplitPreheat =
-    step.kind === 'preheat' &&
-    meal.steps.some(
-      other =>
-        other !== step &&
-        other.recipeId === step.recipeId &&
-        other.number === step.number,
-    );
-  const temperature = step.ovenTemperatureF
-    ? ` (${step.ovenTemperatureF}°F)`
-    : '';
-  return formatDirection(
-    dish,
-    isSplitPreheat ? { ...step, text: `${step.label}${temperature}.` } : step,
+  // A preheat and its other work share one direction, so the label tells them apart.
+  const sharesDirection = getDishSteps(meal, dish).some(
+    other => other !== step && other.number === step.number,
   );
+  return formatDirection(dish, step, sharesDirection ? ` (${step.label})` : '');
 }
 
 /** The plan as plain text for the share sheet, with scaled amounts. */

@@ -14,11 +14,7 @@ function getSeverity(conflicts: Conflict[]): number {
   );
 }
 
-/**
- * Moves pending steps earlier, never before `now`, to remove conflicts with the
- * least waiting. Returns `meal` itself when no move reduces its conflicts.
- */
-export function resolveConflicts(meal: Meal, now: Timestamp): Meal {
+function moveStepsEarlier(meal: Meal, now: Timestamp): Meal {
   const severity = getSeverity(findConflicts(meal));
   if (severity === 0) {
     return meal;
@@ -41,12 +37,31 @@ export function resolveConflicts(meal: Meal, now: Timestamp): Meal {
     : meal;
 }
 
+function hasStartedStep(meal: Meal): boolean {
+  return meal.steps.some(step => step.state !== 'pending');
+}
+
+/**
+ * Moves pending steps earlier, never before `now`, to remove conflicts with the
+ * least waiting. Returns `meal` itself when no move reduces its conflicts.
+ */
+export function resolveConflicts(meal: Meal, now: Timestamp): Meal {
+  if (!hasStartedStep(meal)) {
+    // This plan does not depend on `now`, so it stays the same while its preview is open.
+    const resolvedMeal = moveStepsEarlier(meal, -Infinity);
+    if (getStartTime(resolvedMeal) >= now) {
+      return resolvedMeal;
+    }
+  }
+  return moveStepsEarlier(meal, now);
+}
+
 /** Resolves every conflict of a meal with no started step, serving later if it would start before `now`. */
 export function resolveConflictsWithDelay(meal: Meal, now: Timestamp): Meal {
-  if (meal.steps.some(step => step.state !== 'pending')) {
+  if (hasStartedStep(meal)) {
     return meal;
   }
-  const resolvedMeal = resolveConflicts(meal, -Infinity);
+  const resolvedMeal = moveStepsEarlier(meal, -Infinity);
   const delayMin = Math.ceil((now - getStartTime(resolvedMeal)) / MINUTE_MS);
   return resolvedMeal !== meal && delayMin > 0
     ? setServeAt(resolvedMeal, getServeTime(meal) + delayMin * MINUTE_MS)

@@ -29,8 +29,8 @@ function getWorkIntervals(meal: Meal, dish: Dish, now: Timestamp) {
     .sort((left, right) => left.start - right.start);
 }
 
-/** The minutes that `dish` is yet to spend idle, between its steps or before it is served. */
-export function getWaitMin(meal: Meal, dish: Dish, now: Timestamp): number {
+/** The minutes that `dish` is yet to spend idle, and the part of them after its last step. */
+export function getDishWait(meal: Meal, dish: Dish, now: Timestamp) {
   const serveTime = getDishServeTime(meal, dish);
   const intervals = getWorkIntervals(meal, dish, now);
   let workEnd = intervals[0]?.start ?? serveTime;
@@ -39,5 +39,9 @@ export function getWaitMin(meal: Meal, dish: Dish, now: Timestamp): number {
     waitMs += Math.max(0, start - workEnd);
     workEnd = Math.max(workEnd, end);
   }
-  return Math.round((waitMs + Math.max(0, serveTime - workEnd)) / MINUTE_MS);
+  const beforeServingMs = Math.max(0, serveTime - workEnd);
+  return {
+    totalMin: Math.round((waitMs + beforeServingMs) / MINUTE_MS),
+    beforeServingMin: Math.round(beforeServingMs / MINUTE_MS),
+  };
 }

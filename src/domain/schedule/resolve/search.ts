@@ -14,9 +14,9 @@ interface SearchPhase {
   tolerance: number;
 }
 
-const DISH_PHASE: SearchPhase = { budget: 400, tolerance: 0.1 };
-const HEATED_PHASE: SearchPhase = { budget: 1700, tolerance: 0.1 };
-const FINAL_PHASE: SearchPhase = { budget: 900, tolerance: 0 };
+const DISH_PHASE: SearchPhase = { budget: 400, tolerance: 0.3 };
+const HEATED_PHASE: SearchPhase = { budget: 1300, tolerance: 0.15 };
+const FINAL_PHASE: SearchPhase = { budget: 1300, tolerance: 0.05 };
 
 /** The Park–Miller generator, with a fixed seed. */
 function createIndexGenerator(count: number): () => number {
