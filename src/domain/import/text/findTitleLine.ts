@@ -35,7 +35,7 @@ function isRecipeBody(line: DescribedLine, nextLine?: DescribedLine): boolean {
       text.endsWith('.') ||
       line.hasDuration ||
       (!nextLine.followsBlankLine &&
-        !nextLine.hasAmount &&
+        nextLine.isInstruction &&
         line.wordCount > MAX_INSTRUCTION_TITLE_WORD_COUNT)
     );
   }

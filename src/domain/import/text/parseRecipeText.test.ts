@@ -206,6 +206,14 @@ describe('partial recipes', () => {
     });
   });
 
+  test('reads a long title that opens with a verb', () => {
+    const title = 'Stir Fry Noodles with Greens and Lime';
+    expect(
+      parseRecipeText(`${title}\nnoodles\n2 cups greens\nFry for 5 minutes.`)
+        ?.title,
+    ).toBe(title);
+  });
+
   test.each(['Roast Chicken', '3 Bean Chili', '15-minute pasta'])(
     'reads %j as a title',
     title => {

@@ -16,7 +16,9 @@ const MIN_WRAPPED_LINE_COUNT = 2;
 
 /** Marks the lines of hard-wrapped text that reach the wrap width. */
 export function createSourceLines(text: string): SourceLine[] {
-  const texts = splitLines(text);
+  const texts = splitLines(text).filter(
+    (line, index, allLines) => line !== '' || allLines[index - 1] !== '',
+  );
   const wrapWidth = texts.reduce(
     (width, line) =>
       LONG_WORD.test(line) ? width : Math.max(width, line.length),
