@@ -19,7 +19,7 @@ const NUMBER_WORD_PATTERN = new RegExp(
 );
 export const RANGE_SEPARATOR_PATTERN =
   /\s{0,8}(?:-?\s{0,8}(?:to|or)[\s-]|[-‐‑–—~])\s{0,8}/iy;
-const LETTER_PATTERN = /[A-Za-z]/y;
+
 const THOUSANDS_PATTERN = /^[1-9]\d*,\d{3}$/;
 
 function createQuantity(
@@ -84,8 +84,12 @@ function readNumberWords(text: string, index: number): Quantity | null {
   return isNumber ? createQuantity(value, index, phrase.length, 'words') : null;
 }
 
+const isAsciiLetter = (character: string) =>
+  (character >= 'a' && character <= 'z') ||
+  (character >= 'A' && character <= 'Z');
+
 const readNumber = (text: string, index: number) =>
-  matchAt(LETTER_PATTERN, text, index)
+  isAsciiLetter(text.charAt(index))
     ? readNumberWords(text, index)
     : readDigits(text, index);
 

@@ -1,5 +1,5 @@
 import { findAmounts } from './findAmounts';
-import { findFoodName } from './foodName';
+import { findFoodName, getLastWord } from './foodName';
 import { readAmount, readImpliedAmount, readMeasure } from './readAmount';
 import type { Amount, Measure, TextSpan, UnitMatch } from './types';
 import { TRAILING_UNITS } from './unitData';
@@ -24,9 +24,9 @@ export interface IngredientLine {
 }
 
 const LINE_PREFIX_PATTERN = new RegExp(
-  `(?:\\d{1,2}[.)]\\s|[^${LETTERS}\\d¼-¾⅐-⅞.(]|${createAlternation(
+  `(?:\\d{1,2}[.)]\\s|(?!\\d)(?:[^${LETTERS}\\d¼-¾⅐-⅞.(]|${createAlternation(
     APPROXIMATION_WORDS,
-  )}\\b\\.?){0,40}`,
+  )}\\b\\.?)){0,40}`,
   'iy',
 );
 const CONTINUATION_PATTERN =
@@ -45,9 +45,6 @@ const NON_COUNT_PATTERN =
 const NAME_ABSENT_PATTERN = /\s*(?:$|,|\([^()]{0,80}\)\s*$)/y;
 const CONTEXT_LENGTH = 40;
 const trailingUnits = createWordSet(TRAILING_UNITS);
-
-const getLastWord = (text: string, span: TextSpan) =>
-  text.slice(span.startIndex, span.endIndex).split(/\s/).pop() ?? '';
 
 function isFoodAmount(text: string, amount: Amount): boolean {
   const { quantity, unitMatch, size, endIndex } = amount;

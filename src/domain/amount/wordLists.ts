@@ -50,7 +50,7 @@ export const DESCRIPTIVE_WORDS = `big cold extra fresh good jumbo large lg md me
   warm lukewarm`;
 
 /** A comma after one of these separates adjectives, so it does not end the name. */
-export const LISTED_ADJECTIVES = `boneless cooked dry fine firm green hot lean raw red skinless soft sweet thick thin unsalted
+export const LISTED_ADJECTIVES = `bone-in boneless shell-on skin-on cooked dry fine firm green hot lean raw red skinless soft sweet thick thin unsalted
   white whole yellow`;
 
 export const UNCOUNTABLE_NOUNS = `anise asparagus bacon basil bass beef bread broccoli butter celery cheese chard choy cilantro
