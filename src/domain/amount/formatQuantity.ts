@@ -17,7 +17,7 @@ const SMALL_FRACTIONS: [number, string][] = [
 ];
 const EPSILON = 1e-9;
 
-export interface RoundedNumber {
+interface RoundedNumber {
   value: number;
   text: string;
 }

@@ -1,7 +1,7 @@
 const MAX_ENTRY_COUNT = 5000;
 
 /** Caches a pure function of one string. The cache is emptied when it is full. */
-export function memoizeByText<Result extends object | string>(
+export function memoizeByText<Result extends object | string | number>(
   compute: (text: string) => Result,
 ): (text: string) => Result {
   const results = new Map<string, Result>();

@@ -1,3 +1,4 @@
+import { memoizeByText } from './memoizeByText';
 import type { Quantity } from './types';
 import { FRACTION_WORDS, NUMBER_WORDS } from './wordLists';
 import { LETTERS, matchAt } from './words';
@@ -34,10 +35,10 @@ function createQuantity(
     : null;
 }
 
-function parseFraction(fraction: string): number {
+const parseFraction = memoizeByText(fraction => {
   const [numerator, denominator] = fraction.normalize('NFKD').split(/[/⁄∕]/);
   return Number(numerator) / Number(denominator);
-}
+});
 
 function parseDecimal(decimal: string): number {
   return decimal.includes(',')

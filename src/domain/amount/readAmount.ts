@@ -27,6 +27,7 @@ const SPLIT_COUNT_PATTERN = new RegExp(
 const PLURAL_NAME_PATTERN = /[^,(.]{0,40}?[^s\s]s\b/iy;
 
 const modifiers = createWordSet(UNIT_MODIFIERS);
+const cookingMeasures = createWordSet('cup tbsp tsp');
 
 function readSingleMeasure(text: string, index: number): Measure | null {
   const quantity = readQuantity(text, index);
@@ -155,7 +156,11 @@ export function readAmount(text: string, index: number): Amount | null {
   if (!unitMatch) {
     return readCountedAmount(text, quantity);
   }
-  const sizedAmount = isSizeUnit(measure) && readSizedAmount(text, measure);
+  // Packages are not labelled in cups or spoons: "2 tbsp jar pesto" is 2 tbsp.
+  const canBeSize = cookingMeasures.has(unitMatch.unit.name)
+    ? isHyphenated(text, measure)
+    : isSizeUnit(measure);
+  const sizedAmount = canBeSize && readSizedAmount(text, measure);
   return (
     sizedAmount || { quantity, unitMatch, size: null, startIndex, endIndex }
   );

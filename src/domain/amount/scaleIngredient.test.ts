@@ -7,6 +7,7 @@ const CASES: Record<string, Case[]> = {
     ['2 cups flour', 1.5, '3 cups flour'],
     ['1 ¾ cups buttermilk', 2, '3½ cups buttermilk'],
     ['1 cup milk', 1 / 3, '⅓ cup milk'],
+    ['2 tbsp jar pesto', 2, '4 tbsp jar pesto'],
     ['1/3 cup oil', 3, '1 cup oil'],
     ['1/4 tsp mace', 0.5, '⅛ tsp mace'],
     ['1/4 tsp cayenne', 0.25, '1/16 tsp cayenne'],

@@ -39,10 +39,10 @@ export const PIECE_UNITS = `ball batch branch bulb bunch bundle chunk clove cube
 
 export const INFORMAL_UNITS = `dash dollop drizzle drop glug handful knob pinch shake splash sprinkle squeeze twist`;
 
-export const LENGTH_UNITS = `inch/in cm/centimeter/centimetre mm/millimeter/millimetre foot/feet/ft`;
+export const LENGTH_UNITS = `inch/in/"/”/″/'' cm/centimeter/centimetre mm/millimeter/millimetre foot/feet/ft`;
 
 export const INVARIANT_UNITS = `second/sec minute/min hour/hr/h day night week month year
-  degree/deg f fahrenheit celsius centigrade percent proof time count/ct watt/w psi part`;
+  degree/deg/°/º/˚/℉/℃ f fahrenheit celsius centigrade percent/% proof time count/ct watt/w psi part`;
 
 /** Piece units that are also written after the food, as in "2 garlic cloves". */
 export const TRAILING_UNITS = `bulb bunch clove head loaf rasher rib slice sprig stalk`;

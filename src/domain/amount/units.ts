@@ -4,19 +4,6 @@ import { LETTERS, matchAt, splitList } from './words';
 
 const ABBREVIATION_MAX_LENGTH = 3;
 const MIN_CELSIUS_TEMPERATURE = 30;
-const SYMBOL_ALIASES = new Map([
-  ['T', 'tbsp'],
-  ['"', 'inch'],
-  ['”', 'inch'],
-  ['″', 'inch'],
-  ["''", 'inch'],
-  ['%', 'percent'],
-  ['°', 'degree'],
-  ['º', 'degree'],
-  ['˚', 'degree'],
-  ['℉', 'degree'],
-  ['℃', 'degree'],
-]);
 const UNIT_PATTERN = new RegExp(
   `(\\s{0,8}(?:[-‐‑–]\\s{0,8})?)(?:(fl(?:uid)?\\.?[\\s-]{0,2}o(?:z|unce)s?\\b)|([${LETTERS}]{1,16}|["”″%°º˚℉℃]|''))`,
   'iy',
@@ -79,8 +66,9 @@ for (const [list, kind] of [
   }
 }
 
+/** Case matters only for the tablespoon's "T". */
 export const findUnit = (word: string): Unit | undefined =>
-  unitsByAlias.get(SYMBOL_ALIASES.get(word) ?? word.toLowerCase());
+  unitsByAlias.get(word === 'T' ? 'tbsp' : word.toLowerCase());
 
 export const isMeasuredUnit = (unit: Unit | undefined) =>
   unit?.kind === 'mass' || unit?.kind === 'volume';
