@@ -1,5 +1,5 @@
 /** Rows of name, aliases, and grams or milliliters. US ratios, with a 240 ml cup. */
-export type MeasuredUnitRow = [string, string, number];
+type MeasuredUnitRow = [string, string, number];
 
 export const METRIC_MASS_UNITS: MeasuredUnitRow[] = [
   ['mg', 'milligram', 0.001],
