@@ -24,6 +24,7 @@ import {
   getStartTime,
   type Meal,
   resolveConflicts,
+  setKitchen,
 } from '.';
 import { getDependencies } from './dependencies';
 import { getDishSteps } from './plan';
@@ -84,6 +85,22 @@ test('a costlier move is chosen when the cheaper one would start before now', ()
   expect(getStartOffsets(resolveConflicts(meal, getTimeAt(-35)))).toEqual([
     -35, -5, -10,
   ]);
+});
+
+test('a dish at two temperatures at once reserves two ovens', () => {
+  const preheat = buildPreheatStep(10, {
+    ...HOT_OVEN,
+    overlapsPreviousStep: true,
+  });
+  const meal = setKitchen(
+    buildMealFromSteps(
+      [buildBakeStep(5, { ovenTemperatureF: 400 })],
+      [buildBakeStep(10), preheat],
+    ),
+    { cookCount: 1, ovenCount: 2 },
+  );
+  expect(findConflicts(meal)).toHaveLength(1);
+  expect(findConflicts(resolveConflicts(meal, 0))).toEqual([]);
 });
 
 test('a pending step makes way for a running step', () => {

@@ -54,7 +54,7 @@ function mergeTemperatures(
 ): StepUsage[] {
   const ovenSteps = blockSteps.filter(step => usesResource(step, 'ovens'));
   const hasConcurrentUsages =
-    ovenSteps.some(step => isOvenTask(step) && step.overlapsPreviousStep) ||
+    blockSteps.some(step => step.usesOven && step.overlapsPreviousStep) ||
     ovenSteps.filter(step => step.kind === 'preheat').length > 1;
   const temperaturesF = getTemperaturesF(ovenSteps);
   return usages.map(usage =>
