@@ -1,8 +1,5 @@
-import {
-  deriveMealState,
-  isMealInPlanning,
-  setServeAt,
-} from '../schedule/meal';
+import { setServeAt } from '../schedule/meal';
+import { deriveMealState, isMealInPlanning } from '../schedule/mealState';
 import {
   getServeTime,
   isMealClosed,

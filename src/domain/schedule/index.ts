@@ -8,7 +8,6 @@ export {
   cancelMeal,
   copyMeal,
   createMeal,
-  isMealInPlanning,
   refreshDish,
   removeDish,
   setDishServeOffset,
@@ -17,6 +16,7 @@ export {
   setMealMode,
   setServeAt,
 } from './meal';
+export { isMealInPlanning } from './mealState';
 export {
   getDishServeTime,
   getServeTime,

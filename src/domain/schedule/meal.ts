@@ -2,16 +2,16 @@ import { MAX_DISH_COUNTS } from '../limits';
 import type { Recipe } from '../recipe/types';
 import type { Timestamp } from '../time';
 import { createDish, createScheduledSteps } from './dish';
+import { deriveMealState, isMealInPlanning } from './mealState';
 import {
   getDishServeTime,
   getDishSteps,
   getServeTime,
   isMealClosed,
-  isStepFinished,
   planSteps,
   shiftPendingSteps,
 } from './plan';
-import type { Dish, Meal, MealMode, MealState } from './types';
+import type { Dish, Meal, MealMode } from './types';
 
 export type AddDishError = 'limitReached' | 'duplicate';
 
@@ -38,26 +38,6 @@ export function createMeal({
     dishes: [],
     steps: [],
   };
-}
-
-export function isMealInPlanning(meal: Meal): boolean {
-  return meal.state === 'draft' || meal.state === 'scheduled';
-}
-
-/** The `state` that follows from the dishes and steps of `meal`. */
-export function deriveMealState(meal: Meal): MealState {
-  if (isMealClosed(meal)) {
-    return meal.state;
-  }
-  if (meal.dishes.length === 0) {
-    return 'draft';
-  }
-  if (meal.state === 'cooking') {
-    return meal.steps.every(isStepFinished) ? 'finished' : 'cooking';
-  }
-  return meal.dishes.some(dish => dish.unconfirmedStepNumbers.length > 0)
-    ? 'draft'
-    : 'scheduled';
 }
 
 /** Restores the backward schedule: of every dish in planning, afterwards only of `recipeId`. */

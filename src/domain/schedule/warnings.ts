@@ -1,5 +1,5 @@
 import { MINUTE_MS, type Timestamp } from '../time';
-import { isMealInPlanning } from './meal';
+import { isMealInPlanning } from './mealState';
 import {
   getDishServeTime,
   getDishSteps,
