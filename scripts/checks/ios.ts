@@ -46,7 +46,9 @@ function getPhaseFiles(isa: string): string[] {
   const objects = readObjects();
   return Object.values(objects)
     .flatMap(object => (object.isa === isa ? object.files! : []))
-    .map(id => path.join('ios', objects[objects[id]!.fileRef!]!.path!));
+    .map(id =>
+      path.join('ios', objects[objects[id]?.fileRef ?? '']?.path ?? ''),
+    );
 }
 
 const getFileNames = (filePaths: string[]) =>

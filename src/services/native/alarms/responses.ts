@@ -4,6 +4,7 @@ import type { AlarmResponse } from '../../alarms';
 import { getNativeModule } from '../nativeModules';
 import { EventType, notifee, type Event } from './notifee';
 import { decodePayload } from './payload';
+import { restartTimerSound } from './restartTimerSound';
 import { TIMER_ACTIONS } from './scheduling';
 
 type Action = AlarmResponse['action'];
@@ -38,11 +39,15 @@ export function registerAlarmResponseHandler(
     }
   }
 
-  const handleEvent = (event: Event) =>
-    dispatchResponse(
+  async function handleEvent(event: Event) {
+    await dispatchResponse(
       getAction(event),
       event.detail.notification?.data?.payload,
     );
+    if (Platform.OS === 'android') {
+      await restartTimerSound(event);
+    }
+  }
 
   // A press on the body can arrive before JavaScript runs. A button press always arrives as an event.
   async function handleInitialNotification() {
