@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { spacing } from '../../theme';
+import { Column } from '../layout/Flex';
+import { AppText } from '../ui';
+import { Artwork, type ArtworkName } from './Artwork';
+
+interface IllustratedMessageProps {
+  artwork: ArtworkName;
+  title: string;
+  message?: string;
+  /** What to do next. */
+  children?: ReactNode;
+}
+
+/** An empty, finished or failed state, centered in the available space. */
+export function IllustratedMessage({
+  artwork,
+  title,
+  message,
+  children,
+}: IllustratedMessageProps) {
+  return (
+    <Column align="center" style={styles.container}>
+      <Artwork name={artwork} />
+      <AppText role="heading" variant="heading" isCentered>
+        {title}
+      </AppText>
+      {message ? (
+        <AppText color="secondaryText" isCentered>
+          {message}
+        </AppText>
+      ) : null}
+      {children ? <Column style={styles.actions}>{children}</Column> : null}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    alignSelf: 'center',
+    justifyContent: 'center',
+    width: '100%',
+    maxWidth: 400,
+    paddingVertical: spacing.md,
+  },
+  actions: { alignSelf: 'stretch', marginTop: spacing.sm },
+});

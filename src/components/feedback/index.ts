@@ -1,0 +1,3 @@
+export * from './Artwork';
+export * from './Banner';
+export * from './IllustratedMessage';

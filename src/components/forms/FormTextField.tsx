@@ -1,0 +1,33 @@
+import {
+  useController,
+  type Control,
+  type FieldPathByValue,
+  type FieldValues,
+} from 'react-hook-form';
+
+import { TextField, type TextFieldProps } from './TextField';
+
+interface FormTextFieldProps<Values extends FieldValues>
+  extends Omit<TextFieldProps, 'value' | 'onChangeText' | 'error' | 'ref'> {
+  control: Control<Values>;
+  name: FieldPathByValue<Values, string>;
+}
+
+/** A TextField bound to a react-hook-form field, with the field's error below it. */
+export function FormTextField<Values extends FieldValues>({
+  control,
+  name,
+  ...fieldProps
+}: FormTextFieldProps<Values>) {
+  const { field, fieldState } = useController({ control, name });
+  return (
+    <TextField
+      {...fieldProps}
+      ref={field.ref}
+      value={field.value}
+      onChangeText={field.onChange}
+      onBlur={field.onBlur}
+      error={fieldState.error?.message}
+    />
+  );
+}

@@ -1,0 +1,4 @@
+export * from './ConfirmSheet';
+export * from './MenuSheet';
+export * from './PromptSheet';
+export * from './Sheet';

@@ -1,0 +1,2 @@
+export * from './TabHeader';
+export * from './TopBar';

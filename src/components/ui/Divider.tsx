@@ -1,0 +1,11 @@
+import { View } from 'react-native';
+
+import { createStylesHook } from '../../theme';
+
+export function Divider() {
+  return <View style={useStyles().line} />;
+}
+
+const useStyles = createStylesHook(colors => ({
+  line: { height: 1, backgroundColor: colors.border },
+}));
