@@ -1,0 +1,66 @@
+import { getNextSteps, getRunningSteps } from '../../domain/cooking';
+import { formatMinutes } from '../../domain/format';
+import type { Meal } from '../../domain/schedule';
+import { MINUTE_MS } from '../../domain/time';
+import { useStatusTime } from '../../hooks/useTime';
+import { Column, Row, SectionTitle } from '../layout';
+import { AppText, Card } from '../ui';
+import { RunningCard } from './RunningCard';
+import { StepButtons } from './StepButtons';
+import { StepDetails } from './StepDetails';
+
+interface CurrentStepsProps {
+  meal: Meal;
+  onDone: (stepId: string) => void;
+}
+
+/** Running and Next. */
+export function CurrentSteps({ meal, onDone }: CurrentStepsProps) {
+  const now = useStatusTime();
+  const runningSteps = getRunningSteps(meal);
+  const nextSteps = getNextSteps(meal, now);
+  const waitMin = Math.ceil(
+    ((nextSteps[0]?.startsAt ?? now) - now) / MINUTE_MS,
+  );
+  return (
+    <>
+      {runningSteps.length > 0 && (
+        <Column>
+          <SectionTitle title="Running" />
+          {runningSteps.map(({ step, dish }) => (
+            <RunningCard
+              key={step.id}
+              mealId={meal.id}
+              step={step}
+              dish={dish}
+              onDone={() => onDone(step.id)}
+            />
+          ))}
+        </Column>
+      )}
+      {nextSteps.length > 0 && (
+        <Column>
+          <Row align="baseline" wraps>
+            <SectionTitle title="Next" />
+            <AppText
+              variant="detail"
+              weight={waitMin > 0 ? 'regular' : 'semibold'}
+              color={waitMin > 0 ? 'secondaryText' : 'primary'}>
+              {waitMin > 0 ? `in ${formatMinutes(waitMin)}` : 'now'}
+            </AppText>
+          </Row>
+          {nextSteps.map(nextStep => (
+            <Card key={nextStep.step.id} tone="filled">
+              <StepDetails {...nextStep} />
+              <StepButtons
+                mealId={meal.id}
+                step={nextStep.step}
+                onDone={() => onDone(nextStep.step.id)}
+              />
+            </Card>
+          ))}
+        </Column>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,30 @@
+import { getStepStatus } from '../../domain/cooking';
+import type { TimelineEntry } from '../../domain/schedule';
+import { useStatusTime } from '../../hooks/useTime';
+import { StepIngredients } from '../meal/StepIngredients';
+import { StepText } from '../meal/StepText';
+import { Card } from '../ui';
+import { StepButtons } from './StepButtons';
+import { TimerSummary } from './TimerSummary';
+
+interface RunningCardProps extends TimelineEntry {
+  mealId: string;
+  onDone: () => void;
+}
+
+export function RunningCard({ mealId, step, dish, onDone }: RunningCardProps) {
+  const hasExpired = getStepStatus(step, useStatusTime()) === 'awaitingCheck';
+  const isActive = step.kind === 'active';
+  return (
+    <Card tone={hasExpired ? 'primary' : 'outlined'}>
+      <TimerSummary step={step} dish={dish} />
+      <StepText
+        text={step.text}
+        dish={dish}
+        variant={isActive ? 'body' : 'detail'}
+      />
+      {isActive && <StepIngredients step={step} dish={dish} />}
+      <StepButtons mealId={mealId} step={step} onDone={onDone} />
+    </Card>
+  );
+}

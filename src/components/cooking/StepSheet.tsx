@@ -1,0 +1,63 @@
+import { isStepFinished, type TimelineEntry } from '../../domain/schedule';
+import { useCookingActions } from '../../hooks/useCookingActions';
+import { useSheet } from '../../hooks/useSheet';
+import { AppButton } from '../forms';
+import { STATUS_LABELS } from '../meal/mealText';
+import { Sheet } from '../modals';
+import { Badge } from '../ui';
+import { StepButtons } from './StepButtons';
+import { StepDetails } from './StepDetails';
+import { TimerSummary } from './TimerSummary';
+
+interface StepSheetProps extends TimelineEntry {
+  mealId: string;
+  onDone: () => void;
+  onClose: () => void;
+}
+
+/** One row of the timeline with all of its actions. */
+export function StepSheet({
+  mealId,
+  step,
+  dish,
+  onDone,
+  onClose,
+}: StepSheetProps) {
+  const sheet = useSheet(onClose);
+  const { dispatchAction } = useCookingActions(mealId);
+  const isFinished = isStepFinished(step);
+  const skipStep = () =>
+    sheet.close(() => dispatchAction({ type: 'skipStep', stepId: step.id }));
+  return (
+    <Sheet
+      controller={sheet}
+      title={step.label}
+      footer={
+        !isFinished && (
+          <>
+            <StepButtons
+              mealId={mealId}
+              step={step}
+              onDone={() => sheet.close(onDone)}
+              onStart={sheet.close}
+            />
+            <AppButton
+              variant="text"
+              label="Skip this step"
+              onPress={skipStep}
+            />
+          </>
+        )
+      }>
+      {isFinished && <Badge label={STATUS_LABELS[step.state]} />}
+      {!isFinished && step.state !== 'pending' && (
+        <TimerSummary step={step} dish={dish} />
+      )}
+      <StepDetails
+        step={step}
+        dish={dish}
+        startsAt={step.startedAt ?? step.plannedStart}
+      />
+    </Sheet>
+  );
+}

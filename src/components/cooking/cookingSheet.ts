@@ -1,0 +1,12 @@
+/** The sheet that is open over Cooking. */
+export type CookingSheet =
+  | {
+      name:
+        | 'menu'
+        | 'delay'
+        | 'earlier'
+        | 'conflicts'
+        | 'ingredients'
+        | 'cancel';
+    }
+  | { name: 'step' | 'check'; stepId: string };

@@ -1,0 +1,44 @@
+import { getServeTime, isMealClosed, type Meal } from '../../domain/schedule';
+import { useDateFormats } from '../../hooks/useDateFormats';
+import { useStatusTime } from '../../hooks/useTime';
+import { ListRow, type IconName, type ListRowProps } from '../ui';
+import { formatDishCount, MEAL_STATE_LABELS } from './mealText';
+
+interface MealRowProps extends Pick<ListRowProps, 'style'> {
+  meal: Meal;
+  onPress: () => void;
+}
+
+function getMealIcon({ state, mode }: Meal): IconName {
+  switch (state) {
+    case 'finished':
+      return 'check';
+    case 'cancelled':
+      return 'cancel';
+    case 'cooking':
+      return 'fire';
+    default:
+      return mode === 'holiday' ? 'party-popper' : 'silverware-fork-knife';
+  }
+}
+
+export function MealRow({ meal, ...rowProps }: MealRowProps) {
+  const now = useStatusTime();
+  const { formatDay, formatTime } = useDateFormats();
+  const serveTime = getServeTime(meal);
+  const summary =
+    meal.state === 'scheduled'
+      ? formatDishCount(meal)
+      : MEAL_STATE_LABELS[meal.state];
+  return (
+    <ListRow
+      {...rowProps}
+      icon={getMealIcon(meal)}
+      iconTone={isMealClosed(meal) ? 'neutral' : 'primary'}
+      title={meal.title}
+      description={`${formatDay(serveTime, now)} · ${formatTime(
+        serveTime,
+      )} · ${summary}`}
+    />
+  );
+}

@@ -1,0 +1,114 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+
+import { scaleStepText } from '../../domain/amount';
+import {
+  getScaleFactor,
+  isStepFinished,
+  type StepStatus,
+  type TimelineEntry,
+} from '../../domain/schedule';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
+import { createStylesHook } from '../../theme';
+import { Column, Row } from '../layout';
+import { AppText, Badge, StepNumber, Touchable, type Tone } from '../ui';
+import { DishText } from './DishText';
+import { formatStepLength, STATUS_LABELS } from './mealText';
+import { StepIngredients } from './StepIngredients';
+import { StepText } from './StepText';
+
+interface TimelineRowProps extends TimelineEntry {
+  startLabel: string;
+  /** Absent in a plan that is not being cooked. */
+  status?: StepStatus;
+  onPress: (stepId: string) => void;
+}
+
+const STATUS_TONES: Partial<Record<StepStatus, Tone>> = {
+  due: 'primary',
+  awaitingCheck: 'primary',
+  running: 'success',
+  paused: 'warning',
+  done: 'neutral',
+  skipped: 'neutral',
+};
+
+export const TimelineRow = memo(function TimelineRowView({
+  step,
+  dish,
+  startLabel,
+  status,
+  onPress,
+}: TimelineRowProps) {
+  const styles = useStyles();
+  const { isStacked } = useWindowLayout();
+  const isFinished = isStepFinished(step);
+  const tone = status && STATUS_TONES[status];
+  const scaledText = scaleStepText(
+    step.text,
+    dish.ingredientTexts,
+    getScaleFactor(dish),
+  );
+  const length = formatStepLength(step);
+  const sentence = `${startLabel}, ${dish.title}, step ${step.number}: ${scaledText} ${length}`;
+  return (
+    <Touchable
+      accessibilityLabel={
+        status ? `${sentence}, ${STATUS_LABELS[status]}` : sentence
+      }
+      onPress={() => onPress(step.id)}
+      style={[styles.row, isStacked && styles.stacked]}>
+      <Row align="flex-start">
+        <AppText
+          variant="detail"
+          weight="semibold"
+          isTabular
+          style={!isStacked && styles.time}>
+          {startLabel}
+        </AppText>
+        <View style={isFinished && styles.finishedNumber}>
+          <StepNumber number={step.number} color={dish.color} />
+        </View>
+      </Row>
+      <Column gap="none" fills={!isStacked} style={styles.content}>
+        <DishText variant="caption" color={dish.color}>
+          {dish.title}
+        </DishText>
+        {isFinished ? (
+          <AppText
+            color="secondaryText"
+            numberOfLines={2}
+            style={styles.finishedText}>
+            {scaledText}
+          </AppText>
+        ) : (
+          <StepText text={step.text} dish={dish} />
+        )}
+        {status && !isFinished && <StepIngredients step={step} dish={dish} />}
+        <Row wraps>
+          {tone && <Badge label={STATUS_LABELS[status]} tone={tone} />}
+          {!isFinished && (
+            <AppText variant="caption" color="secondaryText">
+              {length}
+            </AppText>
+          )}
+        </Row>
+      </Column>
+    </Touchable>
+  );
+});
+
+const useStyles = createStylesHook(colors => ({
+  row: {
+    flexDirection: 'row',
+    gap: 12,
+    paddingVertical: 12,
+    borderBottomWidth: 1,
+    borderColor: colors.border,
+  },
+  stacked: { flexDirection: 'column', gap: 4 },
+  time: { minWidth: 44, paddingTop: 6 },
+  content: { gap: 3 },
+  finishedNumber: { transform: [{ scale: 0.75 }] },
+  finishedText: { textDecorationLine: 'line-through' },
+}));

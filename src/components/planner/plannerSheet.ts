@@ -1,0 +1,13 @@
+/** The sheet that is open over the planner. */
+export type PlannerSheet =
+  | {
+      name:
+        | 'menu'
+        | 'rename'
+        | 'cancel'
+        | 'delete'
+        | 'recipes'
+        | 'kitchen'
+        | 'conflicts';
+    }
+  | { name: 'dish'; recipeId: string };

@@ -1,0 +1,28 @@
+import { segmentIngredientText } from '../../domain/amount';
+import { Column } from '../layout';
+import { Badge, HighlightedText, type AppTextProps } from '../ui';
+
+interface IngredientTextProps
+  extends Pick<AppTextProps, 'variant' | 'color' | 'style'> {
+  text: string;
+  factor: number;
+}
+
+/** A scaled ingredient line that fills the rest of its row. */
+export function IngredientText({
+  text,
+  factor,
+  ...textProps
+}: IngredientTextProps) {
+  const { segments, isUnscaled } = segmentIngredientText(text, factor);
+  return (
+    <Column gap="xs" fills>
+      <HighlightedText
+        {...textProps}
+        segments={segments}
+        isScaled={factor !== 1}
+      />
+      {isUnscaled && <Badge label="not scaled" tone="warning" />}
+    </Column>
+  );
+}

@@ -1,0 +1,2 @@
+export * from './serveTimes';
+export * from './week';

@@ -1,0 +1,108 @@
+import { useStore } from 'jotai';
+import { useState } from 'react';
+
+import { getScaleFactor } from '../domain/amount';
+import { formatCount } from '../domain/format';
+import {
+  createRecipeItems,
+  type GroceryItem,
+  type RecipeItemSource,
+} from '../domain/grocery';
+import type { Recipe } from '../domain/recipe/types';
+import type { Meal } from '../domain/schedule';
+import { changeGroceryItemsAtom, createId, groceryItemsAtom } from '../store';
+import { useRootNavigation } from './useRootNavigation';
+import { useServices } from './useServices';
+import { useShowToast } from './useToast';
+
+export interface ReplaceQuestion {
+  recipeTitles: string[];
+  onReplace: () => void;
+  onAdd: () => void;
+  onClose: () => void;
+}
+
+/** `replaceQuestion` is set while the cook must decide about recipes that are already on the list. */
+export function useAddToGroceryList() {
+  const store = useStore();
+  const { clock } = useServices();
+  const { navigate } = useRootNavigation();
+  const showToast = useShowToast();
+  const [replaceQuestion, setReplaceQuestion] =
+    useState<ReplaceQuestion | null>(null);
+
+  function commitItems(
+    sources: RecipeItemSource[],
+    replacedItems: GroceryItem[],
+  ) {
+    const put = sources
+      .flatMap(source =>
+        createRecipeItems(source, { now: clock.getNow(), createId }),
+      )
+      .map((item, order) => ({ ...item, order }));
+    if (put.length === 0) {
+      showToast({
+        tone: 'warning',
+        message: 'There are no ingredients to add.',
+      });
+      return;
+    }
+    store.set(changeGroceryItemsAtom, {
+      put,
+      deleteIds: replacedItems.map(item => item.id),
+    });
+    showToast({
+      message: `Added ${formatCount(put.length, 'item')} to your list`,
+      action: {
+        label: 'View',
+        onPress: () => navigate('Tabs', { screen: 'Grocery' }, { pop: true }),
+      },
+    });
+  }
+
+  function addSources(sources: RecipeItemSource[]) {
+    const listedItems = store
+      .get(groceryItemsAtom)
+      .filter(item =>
+        sources.some(source => source.recipeId === item.recipeId),
+      );
+    if (listedItems.length === 0) {
+      commitItems(sources, []);
+      return;
+    }
+    setReplaceQuestion({
+      recipeTitles: [
+        ...new Set(listedItems.flatMap(item => item.recipeTitle ?? [])),
+      ],
+      onReplace: () => commitItems(sources, listedItems),
+      onAdd: () => commitItems(sources, []),
+      onClose: () => setReplaceQuestion(null),
+    });
+  }
+
+  return {
+    replaceQuestion,
+    addRecipe: (recipe: Recipe, servings: number | null) =>
+      addSources([
+        {
+          recipeId: recipe.id,
+          recipeTitle: recipe.title,
+          mealId: null,
+          ingredientTexts: recipe.ingredients.map(
+            ingredient => ingredient.text,
+          ),
+          factor: getScaleFactor(recipe.listedServings, servings),
+        },
+      ]),
+    addMeal: (meal: Meal) =>
+      addSources(
+        meal.dishes.map(dish => ({
+          recipeId: dish.recipeId,
+          recipeTitle: dish.title,
+          mealId: meal.id,
+          ingredientTexts: dish.ingredientTexts,
+          factor: getScaleFactor(dish.listedServings, dish.servings),
+        })),
+      ),
+  };
+}

@@ -1,0 +1,39 @@
+import { useAtomValue, useSetAtom } from 'jotai';
+
+import { getDefaultServeAt } from '../domain/calendar';
+import type { Recipe } from '../domain/recipe/types';
+import {
+  addDish,
+  createMeal,
+  getServeTime,
+  isMealInPlanning,
+  setDishServings,
+  type Meal,
+} from '../domain/schedule';
+import { createId, mealsAtom, saveMealAtom } from '../store';
+import { describeAddDishError } from './usePlanner';
+import { useStatusTime } from './useTime';
+
+export function useAddToMeal(recipe: Recipe, servings: number | null) {
+  const now = useStatusTime();
+  const saveMeal = useSetAtom(saveMealAtom);
+  const upcomingMeals = [...useAtomValue(mealsAtom).values()]
+    .filter(meal => isMealInPlanning(meal) && getServeTime(meal) > now)
+    .sort((left, right) => getServeTime(left) - getServeTime(right));
+  return {
+    upcomingMeals,
+    createNewMeal: () =>
+      createMeal({ id: createId(), serveAt: getDefaultServeAt(now, now) }),
+    /** Returns the message for the cook when `meal` rejects the recipe. */
+    addToMeal(meal: Meal): string | null {
+      const result = addDish(meal, recipe);
+      if (typeof result === 'string') {
+        return describeAddDishError(result, meal);
+      }
+      saveMeal(
+        servings ? setDishServings(result, recipe.id, servings) : result,
+      );
+      return null;
+    },
+  };
+}

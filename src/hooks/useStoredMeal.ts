@@ -1,0 +1,11 @@
+import { atom, useAtomValue } from 'jotai';
+import { useMemo } from 'react';
+
+import type { Meal } from '../domain/schedule';
+import { mealsAtom } from '../store';
+
+export function useStoredMeal(mealId: string): Meal | undefined {
+  return useAtomValue(
+    useMemo(() => atom(get => get(mealsAtom).get(mealId)), [mealId]),
+  );
+}
