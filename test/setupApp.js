@@ -4,3 +4,9 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+
+// The stack navigator and the modal library both read this deprecated export, which logs a warning.
+jest.mock('react-native/Libraries/Utilities/warnOnce', () => ({
+  __esModule: true,
+  default: () => {},
+}));

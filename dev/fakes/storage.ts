@@ -6,10 +6,8 @@ export interface FakeStorage extends KeyValueStorage {
   failsWrites: boolean;
 }
 
-/** `onChange` runs after each successful write. */
 export function createFakeStorage(
   rows = new Map<string, string>(),
-  onChange: () => void = () => {},
 ): FakeStorage {
   function assertAvailable(flag: 'failsReads' | 'failsWrites') {
     if (storage[flag]) {
@@ -32,12 +30,10 @@ export function createFakeStorage(
     async setMany(entries) {
       assertAvailable('failsWrites');
       Object.entries(entries).forEach(([key, value]) => rows.set(key, value));
-      onChange();
     },
     async removeMany(keys) {
       assertAvailable('failsWrites');
       keys.forEach(key => rows.delete(key));
-      onChange();
     },
   };
   return storage;
