@@ -5,20 +5,28 @@ import { editorDraftAtom, type EditorDraft } from '../store';
 import { useRootNavigation } from './useRootNavigation';
 import { useShowToast } from './useToast';
 
-/** There is one editor draft, so an unfinished one is reopened instead of being replaced. */
-export function useOpenEditor() {
+/** There is one editor draft, so an unfinished one is kept instead of being replaced. */
+export function useStoreEditorDraft() {
   const store = useStore();
-  const navigation = useRootNavigation();
   const showToast = useShowToast();
+  return function storeEditorDraft(draft: EditorDraft): boolean {
+    if (store.get(editorDraftAtom)) {
+      showToast({ tone: 'warning', message: 'Finish this recipe first.' });
+      return false;
+    }
+    store.set(editorDraftAtom, draft);
+    return true;
+  };
+}
+
+export function useOpenEditor() {
+  const navigation = useRootNavigation();
+  const storeEditorDraft = useStoreEditorDraft();
   return function openEditor(
     draft: EditorDraft,
     params?: RootRoutes['RecipeEditor'],
   ) {
-    if (store.get(editorDraftAtom)) {
-      showToast({ tone: 'warning', message: 'Finish this recipe first.' });
-    } else {
-      store.set(editorDraftAtom, draft);
-    }
+    storeEditorDraft(draft);
     navigation.navigate('RecipeEditor', params, { pop: true });
   };
 }
