@@ -45,3 +45,5 @@ export { createId } from './createId';
 export { syncAlarms } from './effects/alarms';
 export { searchRecipes } from './searchRecipes';
 export type { AppStore, CorruptRow, EditorDraft, LoadStatus } from './types';
+export { waitForAtom } from './waitForAtom';
+export { waitForAtom } from './waitForAtom';

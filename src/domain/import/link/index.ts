@@ -1,6 +1,7 @@
 export { getCaptionUrls, readCaption } from './captions';
 export type { Caption } from './captions';
 export { findLink } from './findLink';
+export { findRecipeByLink } from './findRecipeByLink';
 export { findRecipeLink } from './findRecipeLink';
 export { isSameLink } from './isSameLink';
 export { parseCaption } from './parseCaption';
