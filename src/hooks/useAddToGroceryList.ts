@@ -10,7 +10,8 @@ import {
 } from '../domain/grocery';
 import type { Recipe } from '../domain/recipe/types';
 import type { Meal } from '../domain/schedule';
-import { changeGroceryItemsAtom, createId, groceryItemsAtom } from '../store';
+import { createId, groceryItemsAtom } from '../store';
+import { applyGroceryChanges } from './useGroceryActions';
 import { useRootNavigation } from './useRootNavigation';
 import { useServices } from './useServices';
 import { useShowToast } from './useToast';
@@ -22,8 +23,11 @@ export interface ReplaceQuestion {
   onClose: () => void;
 }
 
-/** `replaceQuestion` is set while the cook must decide about recipes that are already on the list. */
-export function useAddToGroceryList() {
+/**
+ * `replaceQuestion` is set while the cook must decide about recipes that are already on the list.
+ * The toast offers Undo when `isListVisible`, and otherwise leads to the list.
+ */
+export function useAddToGroceryList({ isListVisible = false } = {}) {
   const store = useStore();
   const { clock } = useServices();
   const { navigate } = useRootNavigation();
@@ -35,28 +39,29 @@ export function useAddToGroceryList() {
     sources: RecipeItemSource[],
     replacedItems: GroceryItem[],
   ) {
-    const put = sources
+    const changedItems = sources
       .flatMap(source =>
         createRecipeItems(source, { now: clock.getNow(), createId }),
       )
       .map((item, order) => ({ ...item, order }));
-    if (put.length === 0) {
+    if (changedItems.length === 0) {
       showToast({
         tone: 'warning',
         message: 'There are no ingredients to add.',
       });
       return;
     }
-    store.set(changeGroceryItemsAtom, {
-      put,
-      deleteIds: replacedItems.map(item => item.id),
+    const revertChanges = applyGroceryChanges(store, {
+      changedItems,
+      deletedIds: replacedItems.map(item => item.id),
     });
+    const openList = () =>
+      navigate('Tabs', { screen: 'Grocery' }, { pop: true });
     showToast({
-      message: `Added ${formatCount(put.length, 'item')} to your list`,
-      action: {
-        label: 'View',
-        onPress: () => navigate('Tabs', { screen: 'Grocery' }, { pop: true }),
-      },
+      message: `Added ${formatCount(changedItems.length, 'item')} to your list`,
+      action: isListVisible
+        ? { label: 'Undo', onPress: revertChanges }
+        : { label: 'View', onPress: openList },
     });
   }
 

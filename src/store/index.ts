@@ -43,7 +43,7 @@ export {
 } from './createAppStore';
 export { createId } from './createId';
 export { syncAlarms } from './effects/alarms';
+export { releaseImagesAtom } from './effects/images';
 export { searchRecipes } from './searchRecipes';
 export type { AppStore, CorruptRow, EditorDraft, LoadStatus } from './types';
-export { waitForAtom } from './waitForAtom';
 export { waitForAtom } from './waitForAtom';

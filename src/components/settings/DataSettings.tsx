@@ -1,0 +1,43 @@
+import type { Backup } from '../../hooks/useBackup';
+import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { Column } from '../layout';
+import { BackupNotice } from './BackupNotice';
+import { SettingsGroup } from './SettingsGroup';
+import { SettingsRow } from './SettingsRow';
+
+interface DataSettingsProps {
+  backup: Backup;
+}
+
+export function DataSettings({ backup }: DataSettingsProps) {
+  const { navigate } = useRootNavigation();
+  const isBackingUp = backup.fraction !== null;
+  return (
+    <Column>
+      <SettingsGroup title="Your data">
+        <SettingsRow
+          icon="tray-arrow-up"
+          title="Back up"
+          description="Recipes, photos, meals and your list in one file"
+          disabled={isBackingUp}
+          onPress={backup.startBackup}
+        />
+        <SettingsRow
+          icon="backup-restore"
+          title="Restore"
+          description="From a Suppertide backup"
+          disabled={isBackingUp}
+          onPress={() => navigate('FileImport')}
+        />
+        <SettingsRow
+          icon="import"
+          title="Move in from another app"
+          description="Paprika, Mela, Crouton and more"
+          disabled={isBackingUp}
+          onPress={() => navigate('FileImport')}
+        />
+      </SettingsGroup>
+      <BackupNotice result={backup.result} />
+    </Column>
+  );
+}
