@@ -17,7 +17,8 @@ export type RootRoutes = {
   /** Edits the stored editor draft. */
   RecipeEditor: { focusesUnconfirmedStep?: boolean } | undefined;
   PasteImport: undefined;
-  LinkImport: undefined;
+  /** `url` fills the field. */
+  LinkImport: { url: string } | undefined;
   ImageImport: { sourceType: 'screenshot' | 'scan' };
   /** Restores a backup or imports another app's export. */
   FileImport: undefined;

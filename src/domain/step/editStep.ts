@@ -5,7 +5,7 @@ import type { ParsedStep, StepTask } from './types';
 import { MINUTE_SEC } from './words/times';
 
 /** Why the step's time needs a Check; undefined when it does not. */
-function getTimeCheckReason(step: ParsedStep): CheckReason | undefined {
+export function getTimeCheckReason(step: ParsedStep): CheckReason | undefined {
   if (step.requiresDuration) return 'perWeightTime';
   return step.requiresAdvancePrep ? 'advancePrep' : undefined;
 }

@@ -1,6 +1,7 @@
 export {
   acceptSuggestedDuration,
   canConfirmStep,
+  getTimeCheckReason,
   setAdditionalTaskDuration,
   setStepDuration,
   setStepText,

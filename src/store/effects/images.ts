@@ -14,6 +14,11 @@ import type { AppStore } from '../types';
 
 const purgeCandidatesAtom = atom<readonly string[]>([]);
 
+function getImageNames({ photoName, sourceImages }: Recipe): string[] {
+  const names = sourceImages.map(image => image.name);
+  return photoName ? [photoName, ...names] : names;
+}
+
 /**
  * Marks the images that exist now for deletion if nothing references them.
  * An image added later is never a candidate, which protects an import in progress.
@@ -26,6 +31,11 @@ export const markPurgeCandidatesAtom = atom(null, async (get, set) => {
   }
 });
 
+/** Marks the images of `recipe` for deletion if nothing references them any longer. */
+export const releaseImagesAtom = atom(null, (_get, set, recipe: Recipe) =>
+  set(purgeCandidatesAtom, names => [...names, ...getImageNames(recipe)]),
+);
+
 const canPurgeAtom = atom(
   get =>
     get(purgeCandidatesAtom).length > 0 &&
@@ -37,8 +47,9 @@ const canPurgeAtom = atom(
 function getUnreferencedNames(get: Getter): string[] {
   const names = new Set(get(purgeCandidatesAtom));
   const excludeImages = (recipe: Recipe | undefined) => {
-    names.delete(recipe?.photoName ?? '');
-    recipe?.sourceImages.forEach(image => names.delete(image.name));
+    if (recipe) {
+      getImageNames(recipe).forEach(name => names.delete(name));
+    }
   };
   get(recipesAtom).forEach(excludeImages);
   get(recipeDeletionsAtom).forEach(({ recipe }) => excludeImages(recipe));

@@ -1,0 +1,109 @@
+import { StyleSheet } from 'react-native';
+
+import { formatMinutes } from '../../domain/format';
+import { usesOven } from '../../domain/recipe/lines';
+import type { TemperatureUnit } from '../../domain/recipe/ovenTemperature';
+import type { Step } from '../../domain/recipe/types';
+import { useSheet } from '../../hooks/useSheet';
+import { useStepTimeForm } from '../../hooks/useStepTimeForm';
+import { AppButton, FormTextField } from '../forms';
+import { EqualColumns, Row } from '../layout';
+import { Sheet } from '../modals';
+import { AppText } from '../ui';
+import { getNoDurationLabel } from './stepLabels';
+
+interface StepTimeSheetProps {
+  step: Step;
+  number: number;
+  unit: TemperatureUnit;
+  onClose: () => void;
+}
+
+const QUICK_DURATIONS_MIN = [2, 5, 10, 15, 20, 30, 45, 60];
+
+export function StepTimeSheet({
+  step,
+  number,
+  unit,
+  onClose,
+}: StepTimeSheetProps) {
+  const sheet = useSheet(onClose);
+  const form = useStepTimeForm(step, unit, () => sheet.close());
+  const fieldProps = {
+    control: form.control,
+    keyboardType: 'number-pad',
+    selectTextOnFocus: true,
+  } as const;
+  return (
+    <Sheet
+      controller={sheet}
+      title={`Time for step ${number}`}
+      footer={
+        <EqualColumns>
+          {!step.requiresDuration && (
+            <AppButton
+              variant="outline"
+              label={getNoDurationLabel(step)}
+              onPress={form.submitNoDuration}
+            />
+          )}
+          <AppButton label="Confirm time" onPress={form.submitFields} />
+        </EqualColumns>
+      }>
+      <AppText variant="detail" color="secondaryText">
+        {step.text}
+      </AppText>
+      {step.additionalTask && <AppText weight="semibold">{step.label}</AppText>}
+      <Row align="flex-start">
+        <FormTextField
+          {...fieldProps}
+          name="hours"
+          label="Hours"
+          containerStyle={styles.field}
+        />
+        <FormTextField
+          {...fieldProps}
+          name="minutes"
+          label="Minutes"
+          containerStyle={styles.field}
+        />
+      </Row>
+      <Row wraps>
+        {QUICK_DURATIONS_MIN.map(durationMin => (
+          <AppButton
+            key={durationMin}
+            variant="neutral"
+            label={formatMinutes(durationMin)}
+            onPress={() => form.fillDuration(durationMin)}
+            style={styles.choice}
+          />
+        ))}
+      </Row>
+      {step.timers.length > 1 && (
+        <AppText variant="detail" color="secondaryText">
+          A different time replaces this step's {step.timers.length} timers with
+          one.
+        </AppText>
+      )}
+      {usesOven(step) && (
+        <FormTextField
+          {...fieldProps}
+          name="temperature"
+          label={`Oven temperature (°${unit})`}
+        />
+      )}
+      {step.additionalTask && (
+        <FormTextField
+          {...fieldProps}
+          name="additionalMinutes"
+          label={`${step.additionalTask.label} (minutes)`}
+        />
+      )}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { flex: 1 },
+  choice: { flexGrow: 1, minWidth: '22%', paddingHorizontal: 6 },
+});

@@ -1,0 +1,61 @@
+import { findMissingPreheat, parseStep, type StepKind } from '../step';
+import { spliceLines, usesOven } from './lines';
+import type { Recipe, Step } from './types';
+
+/** Later oven steps that inherited the step's temperature follow a change to it. */
+export function updateStep(
+  recipe: Recipe,
+  id: string,
+  update: (step: Step) => Step,
+): Recipe {
+  const index = recipe.steps.findIndex(step => step.id === id);
+  const previous = recipe.steps[index];
+  if (!previous) return recipe;
+  const updated = update(previous);
+  const { ovenTemperatureF } = updated;
+  let isInherited =
+    ovenTemperatureF !== null && ovenTemperatureF !== previous.ovenTemperatureF;
+  const steps = recipe.steps.map((step, stepIndex) => {
+    if (stepIndex === index) return updated;
+    if (stepIndex < index || !usesOven(step)) return step;
+    isInherited &&=
+      step.ovenTemperatureF === previous.ovenTemperatureF &&
+      parseStep(step.text).ovenTemperatureF === null;
+    return isInherited ? { ...step, ovenTemperatureF } : step;
+  });
+  return { ...recipe, steps };
+}
+
+/** In a preheat step, the kind of its other work. */
+export function getWorkKind(step: Step): StepKind {
+  return (step.additionalTask ?? step).kind;
+}
+
+export function setWorkKind(step: Step, kind: StepKind): Step {
+  return step.additionalTask
+    ? { ...step, additionalTask: { ...step.additionalTask, kind } }
+    : { ...step, kind };
+}
+
+/** Whether "Meanwhile" applies to `steps[index]`: it follows a hands-off step, or work beside one. */
+export function canOverlapPreviousStep(
+  steps: readonly Step[],
+  index: number,
+): boolean {
+  const previous = steps[index - 1];
+  if (!previous) return false;
+  return (
+    getWorkKind(previous) === 'handsOff' ||
+    (previous.overlapsPreviousStep && canOverlapPreviousStep(steps, index - 1))
+  );
+}
+
+export function addMissingPreheat(recipe: Recipe, id: string): Recipe {
+  const preheat = findMissingPreheat(recipe.steps);
+  if (!preheat) return recipe;
+  const { index, text } = preheat;
+  const section = recipe.steps[index]?.section;
+  return spliceLines(recipe, 'steps', index, 0, [
+    { id, text, section, checkFlag: false },
+  ]);
+}
