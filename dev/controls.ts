@@ -7,13 +7,17 @@ import {
   type AppStore,
 } from '../src/store';
 import { generateRecipes } from '../test/builders/library';
-import { getConditions, setConditions } from './conditions';
+import { getConditions, setConditions, type Conditions } from './conditions';
 import {
   createSampleDinner,
   createSampleHoliday,
   createSampleRecipe,
   SAMPLE_NAMES,
 } from './samples/library';
+import {
+  createDinnerInProgress,
+  createMealWithEightTimers,
+} from './samples/mealsInProgress';
 import type { createPreviewServices } from './services';
 import { simulateReturnToForeground, systemLog } from './services/device';
 
@@ -40,11 +44,18 @@ export function createPreviewControls(
 
   return {
     systemLog,
-    returnToForeground: simulateReturnToForeground,
+    changeConditions(changes: Partial<Conditions>) {
+      setConditions(changes);
+      simulateReturnToForeground();
+    },
     waitUntilIdle: () => waitUntilIdle(store),
     loadRecipes: () => loadSamples([]),
     loadDinner: () => loadSamples([createSampleDinner(clock.getNow())]),
     loadHoliday: () => loadSamples([createSampleHoliday(clock.getNow())]),
+    loadDinnerInProgress: () =>
+      loadSamples([createDinnerInProgress(clock.getNow())]),
+    loadEightTimers: () =>
+      loadSamples([createMealWithEightTimers(clock.getNow())]),
     loadLargeLibrary: () =>
       store.set(addLibraryDataAtom, { recipes: generateRecipes(2000) }),
     advanceClock(minutes: number) {

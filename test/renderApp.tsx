@@ -1,5 +1,5 @@
 import { act, render, screen, userEvent } from '@testing-library/react-native';
-import { View } from 'react-native';
+import { Dimensions, View } from 'react-native';
 
 import App from '../App';
 import type { GroceryItem } from '../src/domain/grocery';
@@ -26,6 +26,8 @@ interface AppOptions {
 
 const ANIMATION_MS = 600;
 
+const PHONE_WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
+
 const COMPONENTS: NativeComponents = {
   Gradient: ({ children }) => <View>{children}</View>,
   DateTimePicker: props =>
@@ -35,7 +37,10 @@ const COMPONENTS: NativeComponents = {
 
 let quitApp = () => {};
 
-beforeEach(() => jest.useFakeTimers());
+beforeEach(() => {
+  jest.useFakeTimers();
+  Dimensions.set({ window: PHONE_WINDOW, screen: PHONE_WINDOW });
+});
 afterEach(() => quitApp());
 
 export async function advanceTime(durationMs: number): Promise<void> {

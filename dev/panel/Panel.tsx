@@ -5,6 +5,15 @@ import { SAMPLE_PAGES } from '../samples/pages';
 import { WINDOW_SIZES } from '../windowSizes';
 import { Choice } from './Choice';
 
+const SAMPLE_BUTTONS = [
+  ['Recipes', 'loadRecipes'],
+  ['Dinner', 'loadDinner'],
+  ['Dinner in progress', 'loadDinnerInProgress'],
+  ['Holiday', 'loadHoliday'],
+  ['Eight timers', 'loadEightTimers'],
+  ['2,000 recipes', 'loadLargeLibrary'],
+] as const;
+
 const PERMISSIONS = {
   'Not asked': 'undetermined',
   Allowed: 'granted',
@@ -43,11 +52,9 @@ export function Panel() {
   );
 
   function changeCondition(name: keyof Conditions, value: unknown) {
-    setConditions({ [name]: value });
+    getPreview()?.changeConditions({ [name]: value });
     if (RESTART_CONDITIONS.includes(name)) {
       restartApp();
-    } else {
-      getPreview()?.returnToForeground();
     }
     refreshPanel();
   }
@@ -59,12 +66,11 @@ export function Panel() {
       <aside>
         <h1>Suppertide preview</h1>
         <h2>Samples</h2>
-        <button onClick={() => getPreview()?.loadRecipes()}>Recipes</button>
-        <button onClick={() => getPreview()?.loadDinner()}>Dinner</button>
-        <button onClick={() => getPreview()?.loadHoliday()}>Holiday</button>
-        <button onClick={() => getPreview()?.loadLargeLibrary()}>
-          2,000 recipes
-        </button>
+        {SAMPLE_BUTTONS.map(([label, loader]) => (
+          <button key={label} onClick={() => getPreview()?.[loader]()}>
+            {label}
+          </button>
+        ))}
         <h2>
           Clock:{' '}
           {new Date(Date.now() + conditions.clockOffsetMs).toLocaleString()}

@@ -56,7 +56,7 @@ Ingredients
 4 tbsp butter
 2 cups chicken stock
 Directions
-1. Preheat the oven to 350°F.
+1. Preheat the oven to 375°F.
 2. Fry the onions and celery in the butter for 8 minutes.
 3. Toss with the bread and 2 cups chicken stock.
 4. Bake the stuffing for 35 minutes.`,
@@ -108,7 +108,7 @@ For the topping:
 1 cup rolled oats
 6 tbsp butter
 Directions
-1. Preheat the oven to 350°F.
+1. Preheat the oven to 375°F.
 2. Rub the oats, sugar and butter together.
 3. Scatter over the apples and bake for 40 minutes.`,
   salmon: `Miso Salmon

@@ -11,7 +11,13 @@ import {
   type MealMode,
 } from '../domain/schedule';
 import type { Timestamp } from '../domain/time';
-import { deleteMealAtom, recipesAtom, saveMealAtom } from '../store';
+import {
+  addLibraryDataAtom,
+  deleteMealAtom,
+  groceryItemsAtom,
+  recipesAtom,
+  saveMealAtom,
+} from '../store';
 import { useOpenEditor } from './useOpenEditor';
 import { useStoredMeal } from './useStoredMeal';
 import { useStatusTime } from './useTime';
@@ -63,10 +69,17 @@ export function usePlanner(mealId: string, day?: Timestamp) {
       }
     },
     deleteMeal() {
+      const groceryItems = store
+        .get(groceryItemsAtom)
+        .filter(item => item.mealId === mealId);
       deleteMeal(mealId);
       showToast({
         message: `Deleted ${meal.title}`,
-        action: { label: 'Undo', onPress: () => saveMeal(meal) },
+        action: {
+          label: 'Undo',
+          onPress: () =>
+            store.set(addLibraryDataAtom, { meals: [meal], groceryItems }),
+        },
       });
     },
   };

@@ -1,9 +1,12 @@
+import { StyleSheet } from 'react-native';
+
 import { getProgress, getProjectedServeTime } from '../../domain/cooking';
 import { formatMinutes } from '../../domain/format';
 import { isMealClosed, type Meal } from '../../domain/schedule';
 import { useDateFormats } from '../../hooks/useDateFormats';
 import { useStatusTime } from '../../hooks/useTime';
-import { PaneHeader, Row } from '../layout';
+import { spacing } from '../../theme';
+import { Column, Row } from '../layout';
 import { AppText, ProgressBar } from '../ui';
 
 interface CookingProgressProps {
@@ -21,7 +24,7 @@ export function CookingProgress({ meal }: CookingProgressProps) {
   const progressLabel = `${completedCount} of ${totalCount} done`;
   const isBehind = behindMin > 0;
   return (
-    <PaneHeader>
+    <Column style={styles.header}>
       <Row isSpread align="flex-end">
         <AppText
           variant="detail"
@@ -50,6 +53,10 @@ export function CookingProgress({ meal }: CookingProgressProps) {
         fraction={totalCount && completedCount / totalCount}
         accessibilityLabel={progressLabel}
       />
-    </PaneHeader>
+    </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: spacing.md, paddingBottom: spacing.sm },
+});

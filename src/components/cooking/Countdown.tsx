@@ -1,5 +1,5 @@
 import { getRemainingSec } from '../../domain/cooking';
-import { formatCountdown, formatSeconds } from '../../domain/format';
+import { formatCountdown, formatMinutes } from '../../domain/format';
 import type { ScheduledStep } from '../../domain/schedule';
 import { useTickingTime } from '../../hooks/useTime';
 import { AppText, type AppTextProps } from '../ui';
@@ -8,7 +8,7 @@ interface CountdownProps extends AppTextProps {
   step: ScheduledStep;
 }
 
-/** The remaining time of the step's timer; nothing for a step without one. */
+/** The remaining time of the step's timer, if any. Its label is in minutes, so a screen reader stays quiet between them. */
 export function Countdown({ step, ...textProps }: CountdownProps) {
   const remainingSec = getRemainingSec(step, useTickingTime());
   if (remainingSec === null) {
@@ -16,7 +16,7 @@ export function Countdown({ step, ...textProps }: CountdownProps) {
   }
   return (
     <AppText
-      accessibilityLabel={`${formatSeconds(remainingSec)} left`}
+      accessibilityLabel={`${formatMinutes(Math.ceil(remainingSec / 60))} left`}
       role="timer"
       weight="bold"
       isTabular

@@ -12,27 +12,33 @@ const CENTER = SIZE / 2;
 const RADIUS = CENTER - STROKE_WIDTH / 2;
 const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
 
-/** The step's number inside a ring that empties as its timer runs. */
-export function CountdownRing({ step, dish }: TimelineEntry) {
+function CountdownArc({ step, dish }: TimelineEntry) {
   const { colors, getRecipeColor } = useTheme();
   const fraction = useRemainingFraction(step);
   return (
+    <Svg width={SIZE} height={SIZE} style={StyleSheet.absoluteFill}>
+      <G
+        fill="none"
+        strokeWidth={STROKE_WIDTH}
+        transform={`rotate(-90 ${CENTER} ${CENTER})`}>
+        <Circle cx={CENTER} cy={CENTER} r={RADIUS} stroke={colors.border} />
+        <Circle
+          cx={CENTER}
+          cy={CENTER}
+          r={RADIUS}
+          stroke={getRecipeColor(dish.color)}
+          strokeDasharray={[CIRCUMFERENCE * fraction, CIRCUMFERENCE]}
+        />
+      </G>
+    </Svg>
+  );
+}
+
+/** The step's number inside a ring that empties as its timer runs. */
+export function CountdownRing({ step, dish }: TimelineEntry) {
+  return (
     <View aria-hidden style={styles.ring}>
-      <Svg width={SIZE} height={SIZE} style={StyleSheet.absoluteFill}>
-        <G
-          fill="none"
-          strokeWidth={STROKE_WIDTH}
-          transform={`rotate(-90 ${CENTER} ${CENTER})`}>
-          <Circle cx={CENTER} cy={CENTER} r={RADIUS} stroke={colors.border} />
-          <Circle
-            cx={CENTER}
-            cy={CENTER}
-            r={RADIUS}
-            stroke={getRecipeColor(dish.color)}
-            strokeDasharray={[CIRCUMFERENCE * fraction, CIRCUMFERENCE]}
-          />
-        </G>
-      </Svg>
+      <CountdownArc step={step} dish={dish} />
       <DishText variant="body" color={dish.color} maxFontSizeMultiplier={1.4}>
         {step.number}
       </DishText>

@@ -6,7 +6,7 @@ import { useRemainingFraction } from '../../hooks/useRemainingFraction';
 import { useStatusTime } from '../../hooks/useTime';
 import { createStylesHook, radii, useTheme } from '../../theme';
 import { DishText } from '../meal/DishText';
-import { STATUS_LABELS } from '../meal/mealText';
+
 import { ProgressBar, Touchable } from '../ui';
 import { Countdown } from './Countdown';
 import { CELL_PADDING, type TimerGrid } from './timerGrid';
@@ -38,14 +38,14 @@ export function LargeTimer({ step, dish, grid, onPress }: LargeTimerProps) {
   const styles = useStyles();
   const status = getStepStatus(step, useStatusTime());
   const hasExpired = status === 'awaitingCheck';
-  const statusLabel = hasExpired
-    ? getExpiryPrompt(step)
-    : STATUS_LABELS[status];
+
+  const isPaused = status === 'paused';
+  const note = hasExpired ? getExpiryPrompt(step) : isPaused && 'Paused';
   const label = getTimerLabel(step);
   const { digitSize, labelSize } = grid;
   return (
     <Touchable
-      accessibilityLabel={`${label}, ${dish.title}, ${statusLabel}`}
+      accessibilityLabel={null}
       onPress={onPress}
       style={[
         styles.cell,
@@ -58,17 +58,11 @@ export function LargeTimer({ step, dish, grid, onPress }: LargeTimerProps) {
         numberOfLines={1}
         allowFontScaling={false}
         style={{ fontSize: labelSize, lineHeight: labelSize * 1.25 }}>
-        {status === 'paused' ? `Paused · ${label}` : label}
+        {note ? `${label} · ${note}` : label}
       </DishText>
       <Countdown
         step={step}
-        color={
-          hasExpired
-            ? 'primary'
-            : status === 'paused'
-            ? 'secondaryText'
-            : 'text'
-        }
+        color={hasExpired ? 'primary' : isPaused ? 'secondaryText' : 'text'}
         numberOfLines={1}
         allowFontScaling={false}
         style={{

@@ -50,6 +50,7 @@ export function RingingAlarms({ excludedMealId, onOpen }: RingingAlarmsProps) {
 const useStyles = createStylesHook(colors => ({
   layer: {
     position: 'absolute',
+    top: 0,
     width: '100%',
     height: '75%',
     alignItems: 'center',

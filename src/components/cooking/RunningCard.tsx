@@ -12,6 +12,7 @@ interface RunningCardProps extends TimelineEntry {
   onDone: () => void;
 }
 
+/** An active step keeps its text and ingredients in view. A hands-off step takes less room. */
 export function RunningCard({ mealId, step, dish, onDone }: RunningCardProps) {
   const hasExpired = getStepStatus(step, useStatusTime()) === 'awaitingCheck';
   const isActive = step.kind === 'active';

@@ -3,6 +3,8 @@ import { useCookingActions } from '../../hooks/useCookingActions';
 import { useSheet } from '../../hooks/useSheet';
 import { AppButton } from '../forms';
 import { STATUS_LABELS } from '../meal/mealText';
+import { StepIngredients } from '../meal/StepIngredients';
+import { StepText } from '../meal/StepText';
 import { Sheet } from '../modals';
 import { Badge } from '../ui';
 import { StepButtons } from './StepButtons';
@@ -26,12 +28,13 @@ export function StepSheet({
   const sheet = useSheet(onClose);
   const { dispatchAction } = useCookingActions(mealId);
   const isFinished = isStepFinished(step);
+  const isInProgress = !isFinished && step.state !== 'pending';
   const skipStep = () =>
     sheet.close(() => dispatchAction({ type: 'skipStep', stepId: step.id }));
   return (
     <Sheet
       controller={sheet}
-      title={step.label}
+      title={isInProgress ? `Step ${step.number}` : step.label}
       footer={
         !isFinished && (
           <>
@@ -50,14 +53,19 @@ export function StepSheet({
         )
       }>
       {isFinished && <Badge label={STATUS_LABELS[step.state]} />}
-      {!isFinished && step.state !== 'pending' && (
-        <TimerSummary step={step} dish={dish} />
+      {isInProgress ? (
+        <>
+          <TimerSummary step={step} dish={dish} />
+          <StepText text={step.text} dish={dish} variant="largeBody" />
+          <StepIngredients step={step} dish={dish} />
+        </>
+      ) : (
+        <StepDetails
+          step={step}
+          dish={dish}
+          startsAt={step.startedAt ?? step.plannedStart}
+        />
       )}
-      <StepDetails
-        step={step}
-        dish={dish}
-        startsAt={step.startedAt ?? step.plannedStart}
-      />
     </Sheet>
   );
 }

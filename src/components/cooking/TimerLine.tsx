@@ -1,3 +1,5 @@
+import { View } from 'react-native';
+
 import { getStepStatus } from '../../domain/cooking';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { useStatusTime } from '../../hooks/useTime';
@@ -9,7 +11,6 @@ import {
   useTheme,
 } from '../../theme';
 import { Row } from '../layout';
-import { STATUS_LABELS } from '../meal/mealText';
 import { AppText, Icon, Touchable } from '../ui';
 import { Countdown } from './Countdown';
 import { getTimerLabel } from './timerText';
@@ -37,21 +38,17 @@ export function TimerLine() {
   } as const;
   return (
     <Touchable
-      accessibilityLabel={[
-        'Open Cooking',
-        label,
-        STATUS_LABELS[status],
-        othersLabel,
-      ]
-        .filter(Boolean)
-        .join(', ')}
+      accessibilityLabel={null}
       onPress={() => navigate('Cooking', { mealId: meal.id })}
       style={[styles.line, status === 'awaitingCheck' && styles.expired]}>
-      <Icon
-        name={status === 'paused' ? 'pause-circle-outline' : 'timer-outline'}
-        size={20}
-        style={{ color: getRecipeColor(dish.color) }}
-      />
+      <View role="img" aria-label="Open Cooking">
+        {' '}
+        <Icon
+          name={status === 'paused' ? 'pause-circle-outline' : 'timer-outline'}
+          size={20}
+          style={{ color: getRecipeColor(dish.color) }}
+        />
+      </View>
       <Row fills>
         <AppText {...textProps} weight="semibold">
           {label}

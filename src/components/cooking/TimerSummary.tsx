@@ -28,7 +28,7 @@ export function TimerSummary({ step, dish }: TimelineEntry) {
           {position}
         </AppText>
       </Column>
-      <Column gap="none" align="flex-end">
+      <Column gap="none" align={isStacked ? 'flex-start' : 'flex-end'}>
         <Countdown
           step={step}
           variant="largeTitle"

@@ -47,7 +47,7 @@ export function Banner({
   return (
     <View style={[styles.banner, { backgroundColor: colors[background] }]}>
       <Row>
-        <Icon name={icon} color={foreground} />
+        {!isStacked && <Icon name={icon} color={foreground} />}
         <AppText variant="detail" fills>
           {title ? (
             <AppText variant="inherit" weight="semibold">

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { spacing } from '../../theme';
 import { Column } from '../layout/Flex';
 import { AppText } from '../ui';
@@ -21,14 +22,16 @@ export function IllustratedMessage({
   message,
   children,
 }: IllustratedMessageProps) {
+  const { isStacked } = useWindowLayout();
+  const textStyle = !isStacked && styles.text;
   return (
     <Column align="center" style={styles.container}>
-      <Artwork name={artwork} />
-      <AppText role="heading" variant="heading" isCentered>
+      {!isStacked && <Artwork name={artwork} />}
+      <AppText role="heading" variant="heading" isCentered style={textStyle}>
         {title}
       </AppText>
       {message ? (
-        <AppText color="secondaryText" isCentered>
+        <AppText color="secondaryText" isCentered style={textStyle}>
           {message}
         </AppText>
       ) : null}
@@ -46,5 +49,6 @@ const styles = StyleSheet.create({
     maxWidth: 400,
     paddingVertical: spacing.md,
   },
+  text: { maxWidth: 290 },
   actions: { alignSelf: 'stretch', marginTop: spacing.sm },
 });

@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
+import { usePrimaryPaneWidth } from '../../hooks/usePrimaryPaneWidth';
 import { useSaveError } from '../../hooks/useStorageStatus';
 import { useCurrentToast } from '../../hooks/useToast';
 import { spacing } from '../../theme';
@@ -11,6 +12,7 @@ export function ToastOutlet() {
   const isFocused = useIsFocused();
   const { toast, dismissToast } = useCurrentToast();
   const { hasSaveError, retrySave } = useSaveError();
+  const width = usePrimaryPaneWidth() ?? '100%';
   if (!isFocused) {
     return null;
   }
@@ -22,7 +24,7 @@ export function ToastOutlet() {
     },
   };
   return (
-    <View pointerEvents="box-none" style={styles.outlet}>
+    <View pointerEvents="box-none" style={[styles.outlet, { width }]}>
       {toast && <ToastView {...toast} action={action} />}
       {hasSaveError && (
         <ToastView
@@ -38,8 +40,7 @@ export function ToastOutlet() {
 const styles = StyleSheet.create({
   outlet: {
     position: 'absolute',
-    left: spacing.md,
-    right: spacing.md,
+    paddingHorizontal: spacing.md,
     bottom: spacing.sm,
     alignItems: 'center',
     gap: spacing.sm,

@@ -4,6 +4,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import {
   createStylesHook,
   radii,
@@ -47,6 +48,7 @@ export function AppButton({
 }: AppButtonProps) {
   const styles = useStyles();
   const { colors } = useTheme();
+  const { isStacked } = useWindowLayout();
   const color = LABEL_COLORS[variant];
   return (
     <Touchable
@@ -58,7 +60,7 @@ export function AppButton({
       {isBusy ? (
         <ActivityIndicator aria-hidden color={colors[color]} />
       ) : (
-        icon && <Icon name={icon} size={20} color={color} />
+        icon && !isStacked && <Icon name={icon} size={20} color={color} />
       )}
       <AppText weight="semibold" color={color} isCentered>
         {label}

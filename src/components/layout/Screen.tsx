@@ -16,6 +16,8 @@ interface ScreenProps {
   hasTabBar?: boolean;
   /** The children pad the top safe area. */
   extendsUnderStatusBar?: boolean;
+  /** The children are a SplitView, so the footer aligns with its left pane. */
+  isSplit?: boolean;
   children: ReactNode;
 }
 
@@ -26,6 +28,7 @@ export function Screen({
   scrolls = true,
   hasTabBar,
   extendsUnderStatusBar,
+  isSplit,
   children,
 }: ScreenProps) {
   const styles = useStyles();
@@ -45,7 +48,7 @@ export function Screen({
           {scrolls ? <ScrollPane>{children}</ScrollPane> : children}
           <ToastOutlet />
         </View>
-        {footer ? <Footer>{footer}</Footer> : null}
+        {footer ? <Footer isUnderPrimaryPane={isSplit}>{footer}</Footer> : null}
       </KeyboardAvoidingView>
     </View>
   );

@@ -23,6 +23,7 @@ export function ScrollPane({ ref, contentStyle, children }: ScrollPaneProps) {
   return (
     <ScrollView
       ref={scrollRef}
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       onScroll={handleScroll}
       scrollEventThrottle={32}

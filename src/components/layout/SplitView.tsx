@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { usePrimaryPaneWidth } from '../../hooks/usePrimaryPaneWidth';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { createStylesHook } from '../../theme';
 
@@ -12,22 +12,14 @@ interface SplitViewProps {
   secondary: ReactNode;
 }
 
-const MIN_PRIMARY_WIDTH = 360;
-const PRIMARY_WIDTH_FRACTION = 0.42;
-
 /** Two panes on a tablet or an open foldable, where the split falls on the fold. */
 export function SplitView({ primary, secondary }: SplitViewProps) {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
-  const { isTwoPane, fold, width } = useWindowLayout();
-  const primaryWidth = fold
-    ? fold.left - insets.left
-    : Math.max(MIN_PRIMARY_WIDTH, width * PRIMARY_WIDTH_FRACTION);
+  const { isTwoPane, fold } = useWindowLayout();
+  const width = usePrimaryPaneWidth();
   return (
     <View style={styles.row}>
-      <View style={isTwoPane ? { width: primaryWidth } : styles.fill}>
-        {primary}
-      </View>
+      <View style={isTwoPane ? { width } : styles.fill}>{primary}</View>
       {isTwoPane && (
         <View
           style={[styles.fill, styles.secondary, { marginLeft: fold?.width }]}>

@@ -2,14 +2,14 @@ import { isSameDay } from 'date-fns/isSameDay';
 import { StyleSheet } from 'react-native';
 
 import type { ActionPreview } from '../../domain/cooking';
-import { formatCount, formatList, formatMinutes } from '../../domain/format';
+import { formatCount } from '../../domain/format';
 import type { Timestamp } from '../../domain/time';
 import { useDateFormats } from '../../hooks/useDateFormats';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
-import { Banner } from '../feedback';
 import { Column, Row } from '../layout';
 import { AppText, Card, StepNumber } from '../ui';
 import { TimeChange } from './TimeChange';
+import { WaitingDishes } from './WaitingDishes';
 
 interface PlanChangePreviewProps {
   preview: ActionPreview;
@@ -29,9 +29,6 @@ export function PlanChangePreview({ preview }: PlanChangePreviewProps) {
     isSameDay(time, oldServeTime)
       ? formatClock(time)
       : formatTimeWithDay(time, oldServeTime);
-  const waits = waitingDishes.map(
-    ({ dish, waitMin }) => `${dish.title} will wait ${formatMinutes(waitMin)}`,
-  );
   return (
     <>
       <Card tone="primary" style={styles.serveCard}>
@@ -57,13 +54,7 @@ export function PlanChangePreview({ preview }: PlanChangePreviewProps) {
           </Row>
         )}
       </Card>
-      {waits.length > 0 && (
-        <Banner
-          icon="timer-sand"
-          tone="neutral"
-          message={`${formatList(waits)}.`}
-        />
-      )}
+      <WaitingDishes waitingDishes={waitingDishes} />
       {movedSteps.map(({ step, dish, oldStart, newStart }) => (
         <Row
           key={step.id}

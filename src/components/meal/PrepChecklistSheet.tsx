@@ -1,7 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { StyleSheet } from 'react-native';
 
-import { scaleIngredientText } from '../../domain/amount';
 import { getScaleFactor, type Meal } from '../../domain/schedule';
 import { usePrepChecklist } from '../../hooks/usePrepChecklist';
 import { useSheet } from '../../hooks/useSheet';
@@ -9,7 +8,7 @@ import { spacing } from '../../theme';
 import { IllustratedMessage } from '../feedback';
 import { Checkbox } from '../forms';
 import { Sheet } from '../modals';
-import { IngredientText } from '../recipe/IngredientText';
+import { describeIngredient, IngredientText } from '../recipe/IngredientText';
 import { DishText } from './DishText';
 
 interface PrepChecklistSheetProps {
@@ -52,7 +51,7 @@ export function PrepChecklistSheet({ meal, onClose }: PrepChecklistSheetProps) {
               </DishText>
             )}
             <Checkbox
-              accessibilityLabel={scaleIngredientText(
+              accessibilityLabel={describeIngredient(
                 text,
                 getScaleFactor(dish),
               )}

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import type { Meal } from '../../domain/schedule';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import {
   createStylesHook,
   radii,
@@ -18,6 +19,7 @@ const TIP = 'Prep ingredients before you start';
 
 export function PrepTip({ meal }: PrepTipProps) {
   const styles = useStyles();
+  const { isStacked } = useWindowLayout();
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
@@ -25,7 +27,9 @@ export function PrepTip({ meal }: PrepTipProps) {
         accessibilityLabel={TIP}
         onPress={() => setIsOpen(true)}
         style={styles.tip}>
-        <Icon name="lightbulb-on-outline" size={20} color="primary" />
+        {!isStacked && (
+          <Icon name="lightbulb-on-outline" size={20} color="primary" />
+        )}
         <AppText variant="detail" fills>
           {TIP}
         </AppText>

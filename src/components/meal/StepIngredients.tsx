@@ -1,26 +1,26 @@
 import { StyleSheet } from 'react-native';
 
-import { findMentionedIngredients } from '../../domain/amount';
 import { getScaleFactor, type TimelineEntry } from '../../domain/schedule';
+import { useTheme } from '../../theme';
 import { Column, Row } from '../layout';
 import { IngredientText } from '../recipe/IngredientText';
-import { useTheme } from '../../theme';
+import { getMentionedLines } from './describeStep';
 
 /** The scaled ingredient lines that the step mentions. */
 export function StepIngredients({ step, dish }: TimelineEntry) {
   const borderColor = useTheme().getRecipeColor(dish.color);
-  const indexes = findMentionedIngredients(step.text, dish.ingredientTexts);
-  if (indexes.length === 0) {
+  const lines = getMentionedLines({ step, dish });
+  if (lines.length === 0) {
     return null;
   }
   return (
     <Column gap="none" style={[styles.list, { borderColor }]}>
-      {indexes.map(index => (
+      {lines.map((text, index) => (
         <Row key={index}>
           <IngredientText
             variant="detail"
             color="secondaryText"
-            text={dish.ingredientTexts[index] ?? ''}
+            text={text}
             factor={getScaleFactor(dish)}
           />
         </Row>

@@ -1,9 +1,7 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 
-import { scaleStepText } from '../../domain/amount';
 import {
-  getScaleFactor,
   isStepFinished,
   type StepStatus,
   type TimelineEntry,
@@ -12,6 +10,7 @@ import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { createStylesHook } from '../../theme';
 import { Column, Row } from '../layout';
 import { AppText, Badge, StepNumber, Touchable, type Tone } from '../ui';
+import { describeMentionedLines, getScaledText } from './describeStep';
 import { DishText } from './DishText';
 import { formatStepLength, STATUS_LABELS } from './mealText';
 import { StepIngredients } from './StepIngredients';
@@ -44,21 +43,26 @@ export const TimelineRow = memo(function TimelineRowView({
   const { isStacked } = useWindowLayout();
   const isFinished = isStepFinished(step);
   const tone = status && STATUS_TONES[status];
-  const scaledText = scaleStepText(
-    step.text,
-    dish.ingredientTexts,
-    getScaleFactor(dish),
-  );
+  const scaledText = getScaledText({ step, dish });
   const length = formatStepLength(step);
-  const sentence = `${startLabel}, ${dish.title}, step ${step.number}: ${scaledText} ${length}`;
+  const listsIngredients = status !== undefined && !isFinished;
+  // The label follows the visible text, so that voice control can match it.
+  const details = [
+    listsIngredients && describeMentionedLines({ step, dish }),
+    tone && STATUS_LABELS[status],
+    !isFinished && length,
+  ].filter(Boolean);
   return (
     <Touchable
-      accessibilityLabel={
-        status ? `${sentence}, ${STATUS_LABELS[status]}` : sentence
-      }
+      accessibilityLabel={`Step ${step.number}, ${startLabel}, ${
+        dish.title
+      }: ${scaledText} ${details.join(', ')}`}
       onPress={() => onPress(step.id)}
       style={[styles.row, isStacked && styles.stacked]}>
-      <Row align="flex-start">
+      <Row align="flex-start" style={!isStacked && styles.timeFirst}>
+        <View style={isFinished && styles.finishedNumber}>
+          <StepNumber number={step.number} color={dish.color} />
+        </View>
         <AppText
           variant="detail"
           weight="semibold"
@@ -66,9 +70,6 @@ export const TimelineRow = memo(function TimelineRowView({
           style={!isStacked && styles.time}>
           {startLabel}
         </AppText>
-        <View style={isFinished && styles.finishedNumber}>
-          <StepNumber number={step.number} color={dish.color} />
-        </View>
       </Row>
       <Column gap="none" fills={!isStacked} style={styles.content}>
         <DishText variant="caption" color={dish.color}>
@@ -84,7 +85,7 @@ export const TimelineRow = memo(function TimelineRowView({
         ) : (
           <StepText text={step.text} dish={dish} />
         )}
-        {status && !isFinished && <StepIngredients step={step} dish={dish} />}
+        {listsIngredients && <StepIngredients step={step} dish={dish} />}
         <Row wraps>
           {tone && <Badge label={STATUS_LABELS[status]} tone={tone} />}
           {!isFinished && (
@@ -107,6 +108,7 @@ const useStyles = createStylesHook(colors => ({
     borderColor: colors.border,
   },
   stacked: { flexDirection: 'column', gap: 4 },
+  timeFirst: { flexDirection: 'row-reverse' },
   time: { minWidth: 44, paddingTop: 6 },
   content: { gap: 3 },
   finishedNumber: { transform: [{ scale: 0.75 }] },

@@ -12,6 +12,7 @@ import { useDragToClose } from '../../hooks/useDragToClose';
 import type { SheetController } from '../../hooks/useSheet';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { createStylesHook, radii, spacing } from '../../theme';
+import { RingingAlarms } from '../cooking/RingingAlarms';
 import { IconButton } from '../forms';
 import { AppText } from '../ui';
 
@@ -100,6 +101,7 @@ export function Sheet({
             <View style={[styles.fill, styles.content]}>{children}</View>
           ) : (
             <ScrollView
+              tabIndex={0}
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={styles.content}>
               {children}
@@ -108,6 +110,8 @@ export function Sheet({
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </Animated.View>
       </KeyboardAvoidingView>
+      {/* A full-height sheet would otherwise hide a ringing timer. */}
+      {holdsList && <RingingAlarms onOpen={onDismiss} />}
     </Modal>
   );
 }

@@ -39,13 +39,16 @@ export function TopBar({
         isCentered>
         {title}
       </AppText>
-      <View style={[styles.side, styles.actions]}>{children}</View>
+      <View style={[styles.side, styles.actions]}>
+        {children || <View style={styles.spacer} />}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', alignItems: 'center', padding: spacing.xs },
-  side: { flexGrow: 1, flexDirection: 'row', minWidth: TOUCH_TARGET_SIZE },
+  side: { flexGrow: 1, flexDirection: 'row' },
+  spacer: { width: TOUCH_TARGET_SIZE },
   actions: { justifyContent: 'flex-end' },
 });

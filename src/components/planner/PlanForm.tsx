@@ -49,6 +49,7 @@ export function PlanForm({ planner, onOpenSheet }: PlanFormProps) {
         </IllustratedMessage>
       ) : (
         <>
+          <PlanNotices planner={planner} />
           <SectionTitle title={formatDishCount(meal)}>
             <AppButton
               variant="text"
@@ -60,7 +61,7 @@ export function PlanForm({ planner, onOpenSheet }: PlanFormProps) {
             meal={meal}
             onPressDish={recipeId => onOpenSheet({ name: 'dish', recipeId })}
           />
-          <PlanNotices planner={planner} />
+
           <ConflictBanners
             meal={meal}
             onResolve={() => onOpenSheet({ name: 'conflicts' })}

@@ -6,6 +6,7 @@ import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { useStartCooking } from '../../hooks/useStartCooking';
 import { useStatusTime } from '../../hooks/useTime';
 import { useShowToast } from '../../hooks/useToast';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { AppButton } from '../forms';
 import { Column, EqualColumns } from '../layout';
 import { CopyMealButton } from '../meal/CopyMealButton';
@@ -21,6 +22,7 @@ export function PlannerFooter({ meal }: PlannerFooterProps) {
   const showToast = useShowToast();
   const { formatTime, formatDay } = useDateFormats();
   const { startCooking } = useStartCooking(meal);
+  const { isStacked } = useWindowLayout();
   const startTime = getStartTime(meal);
   const isBlocked = meal.state === 'draft';
 
@@ -56,6 +58,16 @@ export function PlannerFooter({ meal }: PlannerFooterProps) {
       </EqualColumns>
     );
   }
+  const startButton = (
+    <AppButton
+      label="Start cooking"
+      isDisabled={isBlocked}
+      onPress={startCooking}
+    />
+  );
+  if (isStacked) {
+    return startButton;
+  }
   return (
     <EqualColumns>
       {isBlocked ? (
@@ -72,11 +84,7 @@ export function PlannerFooter({ meal }: PlannerFooterProps) {
           </AppText>
         </Column>
       )}
-      <AppButton
-        label="Start cooking"
-        isDisabled={isBlocked}
-        onPress={startCooking}
-      />
+      {startButton}
     </EqualColumns>
   );
 }

@@ -1,5 +1,5 @@
-import { isMealClosed } from '../../domain/schedule';
-import type { Meal } from '../../domain/schedule';
+import { isMealClosed, type Meal } from '../../domain/schedule';
+
 import { useMealActions } from '../../hooks/useMealActions';
 import { MenuSheet, type MenuItem } from '../modals';
 import type { PlannerSheet } from './plannerSheet';

@@ -93,7 +93,7 @@ export function PlannerSheets({
       return (
         <ConfirmSheet
           title="Delete this meal?"
-          message="Its plan and reminders are removed. Your recipes stay."
+          message="Its plan, reminders and grocery items are removed. Your recipes stay."
           confirmLabel="Delete"
           onConfirm={() => {
             navigation.goBack();

@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+
 import { segmentStepText } from '../../domain/amount';
 import { needsReview } from '../../domain/recipe/needsReview';
 import type { Recipe } from '../../domain/recipe/types';
@@ -6,7 +8,6 @@ import {
   useRecipeServings,
 } from '../../hooks/useRecipeActions';
 import { useTheme } from '../../theme';
-import { StyleSheet } from 'react-native';
 import { Banner } from '../feedback';
 import { AppButton } from '../forms';
 import { Column, Row, SectionTitle } from '../layout';
@@ -35,7 +36,11 @@ export function RecipeBody({ recipe }: RecipeBodyProps) {
         <Banner
           icon="timer-alert-outline"
           title="Needs review."
-          message="Confirm each step's time before you cook."
+          message={
+            recipe.steps.length > 0
+              ? "Confirm each step's time before you cook."
+              : 'Add its directions to time it.'
+          }
           action={{ label: 'Review', onPress: reviewRecipe }}
         />
       )}

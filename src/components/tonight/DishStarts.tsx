@@ -1,9 +1,14 @@
-import { getLanes, getServeTime, type Meal } from '../../domain/schedule';
+import {
+  getLanes,
+  getServeTime,
+  type Lane,
+  type Meal,
+} from '../../domain/schedule';
 import { useDateFormats } from '../../hooks/useDateFormats';
 import { useStoredRecipe } from '../../hooks/useRecipeLibrary';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
-import type { Lane } from '../../domain/schedule';
+
 import type { Timestamp } from '../../domain/time';
 import { Column } from '../layout';
 import { DishPicture } from '../recipe/DishPicture';
@@ -31,7 +36,7 @@ function DishStart({ lane: { dish, segments }, serveTime }: DishStartProps) {
     <ListRow
       title={dish.title}
       description={isStacked ? startLabel : undefined}
-      aria-label={`${dish.title}, starts at ${startLabel}`}
+      aria-label={`${dish.title}, ${startLabel} start`}
       leading={<DishPicture dish={{ ...dish, photoName }} />}
       trailing={
         !isStacked && (

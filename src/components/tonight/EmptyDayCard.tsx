@@ -19,7 +19,7 @@ export function EmptyDayCard({ hasNoRecipes, onPlan }: EmptyDayCardProps) {
         title="No dinner planned. Pick recipes to start."
         message={
           hasNoRecipes
-            ? 'Add your recipes and choose a time. Suppertide tells you when to start each step.'
+            ? 'Choose a dinner time, and Suppertide says when to start each step.'
             : undefined
         }
       />

@@ -63,7 +63,7 @@ export function NextMealCard({ meal, onPress }: NextMealCardProps) {
   const actionLabel = meal.state === 'cooking' ? 'Keep cooking' : 'View plan';
   return (
     <Touchable
-      accessibilityLabel={`${meal.title} at ${formats.formatTime(
+      accessibilityLabel={`${meal.title}, ${formats.formatTime(
         serveTime,
       )}. ${startText}. ${summary}. ${actionLabel}`}
       onPress={onPress}>

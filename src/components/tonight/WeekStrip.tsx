@@ -18,7 +18,7 @@ const MAX_DOT_COUNT = 4;
 export function WeekStrip({ week, selectedDay, onSelect }: WeekStripProps) {
   const styles = useStyles();
   const { colors, getRecipeColor } = useTheme();
-  const { formatWeekday, formatLongDate } = useDateFormats();
+  const { formatWeekday } = useDateFormats();
   return (
     <View role="radiogroup" aria-label="Day" style={styles.strip}>
       {week.map(({ day, meals }) => {
@@ -32,10 +32,9 @@ export function WeekStrip({ week, selectedDay, onSelect }: WeekStripProps) {
             key={day}
             role="radio"
             aria-checked={isSelected}
-            accessibilityLabel={`${formatLongDate(day)}, ${formatCount(
-              meals.length,
-              'meal',
-            )}`}
+            accessibilityLabel={`${formatWeekday(day)} ${new Date(
+              day,
+            ).getDate()}, ${formatCount(meals.length, 'meal')}`}
             onPress={() => onSelect(day)}
             style={[styles.day, isSelected && styles.selected]}>
             <AppText

@@ -8,6 +8,8 @@ interface HighlightedTextProps extends Omit<AppTextProps, 'children'> {
   isScaled?: boolean;
 }
 
+const joinNumberToUnit = (text: string) => text.replace(/(\d) /g, '$1\u00A0');
+
 /** Recipe text with its amounts and times emphasized. */
 export function HighlightedText({
   segments,
@@ -27,7 +29,7 @@ export function HighlightedText({
             weight="semibold"
             color={kind === 'duration' || isScaled ? 'primary' : undefined}
             style={kind === 'duration' && styles.duration}>
-            {text}
+            {kind === 'duration' ? joinNumberToUnit(text) : text}
           </AppText>
         ),
       )}

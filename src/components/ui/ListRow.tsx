@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { spacing } from '../../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -26,18 +27,21 @@ export function ListRow({
   description,
   icon,
   iconTone,
-  leading = icon && <IconCircle name={icon} tone={iconTone} />,
+  leading,
   trailing = <Icon name="chevron-right" color="secondaryText" />,
   isDestructive,
   style,
   ...touchableProps
 }: ListRowProps) {
+  // Large text needs the width more than the decoration does.
+  const { isStacked } = useWindowLayout();
   return (
     <Touchable
       accessibilityLabel={description ? `${title}, ${description}` : title}
       {...touchableProps}
       style={[styles.row, style]}>
-      {leading}
+      {!isStacked &&
+        (leading ?? (icon && <IconCircle name={icon} tone={iconTone} />))}
       <View style={styles.text}>
         <AppText weight="medium" color={isDestructive ? 'primary' : 'text'}>
           {title}

@@ -8,8 +8,9 @@ import {
 } from 'react-native';
 
 export interface TouchableProps
-  extends Omit<PressableProps, 'style' | 'children'> {
-  accessibilityLabel: string;
+  extends Omit<PressableProps, 'style' | 'children' | 'accessibilityLabel'> {
+  /** It must contain the visible text, in order. Null names the control by its content. */
+  accessibilityLabel: string | null;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
@@ -24,7 +25,7 @@ export function Touchable({
   return (
     <Pressable
       role={role}
-      aria-label={accessibilityLabel}
+      aria-label={accessibilityLabel ?? undefined}
       {...pressableProps}
       style={({ pressed }) => [
         style,

@@ -1,5 +1,6 @@
 import { getScaleFactor as getServingsFactor } from '../amount';
 import { findLeastUsedColor, type RecipeColor } from '../recipe/colors';
+import { formatOvenTemperature } from '../recipe/ovenTemperature';
 import type { Recipe, Step } from '../recipe/types';
 import type { StepTimer } from '../step/types';
 import { countAdvancePrepSteps, splitStep } from './tasks';
@@ -40,6 +41,15 @@ function getTimers({ durationMin, timers, label }: Step): StepTimer[] {
     : [{ label, durationSec, reminderSec: null, endsWithFlip: false }];
 }
 
+/** The direction's full text stays with its other work, which may be far away in the timeline. */
+function describePreheat(step: Step): string {
+  return step.ovenTemperatureF
+    ? `${step.label} to ${formatOvenTemperature(step.ovenTemperatureF, [
+        step,
+      ])}.`
+    : `${step.label}.`;
+}
+
 /** The planned times are 0 until `planSteps` assigns them. */
 export function createScheduledSteps(recipe: Recipe): ScheduledStep[] {
   const advancePrepCount = countAdvancePrepSteps(recipe.steps);
@@ -48,7 +58,10 @@ export function createScheduledSteps(recipe: Recipe): ScheduledStep[] {
       id: `${recipe.id}:${step.id}:${taskIndex}`,
       recipeId: recipe.id,
       number: advancePrepCount + stepIndex + 1,
-      text: step.text,
+      text:
+        step.additionalTask && taskIndex === 0
+          ? describePreheat(step)
+          : step.text,
       label: task.label,
       kind: task.kind,
       durationMin: task.durationMin,

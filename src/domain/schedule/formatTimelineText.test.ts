@@ -34,8 +34,8 @@ test('lists advance preparation, then each step with scaled amounts', () => {
     'Do ahead',
     'Pie, step 1: Chill overnight.',
     '',
-    '17:15 · Pie, step 2 (Preheat oven): Preheat the oven and sift 3 cups flour.',
-    '17:25 · Pie, step 2 (Chop onions): Preheat the oven and sift 3 cups flour.',
+    '17:15 · Pie, step 2: Preheat oven to 350°F.',
+    '17:25 · Pie, step 2: Preheat the oven and sift 3 cups flour.',
     '17:30 · Pie, step 3: Bake pie.',
   ]);
 });

@@ -1,26 +1,17 @@
 import { scaleStepText } from '../amount';
 import type { Timestamp } from '../time';
 import { getScaleFactor } from './dish';
-import { getDishSteps, getServeTime } from './plan';
+import { getServeTime } from './plan';
 import { getTimeline } from './timeline';
-import type { AdvancePrepStep, Dish, Meal, TimelineEntry } from './types';
+import type { AdvancePrepStep, Dish, Meal } from './types';
 
 function formatDirection(
   dish: Dish,
   { number, text }: AdvancePrepStep,
-  qualifier = '',
 ): string {
   const factor = getScaleFactor(dish);
   const scaledText = scaleStepText(text, dish.ingredientTexts, factor);
-  return `${dish.title}, step ${number}${qualifier}: ${scaledText}`;
-}
-
-function formatEntry(meal: Meal, { dish, step }: TimelineEntry): string {
-  // A preheat and its other work share one direction, so the label tells them apart.
-  const sharesDirection = getDishSteps(meal, dish).some(
-    other => other !== step && other.number === step.number,
-  );
-  return formatDirection(dish, step, sharesDirection ? ` (${step.label})` : '');
+  return `${dish.title}, step ${number}: ${scaledText}`;
 }
 
 /** The plan as plain text for the share sheet, with scaled amounts. */
@@ -32,8 +23,8 @@ export function formatTimelineText(
     dish.advancePrepSteps.map(step => formatDirection(dish, step)),
   );
   const timelineLines = getTimeline(meal).map(
-    entry =>
-      `${formatTime(entry.step.plannedStart)} · ${formatEntry(meal, entry)}`,
+    ({ dish, step }) =>
+      `${formatTime(step.plannedStart)} · ${formatDirection(dish, step)}`,
   );
   return [
     [meal.title, `Serve at ${formatTime(getServeTime(meal))}`],

@@ -43,6 +43,7 @@ export function CookingScreen({
   return (
     <Screen
       scrolls={false}
+      isSplit
       header={
         <>
           <TopBar

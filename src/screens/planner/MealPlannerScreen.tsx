@@ -34,6 +34,7 @@ export function MealPlannerScreen({
   return (
     <Screen
       scrolls={false}
+      isSplit
       header={
         <TopBar title={meal.title} onLeave={navigation.goBack}>
           {isStored && (

@@ -1,0 +1,4 @@
+import { cookingScenes } from './cooking';
+import { planningScenes } from './planning';
+
+export const SCENES = [...planningScenes, ...cookingScenes];
