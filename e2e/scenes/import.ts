@@ -1,12 +1,17 @@
 import type { Page } from 'playwright-core';
 
-import { fillField, openTab, pressControl } from '../support/actions';
+import {
+  fillField,
+  openTab,
+  pressControl,
+  restartApp,
+} from '../support/actions';
 import type { Scene } from './types';
 
 const PAGE_URL = 'example.com/tomato-soup';
 const LINKING_VIDEO_URL = 'https://www.youtube.com/watch?v=sampleLink0';
 
-async function openImport(page: Page, option: RegExp) {
+async function openImport(page: Page, option: string | RegExp) {
   await openTab(page, 'Recipes');
   await pressControl(page, option);
 }
@@ -54,9 +59,8 @@ export const importScenes: Scene[] = [
       await openImport(page, /^Link,/);
       await submitLink(page, PAGE_URL);
       await pressControl(page, 'Save');
-      await page.evaluate(() => window.preview.waitUntilIdle());
-      await page.reload();
-      await openImport(page, /^Add( a)?( recipe)?$/);
+      await restartApp(page);
+      await openImport(page, 'Add');
       await pressControl(page, /^Link,/);
       await submitLink(page, PAGE_URL);
       await waitForText(page, "You've already saved this link.");

@@ -1,39 +1,29 @@
-import {
-  usePreventRemove,
-  type NavigationAction,
-} from '@react-navigation/native';
-import { useState } from 'react';
+import { usePreventRemove } from '@react-navigation/native';
 
+import { useLeaveGuard } from './useLeaveGuard';
 import { useRootNavigation } from './useRootNavigation';
 
-interface LeaveGuardOptions {
+interface ImportLeaveGuardOptions {
   /** Leaving must be confirmed. */
   hasInput: boolean;
-  /** Replaces leaving while the screen displays a step that has a previous one. */
+  /** Replaces leaving, Android's Back included, while the current step has a previous one. */
   onBack?: () => void;
 }
 
-/** Guards Close and Android's Back. Replacing the screen continues the import, so it passes. */
-export function useImportLeaveGuard({ hasInput, onBack }: LeaveGuardOptions) {
+/** Returns the handlers of the question to display, or null. */
+export function useImportLeaveGuard({
+  hasInput,
+  onBack,
+}: ImportLeaveGuardOptions) {
   const navigation = useRootNavigation();
-  const [pendingAction, setPendingAction] = useState<NavigationAction | null>(
-    null,
+
+  usePreventRemove(onBack !== undefined, ({ data: { action } }) =>
+    action.type === 'GO_BACK' ? onBack?.() : navigation.dispatch(action),
   );
 
-  usePreventRemove(hasInput, ({ data: { action } }) => {
-    if (action.type === 'REPLACE') {
-      navigation.dispatch(action);
-    } else if (onBack) {
-      onBack();
-    } else {
-      setPendingAction(action);
-    }
+  return useLeaveGuard({
+    hasUnsavedInput: () => hasInput && !onBack,
+    // The input is component state, which unmounting discards.
+    discardInput: () => {},
   });
-
-  return (
-    pendingAction && {
-      onConfirm: () => navigation.dispatch(pendingAction),
-      onClose: () => setPendingAction(null),
-    }
-  );
 }

@@ -46,7 +46,7 @@ export function PageList({ pages, onAdd, onMove, onRemove }: PageListProps) {
         {pages.length > 1 && (
           <AppText variant="detail" color="secondaryText">
             {isFull && `A recipe holds up to ${MAX_SOURCE_IMAGE_COUNT} pages. `}
-            Pages are read in this order. Hold and drag one to move it.
+            Hold and drag to change the reading order.
           </AppText>
         )}
       </Column>

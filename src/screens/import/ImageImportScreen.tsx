@@ -46,7 +46,7 @@ export function ImageImportScreen({
   }
 
   const onBack = getBackHandler();
-  const leavePrompt = useImportLeaveGuard({
+  const leaveQuestion = useImportLeaveGuard({
     hasInput: pages.length > 0,
     onBack,
   });
@@ -104,13 +104,13 @@ export function ImageImportScreen({
   return (
     <>
       {renderStep()}
-      {leavePrompt && (
+      {leaveQuestion && (
         <ConfirmSheet
           title={`Discard ${formatCount(pages.length, 'page')}?`}
           message="The recipe hasn't been imported."
           confirmLabel="Discard"
           cancelLabel="Keep pages"
-          {...leavePrompt}
+          {...leaveQuestion}
         />
       )}
     </>

@@ -26,17 +26,18 @@ const LINK_SCHEMA = object({
 });
 
 export function LinkImportScreen({
+  route,
   navigation,
 }: RootScreenProps<'LinkImport'>) {
   const { state: importState, startImport, cancelImport } = useLinkImport();
   const { control, handleSubmit, reset } = useForm({
-    defaultValues: { text: '' },
+    defaultValues: { text: route.params?.url ?? '' },
     resolver: yupResolver(LINK_SCHEMA),
   });
   const text = useWatch({ control, name: 'text' });
   const [submittedText, setSubmittedText] = useState('');
   const isEdited = text !== submittedText;
-  const leavePrompt = useImportLeaveGuard({
+  const leaveQuestion = useImportLeaveGuard({
     hasInput: isEdited && text.trim() !== '',
   });
   // An outcome describes the submitted link, so an edit hides it.
@@ -85,13 +86,13 @@ export function LinkImportScreen({
         onSubmit={submitLink}
       />
       <LinkStatus state={state} onImport={startImport} />
-      {leavePrompt && (
+      {leaveQuestion && (
         <ConfirmSheet
           title="Discard this link?"
           message="It hasn't been imported."
           confirmLabel="Discard"
           cancelLabel="Keep editing"
-          {...leavePrompt}
+          {...leaveQuestion}
         />
       )}
     </Screen>
