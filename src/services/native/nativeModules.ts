@@ -12,6 +12,7 @@ interface Subscription {
 }
 
 interface AlarmPlayerModule {
+  /** With `isLooping`, it does nothing while a loop is playing. */
   playSound(sound: AlarmSound, isLooping: boolean): Promise<void>;
   stopSound(): Promise<void>;
 }
