@@ -35,6 +35,7 @@ test('DateTimePicker passes the value and the theme to the modal', () => {
   expect(getLastProps(DateTimePickerModal)).toEqual({
     ...props,
     date: value,
+    modalPropsIOS: { supportedOrientations: ['portrait', 'landscape'] },
     isDarkModeEnabled: true,
     themeVariant: 'dark',
   });
