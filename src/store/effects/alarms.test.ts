@@ -168,6 +168,27 @@ describe('reconciliation', () => {
     expect(getAlarmTimes(app, 'due')).toEqual(startTimes.slice(1));
   });
 
+  test('a timer is scheduled before any outdated alarm is cancelled', async () => {
+    const app = await launchWithTimer();
+    const calls: string[] = [];
+    const { scheduler } = app.services;
+    jest.spyOn(scheduler, 'cancel').mockImplementation(async () => {
+      calls.push('cancel');
+    });
+    jest
+      .spyOn(scheduler, 'schedule')
+      .mockImplementation(async (_id, _at, { kind }) => {
+        calls.push(kind);
+      });
+    app.dispatchAction({
+      type: 'addTime',
+      stepId: app.stepId,
+      durationSec: 60,
+    });
+    await waitUntilIdle(app.store);
+    expect(calls.slice(0, 2)).toEqual(['timer', 'cancel']);
+  });
+
   test('requesting permissions publishes the new statuses', async () => {
     const { store, services } = await launchApp();
     services.alarmPermissions.requestAll.mockImplementation(async () => {
@@ -217,6 +238,36 @@ describe('ringing', () => {
     expect(getAlarmTimes(app, 'timer')).toEqual([app.endsAt]);
     expect(schedule.mock.calls.map(([, , { kind }]) => kind)).toEqual(['due']);
     expect(app.services.alarmPlayer.startLoop).not.toHaveBeenCalled();
+  });
+
+  test.each<[string, (app: TestApp) => unknown]>([
+    ['the next clock refresh', app => advanceTime(app, MINUTE_MS)],
+    [
+      'a background launch',
+      async app => advanceTime(await restartApp(app), MINUTE_MS),
+    ],
+  ])(
+    'an answered alarm whose response is still queued does not ring again at %s',
+    async (_name, wakeApp) => {
+      const app = await launchWithTimer();
+      await setForeground(app, false);
+      await advanceTime(app, 11 * MINUTE_MS);
+      app.services.scheduler.alarms.clear();
+      await wakeApp(app);
+      expect(getAlarms(app, 'timer')).toEqual([]);
+    },
+  );
+
+  test('a timer is handed to the system each time the cook leaves it ringing', async () => {
+    const app = await launchWithTimer();
+    await setForeground(app, false);
+    await advanceTime(app, 11 * MINUTE_MS);
+    const alarmCounts = [];
+    for (const isForeground of [true, false, true, false]) {
+      await setForeground(app, isForeground);
+      alarmCounts.push(getAlarms(app, 'timer').length);
+    }
+    expect(alarmCounts).toEqual([0, 1, 0, 1]);
   });
 
   test('a timer that expired while the app was closed rings at launch', async () => {

@@ -54,11 +54,13 @@ test('a timer that ends during the update does not make it fail', async () => {
 
 test('only the countdowns of timers that no longer run are removed', async () => {
   const cancelDisplayed = jest.spyOn(notifee, 'cancelDisplayedNotification');
-  notifeeBridge.getDisplayedNotifications.mockResolvedValue([
-    { id: 'countdown:meal:step' },
-    { id: 'countdown:meal:paused' },
-    { id: 'timer:meal:ringing:1' },
-  ]);
+  notifeeBridge.getDisplayedNotifications.mockResolvedValue(
+    [
+      'countdown:meal:step',
+      'countdown:meal:paused',
+      'timer:meal:ringing:1',
+    ].map(id => ({ id, notification: { id } })),
+  );
 
   await androidLockScreen.setContent({
     countdowns: [COUNTDOWN],
@@ -66,4 +68,28 @@ test('only the countdowns of timers that no longer run are removed', async () =>
   });
 
   expect(cancelDisplayed.mock.calls).toEqual([['countdown:meal:paused']]);
+});
+
+test('only the countdown that changed is displayed again', async () => {
+  const otherCountdown = { ...COUNTDOWN, stepId: 'other' };
+  await androidLockScreen.setContent({
+    countdowns: [COUNTDOWN, otherCountdown],
+    nextStep: null,
+  });
+  notifeeBridge.getDisplayedNotifications.mockResolvedValue(
+    notifeeBridge.displayNotification.mock.calls.map(([notification]) => ({
+      id: notification.id,
+      notification,
+    })),
+  );
+  notifeeBridge.displayNotification.mockClear();
+
+  await androidLockScreen.setContent({
+    countdowns: [COUNTDOWN, { ...otherCountdown, endsAt: ENDS_AT + 60_000 }],
+    nextStep: null,
+  });
+
+  expect(notifeeBridge.displayNotification.mock.calls).toMatchObject([
+    [{ id: 'countdown:meal:other', android: { timestamp: ENDS_AT + 60_000 } }],
+  ]);
 });

@@ -2,7 +2,7 @@ import type { Countdown } from '../../../domain/cooking/types';
 import type { LockScreen } from '../../alarms';
 import { createCountdownChannel } from './androidChannels';
 import { createAndroidNotification } from './androidNotification';
-import { notifee } from './notifee';
+import { notifee, type Notification } from './notifee';
 import { encodePayload } from './payload';
 
 const ID_PREFIX = 'countdown:';
@@ -10,10 +10,12 @@ const ID_PREFIX = 'countdown:';
 const getNotificationId = ({ mealId, stepId }: Countdown) =>
   `${ID_PREFIX}${mealId}:${stepId}`;
 
-async function displayCountdown(countdown: Countdown) {
+const getSignature = ({ id, title, body, data }: Notification) =>
+  JSON.stringify([id, title, body, data?.payload]);
+
+function createNotification(countdown: Countdown, channelId: string) {
   const { label, dishTitle, endsAt } = countdown;
-  const channelId = await createCountdownChannel();
-  const notification = createAndroidNotification(
+  return createAndroidNotification(
     {
       id: getNotificationId(countdown),
       title: label,
@@ -33,20 +35,30 @@ async function displayCountdown(countdown: Countdown) {
       timeoutAfter: Math.max(1, endsAt - Date.now()),
     },
   );
-  await notifee.displayNotification(notification);
 }
 
 /** One silent notification per running timer. The next step has its own reminder. */
 export const androidLockScreen: LockScreen = {
   async setContent({ countdowns }) {
     const expectedIds = countdowns.map(getNotificationId);
-    for (const { id } of await notifee.getDisplayedNotifications()) {
+    const displayed = await notifee.getDisplayedNotifications();
+    for (const { id } of displayed) {
       if (id?.startsWith(ID_PREFIX) && !expectedIds.includes(id)) {
         await notifee.cancelDisplayedNotification(id);
       }
     }
+    const displayedSignatures = displayed.map(({ notification }) =>
+      getSignature(notification),
+    );
     for (const countdown of countdowns) {
-      await displayCountdown(countdown);
+      const notification = createNotification(
+        countdown,
+        await createCountdownChannel(),
+      );
+      // Android drops updates above about five a second, so unchanged countdowns are not sent.
+      if (!displayedSignatures.includes(getSignature(notification))) {
+        await notifee.displayNotification(notification);
+      }
     }
   },
 };

@@ -1,6 +1,12 @@
 import { notifeeBridge } from '../testing/notifeeBridge';
 
-import { ENDS_AT, NOW, PAYLOAD, TIMER } from '../testing/alarmFixtures';
+import {
+  ENDS_AT,
+  FIRE_AT,
+  NOW,
+  PAYLOAD,
+  TIMER,
+} from '../testing/alarmFixtures';
 import { getModuleMock } from '../testing/getModuleMock';
 import { iosScheduler } from './iosScheduler';
 import { notifee, TriggerType } from './notifee';
@@ -25,7 +31,7 @@ describe('with AlarmKit authorized', () => {
       [
         {
           id: 'alarm',
-          fireAt: ENDS_AT,
+          fireAt: FIRE_AT,
           title: 'Rice: Simmer. Step 2. Check the food.',
           soundFileName: 'chime_alarm.wav',
           canAddMinute: true,
@@ -34,6 +40,7 @@ describe('with AlarmKit authorized', () => {
       ],
     ]);
     expect(notifeeBridge.cancelNotification.mock.calls).toEqual([['alarm']]);
+    expect(getSystemAlarms().cancelAlarm).not.toHaveBeenCalled();
     expect(createTrigger).not.toHaveBeenCalled();
   });
 
@@ -95,6 +102,7 @@ test.each(['unavailable', 'denied', 'undetermined'] as const)(
 
     expect(getSystemAlarms().cancelAlarm.mock.calls).toEqual([['alarm']]);
     expect(getSystemAlarms().scheduleAlarm).not.toHaveBeenCalled();
+    expect(notifeeBridge.cancelNotification).not.toHaveBeenCalled();
     expect(setCategories.mock.calls).toEqual([
       [
         [
@@ -127,7 +135,7 @@ test.each(['unavailable', 'denied', 'undetermined'] as const)(
             },
           },
         },
-        { type: TriggerType.TIMESTAMP, timestamp: ENDS_AT },
+        { type: TriggerType.TIMESTAMP, timestamp: FIRE_AT },
       ],
     ]);
   },

@@ -106,14 +106,17 @@ async function cancelAlarm(id: string) {
   await getNativeModule('SystemAlarms').cancelAlarm(id);
 }
 
+// The route may have changed with a permission, and one timer must never ring by both. The other
+// route is cancelled last, so that a suspension in between cannot leave the timer without an alarm.
 async function scheduleAlarm(id: string, at: Timestamp, content: AlarmContent) {
-  // The route may have changed with a permission, and one timer must never ring by both.
-  await cancelAlarm(id);
   if (
-    content.kind !== 'timer' ||
-    !(await scheduleSystemAlarm(id, at, content))
+    content.kind === 'timer' &&
+    (await scheduleSystemAlarm(id, at, content))
   ) {
+    await notifee.cancelNotification(id);
+  } else {
     await scheduleNotification(id, at, content);
+    await getNativeModule('SystemAlarms').cancelAlarm(id);
   }
 }
 

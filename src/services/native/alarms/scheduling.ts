@@ -6,6 +6,8 @@ import { notifee } from './notifee';
 export const TEST_ALARM_ID = 'test';
 
 const MIN_LEAD_MS = 2 * SECOND_MS;
+/** The time that the open app has to cancel an expired timer, which it rings itself. */
+const CANCEL_MARGIN_MS = 500;
 
 export const TIMER_ACTIONS = [
   { id: 'addMinute', title: '+1 min' },
@@ -17,9 +19,11 @@ export const TIMER_ACTIONS = [
  * Notifee truncates to whole seconds on iOS, which would ring before `at`.
  */
 export function getFireTime(at: Timestamp): Timestamp {
-  return (
-    Math.ceil(Math.max(at, Date.now() + MIN_LEAD_MS) / SECOND_MS) * SECOND_MS
+  const earliestTime = Math.max(
+    at + CANCEL_MARGIN_MS,
+    Date.now() + MIN_LEAD_MS,
   );
+  return Math.ceil(earliestTime / SECOND_MS) * SECOND_MS;
 }
 
 /** It refers to no meal, so the store ignores responses to it. */

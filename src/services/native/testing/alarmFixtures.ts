@@ -3,6 +3,7 @@ import type { AlarmContent } from '../../alarms';
 
 export const NOW = Date.UTC(2027, 0, 15, 17);
 export const ENDS_AT = NOW + 600_000;
+export const FIRE_AT = ENDS_AT + 1000;
 export const TARGET = { mealId: 'meal', stepId: 'step', at: ENDS_AT };
 export const PAYLOAD = JSON.stringify(TARGET);
 
