@@ -110,12 +110,10 @@ test('scheduled alarms equal expected alarms after every action', () =>
         const expectedAlarms = getExpectedAlarms([getMeal()], now).filter(
           ({ at }) => !isForeground || at > now,
         );
-        // A fired reminder may stay displayed in the background.
+        // A fired reminder may stay displayed.
         const scheduledAlarms = [...services.scheduler.alarms]
           .map(([id, alarm]) => ({ id, ...alarm }))
-          .filter(
-            ({ at, kind }) => isForeground || kind === 'timer' || at > now,
-          );
+          .filter(({ at, kind }) => kind === 'timer' || at > now);
         expect(scheduledAlarms.map(formatAlarm).sort()).toEqual(
           expectedAlarms.map(formatAlarm).sort(),
         );

@@ -25,12 +25,10 @@ export function getAlarmPlan(
   const alarms = getExpectedAlarms(meals, now)
     .filter(alarm => !isForeground || alarm.at > now)
     .slice(0, MAX_ALARM_COUNT);
-  // In the background a fired reminder stays displayed while its step is unchanged.
-  const dueReminders = isForeground
-    ? []
-    : getExpectedAlarms(meals, -Infinity).filter(
-        alarm => !isTimer(alarm) && alarm.at <= now,
-      );
+  // The app has no sound of its own for a reminder, so one that is due stays while its step is unchanged.
+  const dueReminders = getExpectedAlarms(meals, -Infinity).filter(
+    alarm => !isTimer(alarm) && alarm.at <= now,
+  );
   return {
     timers: alarms.filter(isTimer),
     reminders: alarms.filter(alarm => !isTimer(alarm)),

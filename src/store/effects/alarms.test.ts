@@ -157,16 +157,21 @@ describe('reconciliation', () => {
     },
   );
 
-  test('a fired reminder stays until the app is in the foreground', async () => {
-    const app = await launchApp();
-    const { meal } = planMeal(app.store);
-    const startTimes = meal.steps.map(step => step.plannedStart);
-    await setForeground(app, false);
-    await advanceTime(app, 41 * MINUTE_MS);
-    expect(getAlarmTimes(app, 'due')).toEqual(startTimes);
-    await setForeground(app, true);
-    expect(getAlarmTimes(app, 'due')).toEqual(startTimes.slice(1));
-  });
+  test.each([true, false])(
+    'with isForeground %s, a due reminder stays until its step starts',
+    async isForeground => {
+      const app = await launchApp();
+      const { meal, stepId, dispatchAction } = planMeal(app.store);
+      const startTimes = meal.steps.map(step => step.plannedStart);
+      await setForeground(app, isForeground);
+      await advanceTime(app, 41 * MINUTE_MS);
+      expect(getAlarmTimes(app, 'due')).toEqual(startTimes);
+      dispatchAction({ type: 'startCooking' });
+      dispatchAction({ type: 'startStep', stepId });
+      await waitUntilIdle(app.store);
+      expect(getAlarmTimes(app, 'due')).not.toContain(startTimes[0]);
+    },
+  );
 
   test('a timer is scheduled before any outdated alarm is cancelled', async () => {
     const app = await launchWithTimer();
