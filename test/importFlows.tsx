@@ -65,7 +65,8 @@ export function createImportServices({
     return buildRecognizedLines(texts);
   });
   services.components = { ...services.components, CameraView };
-  return { ...services, capturePhoto };
+  const network = { isConnected: jest.fn().mockResolvedValue(true) };
+  return { ...services, network, capturePhoto };
 }
 
 export async function openImport(option: 'Link' | 'Screenshots' | 'Scan card') {

@@ -30,8 +30,9 @@ test('check 8: an unsupported link shows the error with Screenshots and Paste', 
 });
 
 test('check 8: importing offline shows the offline message with Screenshots and Paste', async () => {
-  const { services } = await renderApp();
+  const services = createImportServices();
   services.network.isConnected.mockResolvedValue(false);
+  await renderApp({ services });
   await openImport('Link');
 
   await submitLink(PAGE_URL);

@@ -16,7 +16,7 @@ const DENIED_NOTICE = {
   artwork: 'camera',
   title: 'Camera access is off',
   message:
-    'Suppertide needs the camera to photograph a recipe card. The photo is read on this device and never uploaded.',
+    'Suppertide needs the camera to photograph a recipe card. Photos stay on this device.',
 } as const;
 
 const ERROR_NOTICE = {
@@ -53,17 +53,13 @@ export function CameraStep({
   return (
     <ProblemScreen
       header={header}
-      {...(isDenied ? DENIED_NOTICE : ERROR_NOTICE)}>
-      {isDenied ? (
-        <AppButton label="Settings" onPress={openSettings} />
-      ) : (
-        <AppButton label="Try again" onPress={() => setHasError(false)} />
-      )}
-      <AppButton
-        variant="outline"
-        label="Screenshots"
-        onPress={onChooseScreenshots}
-      />
+      {...(isDenied ? DENIED_NOTICE : ERROR_NOTICE)}
+      primaryAction={
+        isDenied
+          ? { label: 'Settings', onPress: openSettings }
+          : { label: 'Try again', onPress: () => setHasError(false) }
+      }
+      secondaryAction={{ label: 'Screenshots', onPress: onChooseScreenshots }}>
       {pages.length > 0 && (
         <AppButton variant="text" label="View pages" onPress={onDone} />
       )}

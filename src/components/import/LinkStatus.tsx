@@ -17,8 +17,7 @@ const FAILURE_NOTICES = {
   },
   offline: {
     icon: 'wifi-off',
-    message:
-      "You're offline. Reconnect to import a link, or try screenshots or pasted text.",
+    message: "You're offline. Reconnect, or try screenshots or pasted text.",
   },
 } as const;
 
@@ -65,21 +64,27 @@ export function LinkStatus({ state, onImport }: LinkStatusProps) {
       );
     default:
       return (
-        <NoticeCard tone="warning" {...FAILURE_NOTICES[state.status]}>
+        <>
+          <NoticeCard tone="warning" {...FAILURE_NOTICES[state.status]}>
+            <AppButton
+              label="Screenshots"
+              onPress={() =>
+                navigation.replace('ImageImport', { sourceType: 'screenshot' })
+              }
+            />
+            <AppButton
+              variant="outline"
+              label="Paste"
+              onPress={() => navigation.replace('PasteImport')}
+            />
+          </NoticeCard>
           <AppButton
-            icon="image-multiple-outline"
-            label="Screenshots"
-            onPress={() =>
-              navigation.replace('ImageImport', { sourceType: 'screenshot' })
-            }
+            variant="text"
+            icon="refresh"
+            label="Try again"
+            onPress={() => onImport(state.request)}
           />
-          <AppButton
-            variant="outline"
-            icon="content-paste"
-            label="Paste"
-            onPress={() => navigation.replace('PasteImport')}
-          />
-        </NoticeCard>
+        </>
       );
   }
 }

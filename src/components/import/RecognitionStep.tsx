@@ -28,8 +28,7 @@ const FAILURE_TEXTS: Record<
 > = {
   noText: {
     title: "Couldn't read any text",
-    message:
-      'Try a sharp, well-lit picture that the recipe fills, or paste or type the text.',
+    message: 'Try a sharper, brighter picture, or paste the text.',
   },
   tooManyLines: {
     title: 'This recipe is too long',
@@ -61,6 +60,11 @@ export function RecognitionStep({
   onCancel,
 }: RecognitionStepProps) {
   const navigation = useRootNavigation();
+  const backAction = { label: 'Back to pages', onPress: onCancel };
+  const pasteAction = {
+    label: 'Paste text',
+    onPress: () => navigation.replace('PasteImport'),
+  };
   switch (state.status) {
     case 'reading':
       return (
@@ -76,27 +80,22 @@ export function RecognitionStep({
       return (
         <ProblemScreen
           header={header}
-          {...describeSkippedPages(state.skippedIndexes)}>
-          <AppButton label="Continue" onPress={() => onFinish(state.draft)} />
-          <AppButton
-            variant="outline"
-            label="Back to pages"
-            onPress={onCancel}
-          />
-        </ProblemScreen>
+          {...describeSkippedPages(state.skippedIndexes)}
+          primaryAction={{
+            label: 'Continue',
+            onPress: () => onFinish(state.draft),
+          }}
+          secondaryAction={backAction}
+        />
       );
     case 'failed':
       return (
-        <ProblemScreen header={header} {...FAILURE_TEXTS[state.failure]}>
-          <AppButton label="Back to pages" onPress={onCancel} />
-          {state.failure === 'noText' && (
-            <AppButton
-              variant="outline"
-              label="Paste text"
-              onPress={() => navigation.replace('PasteImport')}
-            />
-          )}
-        </ProblemScreen>
+        <ProblemScreen
+          header={header}
+          {...FAILURE_TEXTS[state.failure]}
+          primaryAction={backAction}
+          secondaryAction={state.failure === 'noText' ? pasteAction : undefined}
+        />
       );
   }
 }

@@ -49,23 +49,14 @@ export function LinkImportScreen({
     void startImport({ url });
   });
 
-  const retryButton = state.status !== 'idle' && (
-    <AppButton
-      variant="neutral"
-      label="Try again"
-      onPress={() => startImport(state.request)}
-    />
-  );
-  const footers = {
-    idle: <AppButton label="Continue" onPress={submitLink} />,
-    loading: (
+  const footer =
+    state.status === 'loading' ? (
       <AppButton variant="outline" label="Cancel" onPress={cancelImport} />
-    ),
-    offline: retryButton,
-    unreadable: retryButton,
-    duplicate: null,
-    linkedRecipe: null,
-  };
+    ) : (
+      state.status === 'idle' && (
+        <AppButton label="Continue" onPress={submitLink} />
+      )
+    );
 
   return (
     <Screen
@@ -76,7 +67,7 @@ export function LinkImportScreen({
           onLeave={navigation.goBack}
         />
       }
-      footer={footers[state.status]}>
+      footer={footer}>
       <LinkField
         control={control}
         isDisabled={state.status === 'loading'}
