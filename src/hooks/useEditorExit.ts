@@ -1,6 +1,7 @@
 import { useStore } from 'jotai';
 
 import { formatList } from '../domain/format';
+import { splitTextLines } from '../domain/recipe/lines';
 import type { Recipe } from '../domain/recipe/types';
 import type { Meal } from '../domain/schedule';
 import {
@@ -43,9 +44,9 @@ function describeSave(
   }
   return {
     tone: 'warning',
-    message: `${message} Confirm every time to take ${listTitles(
+    message: `${message} Back to draft until every time is confirmed: ${listTitles(
       unscheduledMeals,
-    )} back out of draft.`,
+    )}.`,
   };
 }
 
@@ -96,7 +97,7 @@ export function useEditorExit() {
     const previousMeals = store.get(mealsAtom);
     const rebuiltMeals = store.set(saveRecipeAtom, {
       ...recipe,
-      title: recipe.title.trim(),
+      title: splitTextLines(recipe.title).join(' '),
       notes: recipe.notes.trim(),
     });
     if (previousRecipe) {

@@ -29,6 +29,7 @@ test('check 1: a pasted "Bake for 30 minutes" is an unconfirmed 30 min step, and
   ).not.toBeChecked();
 
   await pressControl('Save');
+  await pressControl('Back');
 
   expect(
     screen.getByRole('button', { name: /^Lemon Cake.*Needs review/ }),

@@ -1,50 +1,52 @@
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Recipe } from '../../domain/recipe/types';
-import { useRecipeActions } from '../../hooks/useRecipeActions';
 import type { RecipeDetailsControl } from '../../hooks/useRecipeDetailsForm';
-import { FONT_FAMILIES } from '../../theme';
-import { AppButton, FormTextField } from '../forms';
-import { Column, Row } from '../layout';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
+import { FONT_FAMILIES } from '../../theme';
+import { FormTextField } from '../forms';
+import { Column, Row } from '../layout';
+import { SourceLinkButton } from '../recipe/SourceLinkButton';
 
 interface DetailsFieldsProps {
   recipe: Recipe;
   control: RecipeDetailsControl;
 }
 
+const MAX_ONE_LINE_TITLE_LENGTH = 24;
+
 export function DetailsFields({ recipe, control }: DetailsFieldsProps) {
-  const { openSource } = useRecipeActions(recipe);
   const { isStacked } = useWindowLayout();
-  const Fields = isStacked ? Column : Row;
+  // Decided once, because changing `multiline` would drop the focus while typing.
+  const [isTitleLong] = useState(
+    recipe.title.length > MAX_ONE_LINE_TITLE_LENGTH,
+  );
+  const isColumn = isStacked || isTitleLong;
+  const Fields = isColumn ? Column : Row;
   return (
     <Column>
-      <Fields align={isStacked ? 'stretch' : 'flex-start'}>
+      <Fields align={isColumn ? 'stretch' : 'flex-start'}>
         <FormTextField
           control={control}
           name="title"
           label="Title"
           autoCapitalize="words"
+          multiline={isColumn}
           returnKeyType="done"
-          containerStyle={!isStacked && styles.titleField}
-          style={styles.title}
+          submitBehavior="blurAndSubmit"
+          containerStyle={!isColumn && styles.titleField}
+          style={[styles.title, isColumn && styles.wrappedTitle]}
         />
         <FormTextField
           control={control}
           name="servings"
           label="Servings"
           keyboardType="number-pad"
-          containerStyle={!isStacked && styles.servingsField}
+          containerStyle={!isColumn && styles.servingsField}
         />
       </Fields>
-      {openSource && (
-        <AppButton
-          variant="neutral"
-          icon={recipe.isVideoSource ? 'play-circle-outline' : 'open-in-new'}
-          label={recipe.isVideoSource ? 'Open video' : 'Open page'}
-          onPress={openSource}
-        />
-      )}
+      <SourceLinkButton recipe={recipe} />
     </Column>
   );
 }
@@ -52,5 +54,6 @@ export function DetailsFields({ recipe, control }: DetailsFieldsProps) {
 const styles = StyleSheet.create({
   titleField: { flex: 3 },
   servingsField: { flex: 1 },
+  wrappedTitle: { minHeight: 72 },
   title: { fontFamily: FONT_FAMILIES.semibold },
 });

@@ -30,8 +30,7 @@ export function LineFields({ control, list, ...textProps }: LineFieldsProps) {
       <FormTextField
         control={control}
         name="heading"
-        label="Heading above it (optional)"
-        placeholder="For the glaze"
+        label="Section heading (optional)"
       />
     </>
   );

@@ -2,6 +2,8 @@ import { StyleSheet } from 'react-native';
 
 import type { LineReference } from '../../domain/recipe/lines';
 import { useLineActions } from '../../hooks/useLineActions';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
+import { spacing } from '../../theme';
 import { AppButton } from '../forms';
 import { Row } from '../layout';
 
@@ -25,7 +27,11 @@ export function LineMenu({
 }: LineMenuProps) {
   const { reorderLine, mergeWithNextLine, transferLine } = useLineActions();
   const isStep = reference.list === 'steps';
-  const buttonProps = { variant: 'neutral', style: styles.button } as const;
+  const { isStacked } = useWindowLayout();
+  const buttonProps = {
+    variant: 'neutral',
+    style: isStacked ? styles.fullWidth : styles.halfWidth,
+  } as const;
   return (
     <Row wraps align="stretch">
       <AppButton
@@ -70,12 +76,13 @@ export function LineMenu({
         icon="trash-can-outline"
         label="Delete line"
         onPress={onDelete}
-        style={styles.button}
+        style={styles.fullWidth}
       />
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  button: { flexGrow: 1, minWidth: '48%', paddingHorizontal: 4 },
+  halfWidth: { flexGrow: 1, flexBasis: '45%', paddingHorizontal: spacing.xs },
+  fullWidth: { width: '100%' },
 });

@@ -1,9 +1,9 @@
+import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 
 import { splitTextLines, type LineList } from '../../domain/recipe/lines';
 import { useLineActions } from '../../hooks/useLineActions';
 import { useSheet } from '../../hooks/useSheet';
-import { FlashList } from '@shopify/flash-list';
 import { SegmentedControl } from '../forms';
 import { Sheet } from '../modals';
 import { Icon, ListRow } from '../ui';

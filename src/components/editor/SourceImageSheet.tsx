@@ -28,18 +28,16 @@ export function SourceImageSheet({
       controller={sheet}
       title="Original"
       footer={
-        <>
-          {images.length > 1 && (
-            <Stepper
-              accessibilityLabel="page number"
-              value={pageNumber}
-              min={1}
-              max={images.length}
-              formatValue={value => `Page ${value} of ${images.length}`}
-              onChange={setPageNumber}
-            />
-          )}
-        </>
+        images.length > 1 && (
+          <Stepper
+            accessibilityLabel="page number"
+            value={pageNumber}
+            min={1}
+            max={images.length}
+            formatValue={value => `Page ${value} of ${images.length}`}
+            onChange={setPageNumber}
+          />
+        )
       }>
       {image && (
         <Image

@@ -69,4 +69,6 @@ export function StepConfirmation({ step, number }: StepConfirmationProps) {
   );
 }
 
-const styles = StyleSheet.create({ choices: { paddingBottom: spacing.sm } });
+const styles = StyleSheet.create({
+  choices: { paddingTop: spacing.xs, paddingBottom: spacing.sm },
+});

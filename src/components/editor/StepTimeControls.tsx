@@ -43,7 +43,7 @@ export function StepTimeControls({ step, number }: StepTimeControlsProps) {
         label={label}
         accessibilityLabel={`${label}, change the time of step ${number}`}
         onPress={() => openSheet({ type: 'stepTime', id: step.id })}
-        style={isStacked && styles.fullWidth}
+        style={isStacked ? styles.fullWidth : kind !== 'preheat' && styles.chip}
       />
       {kind === 'preheat' ? (
         <AppText variant="detail" color="secondaryText">
@@ -66,5 +66,7 @@ export function StepTimeControls({ step, number }: StepTimeControlsProps) {
 
 const styles = StyleSheet.create({
   fullWidth: { width: '100%' },
-  kind: { flexGrow: 1, minWidth: 176 },
+  // The chip fills its row only when the switch wraps below it.
+  chip: { flexGrow: 1 },
+  kind: { flexGrow: 100, minWidth: 176 },
 });

@@ -40,7 +40,7 @@ export function StepTimeSheet({
       title={`Time for step ${number}`}
       footer={
         <EqualColumns>
-          {!step.requiresDuration && (
+          {!step.requiresDuration && step.kind !== 'preheat' && (
             <AppButton
               variant="outline"
               label={getNoDurationLabel(step)}

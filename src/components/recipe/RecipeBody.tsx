@@ -9,12 +9,12 @@ import {
 } from '../../hooks/useRecipeActions';
 import { useTheme } from '../../theme';
 import { Banner } from '../feedback';
-import { AppButton } from '../forms';
 import { Column, Row, SectionTitle } from '../layout';
 import { AppText, HighlightedText, StepNumber } from '../ui';
 import { IngredientText } from './IngredientText';
 import { SectionedLines } from './SectionedLines';
 import { ServingsStepper } from './ServingsStepper';
+import { SourceLinkButton } from './SourceLinkButton';
 import { TimeTiles } from './TimeTiles';
 
 interface RecipeBodyProps {
@@ -24,7 +24,7 @@ interface RecipeBodyProps {
 export function RecipeBody({ recipe }: RecipeBodyProps) {
   const bulletStyle = { color: useTheme().getRecipeColor(recipe.color) };
   const { servings, factor, setServings } = useRecipeServings(recipe);
-  const { reviewRecipe, openSource } = useRecipeActions(recipe);
+  const { reviewRecipe } = useRecipeActions(recipe);
   const ingredientTexts = recipe.ingredients.map(ingredient => ingredient.text);
   return (
     <Column gap="md">
@@ -44,14 +44,7 @@ export function RecipeBody({ recipe }: RecipeBodyProps) {
           action={{ label: 'Review', onPress: reviewRecipe }}
         />
       )}
-      {openSource && (
-        <AppButton
-          variant="neutral"
-          icon={recipe.isVideoSource ? 'play-circle-outline' : 'open-in-new'}
-          label={recipe.isVideoSource ? 'Open video' : 'Open page'}
-          onPress={openSource}
-        />
-      )}
+      <SourceLinkButton recipe={recipe} />
       <SectionTitle title="Ingredients">
         {servings !== null && (
           <ServingsStepper servings={servings} onChange={setServings} />

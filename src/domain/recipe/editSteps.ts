@@ -37,17 +37,28 @@ export function setWorkKind(step: Step, kind: StepKind): Step {
     : { ...step, kind };
 }
 
-/** Whether "Meanwhile" applies to `steps[index]`: it follows a hands-off step, or work beside one. */
+const isOvenPreheat = (step: Step) =>
+  getWorkKind(step) === 'preheat' && step.usesOven;
+
+/** Whether other work fits beside `steps[index]`, or beside a step that it overlaps. */
+function hasIdleTime(steps: readonly Step[], index: number): boolean {
+  const step = steps[index];
+  if (!step || (step.requiresAdvancePrep && step.durationMin === null)) {
+    return false;
+  }
+  return (
+    (getWorkKind(step) !== 'active' && !isOvenPreheat(step)) ||
+    (step.overlapsPreviousStep && hasIdleTime(steps, index - 1))
+  );
+}
+
+/** Whether "Meanwhile" affects `steps[index]`. An oven preheat already runs beside the other steps. */
 export function canOverlapPreviousStep(
   steps: readonly Step[],
   index: number,
 ): boolean {
-  const previous = steps[index - 1];
-  if (!previous) return false;
-  return (
-    getWorkKind(previous) === 'handsOff' ||
-    (previous.overlapsPreviousStep && canOverlapPreviousStep(steps, index - 1))
-  );
+  const step = steps[index];
+  return !!step && !isOvenPreheat(step) && hasIdleTime(steps, index - 1);
 }
 
 export function addMissingPreheat(recipe: Recipe, id: string): Recipe {

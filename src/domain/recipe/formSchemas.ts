@@ -8,6 +8,7 @@ import {
   MAX_TITLE_LENGTH,
 } from '../limits';
 import { splitTextLines } from './lines';
+import type { TemperatureUnit } from './ovenTemperature';
 import type { Recipe } from './types';
 
 export const TEXT_LIMIT_LABEL = `${MAX_TEXT_LENGTH.toLocaleString(
@@ -26,7 +27,7 @@ export function parseWholeNumber(text: string): number | null {
 function createNumberSchema(min: number, max: number) {
   return string()
     .defined()
-    .test('range', `Enter a whole number from ${min} to ${max}.`, text => {
+    .test('range', `Enter ${min} to ${max}.`, text => {
       const value = parseWholeNumber(text);
       return value === null || (value >= min && value <= max);
     });
@@ -78,7 +79,7 @@ export function parseDurationMin(hours: string, minutes: string) {
 
 const OVEN_RANGES = { F: [100, 900], C: [40, 480] } as const;
 
-export const createStepTimeSchema = (ovenUnit: keyof typeof OVEN_RANGES) =>
+export const createStepTimeSchema = (ovenUnit: TemperatureUnit) =>
   object({
     hours: createNumberSchema(0, MAX_STEP_DURATION_MIN / 60),
     minutes: createNumberSchema(0, MAX_STEP_DURATION_MIN).test(
