@@ -55,6 +55,17 @@ function stallFileReads(page: Page) {
   );
 }
 
+/** Starts a long task and drops the zero-delay timeout on which it yields, so that its progress stays displayed. */
+async function startStalledTask(page: Page, buttonName: string | RegExp) {
+  await page.evaluate(`void (
+    window.originalSetTimeout = setTimeout,
+    window.setTimeout = (callback, delay) => delay === 0 ? 0 : originalSetTimeout(callback, delay)
+  )`);
+  await pressControl(page, buttonName);
+  await page.getByRole('progressbar').waitFor();
+  await page.evaluate('void (window.setTimeout = originalSetTimeout)');
+}
+
 export const settingsScenes: Scene[] = [
   {
     name: 'settings',
@@ -75,6 +86,16 @@ export const settingsScenes: Scene[] = [
       await capture('backup-shared');
       await scrollBy(page, 3000);
       await capture('bottom');
+    },
+  },
+  {
+    name: 'settings-backup',
+    async run(page, capture) {
+      await page.evaluate(() => window.preview.waitUntilIdle());
+      await page.evaluate(() => window.preview.loadLargeLibrary());
+      await openTab(page, 'Settings');
+      await startStalledTask(page, /^Back up,/);
+      await capture('progress');
     },
   },
   ...(['undetermined', 'denied'] as const).map(
@@ -112,6 +133,16 @@ export const settingsScenes: Scene[] = [
       await chooseFile(page, 'recipes.zip', archive);
       await page.getByText('Reading…').waitFor();
       await capture('reading');
+    },
+  },
+  {
+    name: 'file-import-adding',
+    async run(page, capture) {
+      await openFileImport(page);
+      await chooseFile(page, 'recipes.zip', createArchive(createTitles(1000)));
+      await page.getByText('1000 recipes to add').waitFor();
+      await startStalledTask(page, 'Add all');
+      await capture('progress');
     },
   },
   {

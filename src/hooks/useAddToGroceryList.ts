@@ -2,7 +2,6 @@ import { useStore } from 'jotai';
 import { useState } from 'react';
 
 import { getScaleFactor } from '../domain/amount';
-import { formatCount } from '../domain/format';
 import {
   createRecipeItems,
   type GroceryItem,
@@ -11,7 +10,7 @@ import {
 import type { Recipe } from '../domain/recipe/types';
 import type { Meal } from '../domain/schedule';
 import { createId, groceryItemsAtom } from '../store';
-import { applyGroceryChanges } from './useGroceryActions';
+import { abbreviateText, applyGroceryChanges } from './useGroceryActions';
 import { useRootNavigation } from './useRootNavigation';
 import { useServices } from './useServices';
 import { useShowToast } from './useToast';
@@ -36,6 +35,7 @@ export function useAddToGroceryList({ isListVisible = false } = {}) {
     useState<ReplaceQuestion | null>(null);
 
   function commitItems(
+    title: string,
     sources: RecipeItemSource[],
     replacedItems: GroceryItem[],
   ) {
@@ -58,29 +58,29 @@ export function useAddToGroceryList({ isListVisible = false } = {}) {
     const openList = () =>
       navigate('Tabs', { screen: 'Grocery' }, { pop: true });
     showToast({
-      message: `Added ${formatCount(changedItems.length, 'item')} to your list`,
+      message: `Added ${abbreviateText(title)} to your list`,
       action: isListVisible
         ? { label: 'Undo', onPress: revertChanges }
         : { label: 'View', onPress: openList },
     });
   }
 
-  function addSources(sources: RecipeItemSource[]) {
+  function addSources(title: string, sources: RecipeItemSource[]) {
     const listedItems = store
       .get(groceryItemsAtom)
       .filter(item =>
         sources.some(source => source.recipeId === item.recipeId),
       );
     if (listedItems.length === 0) {
-      commitItems(sources, []);
+      commitItems(title, sources, []);
       return;
     }
     setReplaceQuestion({
       recipeTitles: [
         ...new Set(listedItems.flatMap(item => item.recipeTitle ?? [])),
       ],
-      onReplace: () => commitItems(sources, listedItems),
-      onAdd: () => commitItems(sources, []),
+      onReplace: () => commitItems(title, sources, listedItems),
+      onAdd: () => commitItems(title, sources, []),
       onClose: () => setReplaceQuestion(null),
     });
   }
@@ -88,7 +88,7 @@ export function useAddToGroceryList({ isListVisible = false } = {}) {
   return {
     replaceQuestion,
     addRecipe: (recipe: Recipe, servings: number | null) =>
-      addSources([
+      addSources(recipe.title, [
         {
           recipeId: recipe.id,
           recipeTitle: recipe.title,
@@ -101,6 +101,7 @@ export function useAddToGroceryList({ isListVisible = false } = {}) {
       ]),
     addMeal: (meal: Meal) =>
       addSources(
+        meal.title,
         meal.dishes.map(dish => ({
           recipeId: dish.recipeId,
           recipeTitle: dish.title,

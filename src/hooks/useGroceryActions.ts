@@ -19,6 +19,16 @@ import {
 import { useServices } from './useServices';
 import { useShowToast } from './useToast';
 
+const MAX_TOAST_NAME_LENGTH = 40;
+
+/** Keeps a toast short enough that it does not cover the list. */
+export function abbreviateText(text: string): string {
+  const characters = [...text];
+  return characters.length > MAX_TOAST_NAME_LENGTH
+    ? `${characters.slice(0, MAX_TOAST_NAME_LENGTH).join('').trimEnd()}…`
+    : text;
+}
+
 /** Returns a function that reverts `changes` and leaves every other item as it is. */
 export function applyGroceryChanges(
   store: AppStore,
@@ -103,14 +113,4 @@ export function useGroceryActions() {
       clearList: () => deleteItems('Cleared your list', () => true),
     };
   }, [store, clock, showToast]);
-}
-
-const MAX_TOAST_NAME_LENGTH = 40;
-
-/** Keeps a toast short enough that it does not cover the list. */
-function abbreviateText(text: string): string {
-  const characters = [...text];
-  return characters.length > MAX_TOAST_NAME_LENGTH
-    ? `${characters.slice(0, MAX_TOAST_NAME_LENGTH).join('').trimEnd()}…`
-    : text;
 }

@@ -61,6 +61,7 @@ export function EditItemSheet({ row, onClose }: EditItemSheetProps) {
         label="Item"
         autoCapitalize="none"
         multiline
+        numberOfLines={3}
         returnKeyType="done"
         submitBehavior="blurAndSubmit"
         onSubmitEditing={() => saveItem()}

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import type { GroceryRow } from '../../domain/grocery';
 import { useGroceryActions } from '../../hooks/useGroceryActions';
 import { useGroceryGrouping } from '../../hooks/useGroceryList';
-import { TOUCH_TARGET_SIZE } from '../../theme';
+import { spacing } from '../../theme';
 import { AppButton, SegmentedControl } from '../forms';
 import { Column, Row } from '../layout';
 import { AppText, ProgressBar } from '../ui';
@@ -56,5 +56,5 @@ export function GroceryToolbar({ rows }: GroceryToolbarProps) {
 }
 
 const styles = StyleSheet.create({
-  summary: { minHeight: TOUCH_TARGET_SIZE, marginTop: 4 },
+  summary: { marginTop: spacing.xs },
 });

@@ -7,22 +7,19 @@ import {
 } from '../../hooks/useAlarmSettings';
 import { useSettings } from '../../hooks/useSettings';
 import { useShowToast } from '../../hooks/useToast';
-import { useWindowLayout } from '../../hooks/useWindowLayout';
 import type { AlarmPermission } from '../../services/alarms';
 import { SwitchRow } from '../forms';
-import { Icon } from '../ui';
+import { Icon, ListRow } from '../ui';
 import { AlarmSoundSheet } from './AlarmSoundSheet';
 import { PERMISSION_ROWS } from './alarmStatus';
 import { AlarmStatusBanner } from './AlarmStatusBanner';
 import { SettingsGroup } from './SettingsGroup';
-import { SettingsRow } from './SettingsRow';
 import { SOUND_LABELS } from './soundLabels';
 
 export function AlarmSettings() {
   const { settings, updateSettings } = useSettings();
   const { statuses, requestPermissions, openPermissionSettings } =
     useAlarmPermissions();
-  const { isStacked } = useWindowLayout();
   const showToast = useShowToast();
   const scheduleTestAlarm = useTestAlarm();
   const [isChoosingSound, setIsChoosingSound] = useState(false);
@@ -43,16 +40,16 @@ export function AlarmSettings() {
     <>
       <SettingsGroup title="Alarms" notice={<AlarmStatusBanner />}>
         {canPrompt && (
-          <SettingsRow
+          <ListRow
             icon="bell-plus-outline"
             iconTone="warning"
             title="Turn on alarms"
-            description="So timers ring while your phone is locked"
+            description="So a locked phone rings too"
             onPress={() => requestPermissions()}
           />
         )}
         {deniedRows.map(({ permission, ...text }) => (
-          <SettingsRow
+          <ListRow
             key={permission}
             {...text}
             icon="bell-cog-outline"
@@ -62,13 +59,13 @@ export function AlarmSettings() {
             onPress={() => openSystemSettings(permission)}
           />
         ))}
-        <SettingsRow
+        <ListRow
           icon="music-note-outline"
           title="Alarm sound"
           description={SOUND_LABELS[settings.alarmSound]}
           onPress={() => setIsChoosingSound(true)}
         />
-        <SettingsRow
+        <ListRow
           icon="alarm"
           title={`Test alarm in ${TEST_ALARM_DELAY_SEC} seconds`}
           description="Then lock your phone and listen"
@@ -76,7 +73,7 @@ export function AlarmSettings() {
           onPress={scheduleTestAlarm}
         />
         <SwitchRow
-          icon={isStacked ? undefined : 'account-voice'}
+          icon="account-voice"
           title="Read steps aloud"
           description="When a step is due"
           isOn={settings.readsStepsAloud}

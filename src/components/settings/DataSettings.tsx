@@ -1,9 +1,9 @@
 import type { Backup } from '../../hooks/useBackup';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { Column } from '../layout';
+import { ListRow } from '../ui';
 import { BackupNotice } from './BackupNotice';
 import { SettingsGroup } from './SettingsGroup';
-import { SettingsRow } from './SettingsRow';
 
 interface DataSettingsProps {
   backup: Backup;
@@ -15,21 +15,21 @@ export function DataSettings({ backup }: DataSettingsProps) {
   return (
     <Column>
       <SettingsGroup title="Your data">
-        <SettingsRow
+        <ListRow
           icon="tray-arrow-up"
           title="Back up"
           description="Recipes, photos, meals and your list in one file"
           disabled={isBackingUp}
           onPress={backup.startBackup}
         />
-        <SettingsRow
+        <ListRow
           icon="backup-restore"
           title="Restore"
           description="From a Suppertide backup"
           disabled={isBackingUp}
           onPress={() => navigate('FileImport')}
         />
-        <SettingsRow
+        <ListRow
           icon="import"
           title="Move in from another app"
           description="Paprika, Mela, Crouton and more"

@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { AppButton } from '../forms';
 import { Column } from '../layout';
-import { AppText, Card } from '../ui';
+import { AppText, Card, Divider } from '../ui';
 
 export interface NamedEntry {
   name: string;
@@ -41,14 +41,17 @@ export function NameList({
         ) : null}
       </Column>
       {entries.slice(0, visibleCount).map(({ name, note }, index) => (
-        <AppText key={index} variant="detail">
-          {name}
-          {note ? (
-            <AppText variant="inherit" color="secondaryText">
-              {` · ${note}`}
-            </AppText>
-          ) : null}
-        </AppText>
+        <Column key={index}>
+          <Divider />
+          <AppText variant="detail">
+            {name}
+            {note ? (
+              <AppText variant="inherit" color="secondaryText">
+                {` · ${note}`}
+              </AppText>
+            ) : null}
+          </AppText>
+        </Column>
       ))}
       {nextCount > 0 && (
         <AppButton

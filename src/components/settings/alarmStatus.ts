@@ -12,7 +12,7 @@ export const PERMISSION_ROWS: readonly {
   {
     permission: 'notifications',
     title: 'Allow notifications',
-    description: 'For timers and reminders to start a step',
+    description: 'For timers and step reminders',
   },
   {
     permission: 'systemAlarms',

@@ -7,10 +7,9 @@ import { AlarmSettings } from '../../components/settings/AlarmSettings';
 import { DataSettings } from '../../components/settings/DataSettings';
 import { DeleteDataSheet } from '../../components/settings/DeleteDataSheet';
 import { SettingsGroup } from '../../components/settings/SettingsGroup';
-import { SettingsRow } from '../../components/settings/SettingsRow';
 import { ThemeSettings } from '../../components/settings/ThemeSettings';
 import { TransferProgress } from '../../components/settings/TransferProgress';
-import { AppText } from '../../components/ui';
+import { AppText, ListRow } from '../../components/ui';
 import { useBackup } from '../../hooks/useBackup';
 import { useSettings } from '../../hooks/useSettings';
 
@@ -48,7 +47,7 @@ export function SettingsScreen() {
           </AppText>
         </Column>
         <SettingsGroup>
-          <SettingsRow
+          <ListRow
             icon="trash-can-outline"
             title="Delete all data"
             isDestructive
