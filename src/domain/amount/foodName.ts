@@ -1,3 +1,4 @@
+import { createAlternation, createWordSet, skipPattern } from './patterns';
 import type { TextSpan } from './types';
 import {
   DESCRIPTIVE_WORDS,
@@ -5,7 +6,6 @@ import {
   NAME_TERMINATORS,
   PREPARATION_WORDS,
 } from './wordLists';
-import { createAlternation, createWordSet, skipPattern } from './words';
 
 const MAX_PHRASE_COUNT = 4;
 const NAME_PREFIX_PATTERN =
@@ -16,7 +16,7 @@ const TERMINATOR = `(?:${createAlternation(
 )}|[-–—+])(?![^\\s,:])`;
 /** Words up to punctuation or a terminator. The bounds limit the work per line. */
 const PHRASE_PATTERN = new RegExp(
-  `${WORD}(?:\\s(?!${TERMINATOR})${WORD}){0,30}`,
+  `${WORD}(?:\\s{1,8}(?!\\s|${TERMINATOR})${WORD}){0,30}`,
   'iy',
 );
 const SPACED_WORD_PATTERN = /\s*\S*\s*/y;

@@ -25,8 +25,11 @@ interface RoundedNumber {
 /** A tie rounds up. */
 function roundToFraction(value: number): RoundedNumber {
   const whole = Math.floor(value);
-  const getError = ([fraction]: [number, string]) =>
-    Math.abs(whole + fraction - value);
+  if (whole === value && whole > 0) {
+    return { value, text: String(value) };
+  }
+  const getError = (candidate: [number, string]) =>
+    Math.abs(whole + candidate[0] - value);
   const [fraction, glyph] = (whole ? FRACTIONS : SMALL_FRACTIONS).reduce(
     (nearest, candidate) =>
       getError(candidate) <= getError(nearest) + EPSILON ? candidate : nearest,

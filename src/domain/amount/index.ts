@@ -2,8 +2,10 @@ export { formatRange } from './formatQuantity';
 export { inflectName } from './inflectName';
 export { memoizeByText } from './memoizeByText';
 export { findMentionedIngredients } from './mentions';
+export { getWordStems } from './nouns';
 export { parseIngredient } from './parseIngredient';
-export { type IngredientLine, readIngredientLine } from './readIngredientLine';
+export { createAlternation, createWordSet } from './patterns';
+export { type IngredientLine, getIngredientLine } from './readIngredientLine';
 export { getScaleFactor } from './scaleAmount';
 export {
   hasFixedAmount,
@@ -15,4 +17,3 @@ export { applyTextEdits, joinSegments } from './textEdits';
 export type { ParsedIngredient, TextSegment, Unit } from './types';
 export { findUnit, isMeasuredUnit } from './units';
 export { DESCRIPTIVE_WORDS, PREPARATION_WORDS } from './wordLists';
-export { createWordSet, getWordStems } from './words';

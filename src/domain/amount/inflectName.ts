@@ -1,12 +1,8 @@
 import { isAdjective } from './foodName';
+import { endsWithCountableNoun, inflectNoun } from './nouns';
+import { createAlternation, createWordSet, LETTERS } from './patterns';
 import type { TextEdit, TextSpan } from './types';
 import { ALTERNATIVE_NOUNS, PREPARATION_WORDS } from './wordLists';
-import {
-  createAlternation,
-  createWordSet,
-  inflectNoun,
-  LETTERS,
-} from './words';
 
 /** The last word of a name or of an alternative in it, or the word before "of" or "chopped". */
 const HEAD_WORD_PATTERN = new RegExp(
@@ -16,8 +12,10 @@ const HEAD_WORD_PATTERN = new RegExp(
   'gi',
 );
 const alternativeNouns = createWordSet(ALTERNATIVE_NOUNS);
-const isParticipleOrAdverb = (word: string) =>
-  /(?:[^e]ed|[^lr]ly)$/i.test(word);
+
+const isModifierWord = (word: string) =>
+  /(?:[^e]ed|[^lr]ly)$/i.test(word) ||
+  (isAdjective(word) && !endsWithCountableNoun(word));
 
 /** The edits that make the food in `name` singular or plural. */
 export function inflectName(
@@ -31,13 +29,16 @@ export function inflectName(
     const [word, conjunction] = match;
     const isModifier = conjunction
       ? isPlural && !alternativeNouns.has(word.toLowerCase())
-      : isParticipleOrAdverb(word) || isAdjective(word);
+      : isModifierWord(word);
     if (isModifier) {
       continue;
     }
     const startIndex = name.startIndex + match.index;
     const endIndex = startIndex + word.length;
-    const form = inflectNoun(word, isPlural);
+    const form =
+      isPlural && !endsWithCountableNoun(word)
+        ? word
+        : inflectNoun(word, isPlural);
     edits.push({ text: form, kind: 'plain', startIndex, endIndex });
     // What follows has its own number: "1 egg or 2 yolks", "1 leg of lamb".
     const remainder = nameText.slice(match.index + word.length);

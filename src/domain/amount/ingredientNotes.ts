@@ -4,11 +4,11 @@ import {
   isCutResult,
   isUtensilOrPortionSize,
 } from './amountContext';
+import { createAlternation } from './patterns';
 import type { IngredientLine } from './readIngredientLine';
 import type { Amount } from './types';
 import { isFoodUnit, isMeasuredUnit } from './units';
 import { PORTION_NOUNS } from './wordLists';
-import { createAlternation } from './words';
 
 const PER_PIECE_SUFFIX_PATTERN =
   /^\.?(?:\s?[/(]?\s?[\d¼-¾⅐-⅞][^\s,()]*(?:\s?(?:g|oz|lb|ml|kg)\b)?\)?){0,3}\s*(?:in weight\s)?(?:(?:each|apiece|a piece|ea)\b(?!\s(?:of\s)?[a-z]{4})|(?:per|to (?:a|the))\b|\/\s?(?:person|serving|lb|pound))/i;
@@ -18,6 +18,7 @@ const COUNT_PREFIX_PATTERN =
   /(?:[(+]|\b(?:about|approx\.?|approximately|around|roughly|or|plus|and|from|of|with|use))\s*$/i;
 const NON_COUNT_SUFFIX_PATTERN =
   /^(?:[-/+]|\s?(?:[x×]|by)[\s\d]|[a-z]|\s(?:of|spice|servings?|people|persons?|portions?)\b)/i;
+const HALF_AND_HALF_PREFIX_PATTERN = /\s(?:1\/2|½)\s(?:and|&)\s$/i;
 const PORTION_PATTERN = new RegExp(
   `${createAlternation(PORTION_NOUNS)}s$`,
   'i',
@@ -62,16 +63,20 @@ export function isScalableNote(
   line: IngredientLine,
 ) {
   const { quantity, unitMatch } = note;
-  const prefix = getPrecedingText(text, note);
-  const suffix = getFollowingText(text, note);
-  const isMeasured = isMeasuredUnit(unitMatch?.unit);
   if (
     !quantity ||
     (unitMatch && !isFoodUnit(unitMatch.unit)) ||
-    (quantity.notation === 'article' && !isMeasured) ||
+    (quantity.notation === 'article' && !isMeasuredUnit(unitMatch?.unit))
+  ) {
+    return false;
+  }
+  const prefix = getPrecedingText(text, note);
+  const suffix = getFollowingText(text, note);
+  if (
     (quantity.notation === 'words' &&
       !unitMatch &&
       !/(?:\(|about |or )$/i.test(prefix)) ||
+    HALF_AND_HALF_PREFIX_PATTERN.test(prefix) ||
     PER_PIECE_SUFFIX_PATTERN.test(suffix) ||
     PER_PIECE_PREFIX_PATTERN.test(prefix) ||
     isCutResult(text, note) ||

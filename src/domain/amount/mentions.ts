@@ -1,5 +1,7 @@
 import { memoizeByText } from './memoizeByText';
-import { readIngredientLine } from './readIngredientLine';
+import { getWordStems } from './nouns';
+import { createWordSet } from './patterns';
+import { getIngredientLine } from './readIngredientLine';
 import {
   COMPOUND_NAMES,
   DESCRIPTIVE_WORDS,
@@ -8,7 +10,6 @@ import {
   PREPARATION_WORDS,
   PRODUCT_NOUNS,
 } from './wordLists';
-import { createWordSet, getWordStems } from './words';
 
 const ignoredWords = createWordSet(`${DESCRIPTIVE_WORDS} ${PREPARATION_WORDS}`);
 const genericNouns = createWordSet(GENERIC_NOUNS);
@@ -45,7 +46,7 @@ function createAliases(stems: string[]): Alias[] {
 const MAX_NAME_WORD_COUNT = 6;
 
 const getIngredientAliases = memoizeByText(text => {
-  const { name } = readIngredientLine(text);
+  const { name } = getIngredientLine(text);
   return text
     .slice(name.startIndex, name.endIndex)
     .split(/\s(?:and|or|&|of)\s|\//i)

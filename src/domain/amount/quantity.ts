@@ -1,16 +1,22 @@
 import { memoizeByText } from './memoizeByText';
+import { LETTERS, matchAt } from './patterns';
 import type { Quantity } from './types';
 import { FRACTION_WORDS, NUMBER_WORDS } from './wordLists';
-import { LETTERS, matchAt } from './words';
 
 export const FRACTION_CHARACTERS = '¼-¾⅐-⅞';
 
 // Every repetition is bounded, so that a long run of digits or spaces takes linear time.
-const FRACTION = `(?:[${FRACTION_CHARACTERS}]|\\d{1,2}\\s?[/⁄∕]\\s?(?:16|32|10|[2-8])(?!\\d))`;
+const FRACTION = `(?:[${FRACTION_CHARACTERS}]|\\d{1,2}\\s{0,4}[/⁄∕]\\s{0,4}(?:16|32|10|[2-8])(?!\\d))`;
+/** "1,000 g", "1.500 g" and "1 000 g", but not "1,250 kg", "1.125 cups" or "2 400 g tins". */
+const THOUSANDS =
+  '[1-9]\\d{0,2}(?:,\\d{3}(?!\\d|\\s{0,8}(?:k|l\\b|lit))|(?:\\.\\d|\\s{1,8}0)\\d\\d(?=\\s{0,8}(?:g|gr|grams?|ml)\\b))';
+/** Most amounts are a whole number before a word, which needs none of the other patterns. */
+const PLAIN_INTEGER_PATTERN = /[1-9]\d{0,3}(?= ?(?!to|or|and)[a-z])/iy;
 const NUMBER_PATTERN = new RegExp(
-  `(?:(\\d{1,6})(?:\\s{1,8}(?:and\\s|&\\s)?|-|(?=[${FRACTION_CHARACTERS}])))?(${FRACTION})` +
-    '|([1-9]\\d{0,2},\\d{3}|\\d{0,6}[.,]\\d{1,4}|[1-9]\\d{0,6})(?!\\d)',
-  'y',
+  `(?:(\\d{1,6})(?:\\s{1,8}(?:(?:and|&)\\s{1,8})?|-|(?=[${FRACTION_CHARACTERS}])))?(${FRACTION})` +
+    `|(${THOUSANDS})` +
+    '|(\\d{0,6}[.,]\\d{1,4}|[1-9]\\d{0,6})(?!\\d)',
+  'iy',
 );
 const CARDINAL = Object.keys(NUMBER_WORDS).join('|');
 const NUMBER_WORD_PATTERN = new RegExp(
@@ -19,9 +25,9 @@ const NUMBER_WORD_PATTERN = new RegExp(
   'iy',
 );
 export const RANGE_SEPARATOR_PATTERN =
-  /\s{0,8}(?:-?\s{0,8}(?:to|or)[\s-]|[-‐‑–—~])\s{0,8}/iy;
-
-const THOUSANDS_PATTERN = /^[1-9]\d*,\d{3}$/;
+  /\s{0,8}(?:-?\s{0,8}(?:to|or)[\s-]|[-‐‑–—~]|and\s(?<=between\s{1,8}\S{1,6}\s{1,8}and\s))\s{0,8}/iy;
+/** "Half-and-half" and "half-fat" are foods. */
+const HALF_FOOD_PATTERN = /[\s-]{1,8}(?:and|&|n)[\s-]|-fat/iy;
 
 function createQuantity(
   value: number,
@@ -40,21 +46,22 @@ const parseFraction = memoizeByText(fraction => {
   return Number(numerator) / Number(denominator);
 });
 
-function parseDecimal(decimal: string): number {
-  return decimal.includes(',')
-    ? Number(decimal.replace(',', THOUSANDS_PATTERN.test(decimal) ? '' : '.'))
-    : Number(decimal);
+/** `match` is from `NUMBER_PATTERN`. It is indexed because destructuring is slow without a JIT. */
+function parseNumber(match: RegExpExecArray): number {
+  if (match[2]) {
+    return Number(match[1] ?? 0) + parseFraction(match[2]);
+  }
+  return match[3]
+    ? Number(match[3].replace(/\D/g, ''))
+    : Number(match[0]) || Number(match[0].replace(',', '.'));
 }
 
 function readDigits(text: string, index: number): Quantity | null {
   const match = matchAt(NUMBER_PATTERN, text, index);
-  if (!match) {
-    return null;
-  }
-  const value = match[2]
-    ? Number(match[1] ?? 0) + parseFraction(match[2])
-    : parseDecimal(match[3] ?? '');
-  return createQuantity(value, index, match[0].length, 'digits');
+  return (
+    match &&
+    createQuantity(parseNumber(match), index, match[0].length, 'digits')
+  );
 }
 
 const getWordValue = (word = '') => NUMBER_WORDS[word.toLowerCase()];
@@ -70,13 +77,9 @@ function readNumberWords(text: string, index: number): Quantity | null {
     const value = getWordValue(cardinal) ?? 1;
     return createQuantity(value, index, phrase.length, notation);
   }
-  const remainder = text.slice(
-    index + phrase.length,
-    index + phrase.length + 6,
-  );
-  // "Half-and-half" is a food, and a bare "quarter" or "third" is a verb or an ordinal.
+  // A bare "quarter" or "third" is a verb or an ordinal.
   const isNumber =
-    !/^[\s-](?:and|&|n)[\s-]|^-fat/i.test(remainder) &&
+    !matchAt(HALF_FOOD_PATTERN, text, index + phrase.length) &&
     (numerator || article || fraction.toLowerCase() === 'half');
   const value =
     (getWordValue(whole) ?? 0) +
@@ -96,6 +99,10 @@ const readNumber = (text: string, index: number) =>
 
 /** Reads a number or a range that starts exactly at `index`. */
 export function readQuantity(text: string, index: number): Quantity | null {
+  const integer = matchAt(PLAIN_INTEGER_PATTERN, text, index)?.[0];
+  if (integer) {
+    return createQuantity(Number(integer), index, integer.length, 'digits');
+  }
   const lower = readNumber(text, index);
   if (!lower) {
     return null;

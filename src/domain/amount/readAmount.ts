@@ -1,84 +1,29 @@
-import {
-  FRACTION_CHARACTERS,
-  RANGE_SEPARATOR_PATTERN,
-  readQuantity,
-} from './quantity';
+import { createWordSet, matchAt, skipPattern } from './patterns';
+import { FRACTION_CHARACTERS } from './quantity';
+import { readMeasure, readModifiedUnit } from './readMeasure';
 import type { Amount, Measure, Quantity, UnitMatch } from './types';
-import { findUnit, isFoodUnit, isMeasuredUnit, readUnit } from './units';
-import { UNIT_MODIFIERS } from './wordLists';
-import { createWordSet, matchAt, skipPattern } from './words';
+import { isMeasuredUnit } from './units';
 
-const MAX_MODIFIER_COUNT = 5;
-const WORD_PATTERN = /[\s,-]{0,8}([A-Za-z]{1,16})\.?/y;
 const SIZE_PREFIX_PATTERN =
-  /\s{0,8}(?:[x×*]\s{0,8}|-\s)?(?:[([]\s?(?:about\s|approx\.?\s)?)?/iy;
+  /\s{0,8}(?:[x×*–-]\s{0,8})?(?:[([]\s{0,8}(?:(?:about|approx\.?)\s{1,8})?)?/iy;
 const CLOSING_BRACKET_PATTERN = /[^()]{0,60}[)\]]/y;
 /** Equivalents and dimensions that continue a size: "/14oz", " (400 g)", "-thick", " x 2-inch". */
 const SIZE_SUFFIX_PATTERN = new RegExp(
   `\\.?(?:\\s{0,4}(?:[/x×]|-?by-?|-?\\sto\\s|(?<=lb)\\s)\\s{0,4}[\\d${FRACTION_CHARACTERS}][\\d${FRACTION_CHARACTERS}./-]{0,10}\\s{0,4}` +
     `(?:fl\\s{0,4})?(?:[kc]?g|[mc]?l|oz|lbs?|[cm]m|in|inch|ounces?|pounds?|grams?|pints?)\\b\\.?` +
-    `|\\s{0,4}\\([^()]{0,40}\\)|[\\s-](?:thick|long|wide|diameter|square)\\b){0,4}`,
+    `|\\s{0,4}\\((?![^()]{0,40}total)[^()]{0,40}\\)|[\\s-]{1,8}(?:thick|long|wide|diameter|square)\\b){0,4}`,
   'iy',
 );
 const SPLIT_COUNT_PATTERN = new RegExp(
   `(\\d+)\\s+(?=[${FRACTION_CHARACTERS}]|\\d/)`,
   'y',
 );
+const DASHED_COUNT_PATTERN = /\d+/y;
+const ARTICLE_PATTERN = /\s{1,8}(?:of\s{1,8})?an?(?=\s)/iy;
+const MAX_DASHED_PACKAGE_COUNT = 6;
 const PLURAL_NAME_PATTERN = /[^,(.]{0,40}?[^s\s]s\b/iy;
 
-const modifiers = createWordSet(UNIT_MODIFIERS);
 const cookingMeasures = createWordSet('cup tbsp tsp');
-
-function readSingleMeasure(text: string, index: number): Measure | null {
-  const quantity = readQuantity(text, index);
-  if (!quantity) {
-    return null;
-  }
-  const unitMatch = readUnit(text, quantity.endIndex, quantity.value);
-  const { endIndex } = unitMatch ?? quantity;
-  return { quantity, unitMatch, startIndex: index, endIndex };
-}
-
-/** Also reads a range that repeats its unit: "75g-110g". */
-export function readMeasure(text: string, index: number): Measure | null {
-  const lower = readSingleMeasure(text, index);
-  if (!lower?.unitMatch) {
-    return lower;
-  }
-  const upperIndex = skipPattern(RANGE_SEPARATOR_PATTERN, text, lower.endIndex);
-  const upper =
-    upperIndex > lower.endIndex && readSingleMeasure(text, upperIndex);
-  if (
-    !upper ||
-    upper.unitMatch?.unit !== lower.unitMatch.unit ||
-    upper.quantity.value <= lower.quantity.value
-  ) {
-    return lower;
-  }
-  const quantity = {
-    ...lower.quantity,
-    maxValue: upper.quantity.value,
-    separator: text.slice(lower.quantity.endIndex, upperIndex),
-    endIndex: upper.quantity.endIndex,
-  };
-  return { ...upper, quantity, startIndex: index };
-}
-
-/** Reads a unit of food at `index`, after any adjectives: "large cloves". */
-function readModifiedUnit(text: string, index: number): UnitMatch | null {
-  let wordIndex = index;
-  for (let count = 0; count <= MAX_MODIFIER_COUNT; count += 1) {
-    const match = matchAt(WORD_PATTERN, text, wordIndex);
-    const word = match?.[1] ?? '';
-    if (!match || !modifiers.has(word.toLowerCase())) {
-      const unitIndex = wordIndex + Number(text[wordIndex] === ',');
-      const unitMatch = findUnit(word) && readUnit(text, unitIndex, 1);
-      return unitMatch && isFoodUnit(unitMatch.unit) ? unitMatch : null;
-    }
-    wordIndex += match[0].length;
-  }
-  return null;
-}
 
 const isSizeUnit = ({ unitMatch }: Measure) =>
   isMeasuredUnit(unitMatch?.unit) || unitMatch?.unit.kind === 'length';
@@ -120,6 +65,41 @@ function readCountedAmount(text: string, quantity: Quantity): Amount {
   };
 }
 
+/** Whether the apparent range of "2-8 oz packages" or "1-15 oz can" is a count and a size. */
+function isDashedCount(
+  text: string,
+  { value, maxValue, separator }: Quantity,
+  unitMatch: UnitMatch | null,
+): boolean {
+  return (
+    unitMatch?.unit.kind === 'package' &&
+    maxValue !== null &&
+    /[-–]/.test(separator) &&
+    Number.isInteger(value) &&
+    value <= MAX_DASHED_PACKAGE_COUNT &&
+    (value === 1
+      ? maxValue > 2
+      : /s/i.test(text.charAt(unitMatch.endIndex - 1)))
+  );
+}
+
+/** The leading count that was read as part of `size`, if any. */
+function findMergedCount(
+  text: string,
+  size: Measure,
+  unitMatch: UnitMatch | null,
+  nameIndex: number,
+): string | undefined {
+  if (isDashedCount(text, size.quantity, unitMatch)) {
+    return matchAt(DASHED_COUNT_PATTERN, text, size.startIndex)?.[0];
+  }
+  // "10 1/4-inch slices" is ten slices, while "1 1/2-inch piece" is one piece.
+  const count = matchAt(SPLIT_COUNT_PATTERN, text, size.startIndex)?.[1];
+  return count !== '1' && matchAt(PLURAL_NAME_PATTERN, text, nameIndex)
+    ? count
+    : undefined;
+}
+
 /** Reads an amount that starts with its size: "400g tin", "3-pound chicken", "2-inch piece". */
 function readSizedAmount(text: string, size: Measure): Amount | null {
   const index = skipPattern(SIZE_SUFFIX_PATTERN, text, size.endIndex);
@@ -131,9 +111,8 @@ function readSizedAmount(text: string, size: Measure): Amount | null {
   if (!isSingleItem) {
     return null;
   }
-  // "10 1/4-inch slices" is ten slices, while "1 1/2-inch piece" is one piece.
-  const count = matchAt(SPLIT_COUNT_PATTERN, text, size.startIndex)?.[1];
-  if (count && count !== '1' && matchAt(PLURAL_NAME_PATTERN, text, index)) {
+  const count = findMergedCount(text, size, unitMatch, index);
+  if (count) {
     return readCountedAmount(text, {
       ...size.quantity,
       value: Number(count),
@@ -146,6 +125,29 @@ function readSizedAmount(text: string, size: Measure): Amount | null {
   return { quantity: null, unitMatch, size, startIndex, endIndex };
 }
 
+/** An article beside a fraction joins the quantity, so that scaling removes it: "½ a lemon", "a ½ cup". */
+function readUnitlessAmount(text: string, quantity: Quantity): Amount {
+  if (quantity.value < 1) {
+    const endIndex = skipPattern(ARTICLE_PATTERN, text, quantity.endIndex);
+    return readCountedAmount(text, { ...quantity, endIndex });
+  }
+  const amount = readCountedAmount(text, quantity);
+  const { size, startIndex } = amount;
+  return quantity.notation === 'article' &&
+    !amount.unitMatch &&
+    size &&
+    size.quantity.value < 1 &&
+    isMeasuredUnit(size.unitMatch?.unit) &&
+    !isHyphenated(text, size)
+    ? {
+        ...size,
+        quantity: { ...size.quantity, startIndex },
+        size: null,
+        startIndex,
+      }
+    : amount;
+}
+
 /** Reads an amount whose number starts exactly at `index`. */
 export function readAmount(text: string, index: number): Amount | null {
   const measure = readMeasure(text, index);
@@ -154,7 +156,7 @@ export function readAmount(text: string, index: number): Amount | null {
   }
   const { quantity, unitMatch, startIndex, endIndex } = measure;
   if (!unitMatch) {
-    return readCountedAmount(text, quantity);
+    return readUnitlessAmount(text, quantity);
   }
   // Packages are not labelled in cups or spoons: "2 tbsp jar pesto" is 2 tbsp.
   const canBeSize = cookingMeasures.has(unitMatch.unit.name)

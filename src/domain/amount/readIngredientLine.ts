@@ -1,18 +1,20 @@
 import { findAmounts } from './findAmounts';
 import { findFoodName, getLastWord } from './foodName';
-import { readAmount, readImpliedAmount, readMeasure } from './readAmount';
+import { memoizeByText } from './memoizeByText';
+import { endsWithCountableNoun, isUncountableNoun } from './nouns';
+import {
+  createAlternation,
+  createWordSet,
+  LETTERS,
+  matchAt,
+  skipPattern,
+} from './patterns';
+import { readAmount, readImpliedAmount } from './readAmount';
+import { readMeasure } from './readMeasure';
 import type { Amount, Measure, TextSpan, UnitMatch } from './types';
 import { TRAILING_UNITS } from './unitData';
 import { findUnit, isFoodUnit, isMeasuredUnit } from './units';
 import { APPROXIMATION_WORDS, VAGUE_WORDS } from './wordLists';
-import {
-  createAlternation,
-  createWordSet,
-  isUncountableNoun,
-  LETTERS,
-  matchAt,
-  skipPattern,
-} from './words';
 
 export interface IngredientLine {
   amount: Amount | null;
@@ -37,11 +39,15 @@ const VAGUE_PATTERN = new RegExp(
 );
 const SOURCE_PREFIX_PATTERN =
   /\b(?:juice|zest|rind|peel|skin|seeds|leaves|kernels|pulp|flesh|yolks?|whites?|segments)\s+(?:(?:of|from)\s+)?(?:about\s+)?$/i;
+/** "Leaves from 2 sprigs", "Leaves of 1 bunch". */
+const SOURCE_SUFFIX_PATTERN = /\s{1,8}(?:from\s|of\s{1,8}\d)/iy;
 const LABEL_PREFIX_PATTERN = /[,:=–—-]\s*(?:about\s+)?$/i;
+const MULTIPLIER_PREFIX_PATTERN = /\s[x×]\s{0,8}$/i;
+const LINE_END_PATTERN = /\)?\s*$/y;
 const NOTE_PREFIX_PATTERN = /\b(?:into|in|or|per|every)\s+(?:about\s+)?$/i;
 const COUNT_SUFFIX_PATTERN = /\s*(?:$|[,(;]|large|medium|small)/iy;
 const NON_COUNT_PATTERN =
-  /\/\d|\s?[x×]\s?\d|-[a-z]|\s?spice\b|(?:st|nd|rd|th|up)\b/iy;
+  /\/\d|\s{0,8}(?:[x×]\s{0,8}\d|(?:spice|up)\b)|-[a-z]|(?:st|nd|rd|th)\b/iy;
 const NAME_ABSENT_PATTERN = /\s*(?:$|,|\([^()]{0,80}\)\s*$)/y;
 const CONTEXT_LENGTH = 40;
 const trailingUnits = createWordSet(TRAILING_UNITS);
@@ -107,6 +113,11 @@ function readFromAmount(text: string, amount: Amount): IngredientLine {
   return { amount, additions, trailingUnit, name };
 }
 
+/** "Onions 2" and "Eggs (3)", but not "flour type 55". */
+const isTrailingCount = (text: string, prefix: string, endIndex: number) =>
+  matchAt(LINE_END_PATTERN, text, endIndex) !== null &&
+  endsWithCountableNoun(prefix);
+
 /** Reads a line whose amount is not first: "Juice of 1 lemon", "Flour: 200 g", "Eggs, 2". */
 function readLateAmount(text: string, index: number): IngredientLine {
   const name = findFoodName(text, index);
@@ -129,10 +140,14 @@ function readLateAmount(text: string, index: number): IngredientLine {
     }
     const isLineAmount = unitMatch
       ? !NOTE_PREFIX_PATTERN.test(prefix)
-      : (isLabelled && isLast) || /\s[x×]\s?$/i.test(prefix);
+      : (isLast && isLabelled) ||
+        MULTIPLIER_PREFIX_PATTERN.test(prefix) ||
+        isTrailingCount(text, prefix, endIndex);
     if (isLineAmount && quantity.notation === 'digits') {
       const precedingText = text.slice(0, Math.min(name.endIndex, startIndex));
-      name.endIndex = precedingText.replace(/\s[x×]\s?$/i, '').trimEnd().length;
+      name.endIndex = precedingText
+        .replace(MULTIPLIER_PREFIX_PATTERN, '')
+        .trimEnd().length;
       return name.endIndex > name.startIndex
         ? { amount, additions: [], trailingUnit: null, name }
         : readFromAmount(text, amount);
@@ -163,9 +178,10 @@ export function readIngredientLine(text: string): IngredientLine {
   const impliedAmount = readImpliedAmount(text, index);
   return impliedAmount &&
     !matchAt(NAME_ABSENT_PATTERN, text, impliedAmount.endIndex) &&
-    !SOURCE_PREFIX_PATTERN.test(
-      text.slice(index, impliedAmount.endIndex + ' from '.length),
-    )
+    !matchAt(SOURCE_SUFFIX_PATTERN, text, impliedAmount.endIndex)
     ? readFromAmount(text, impliedAmount)
     : readLateAmount(text, index);
 }
+
+/** The cached `readIngredientLine`, for lines that are scaled, matched and merged repeatedly. */
+export const getIngredientLine = memoizeByText(readIngredientLine);

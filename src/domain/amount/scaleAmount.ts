@@ -1,8 +1,8 @@
 import { formatRange, roundQuantity } from './formatQuantity';
 import { inflectName } from './inflectName';
+import { inflectNoun } from './nouns';
 import type { Amount, TextEdit, TextSpan } from './types';
 import { isInflectedUnit } from './units';
-import { inflectNoun } from './words';
 
 const OUNCES_PER_POUND = 16;
 const EQUIVALENT_TOLERANCE = 0.2;
@@ -25,7 +25,7 @@ function formatCount(text: string, amount: Amount, factor: number) {
     unitMatch?.unit,
   );
   if (!quantity) {
-    return { ...count, text: `${count.text} x ` };
+    return { ...count, text: count.text + (size ? ' x ' : ' ') };
   }
   if (/\d,\d{1,2}(?!\d)/.test(sliceSpan(text, quantity))) {
     return { ...count, text: count.text.replace(/\.(?=\d)/g, ',') };
@@ -79,7 +79,7 @@ function scaleAmount(
     const word = sliceSpan(text, unitMatch);
     const isInflected = isInflectedUnit(word, unitMatch.unit);
     suffix =
-      suffix.slice(0, -word.length).replace(/^\s+of\s+an?\b/i, '') +
+      suffix.slice(0, -word.length) +
       (isInflected ? inflectNoun(word, isPlural) : word);
   }
   suffix = scaleInnerEquivalent(text, amount, suffix, factor);

@@ -23,7 +23,25 @@ const CASES: Record<string, Case[]> = {
     ['½ kg plums', 3, '1.5 kg plums'],
     ['0.1 g saffron', 0.01, '0.001 g saffron'],
   ],
+  'number formats': [
+    ['1.500 g flour', 2, '3000 g flour'],
+    ['1 000 ml stock', 2, '2000 ml stock'],
+    ['1,000 g flour', 0.5, '500 g flour'],
+    ['1,250 kg plums', 2, '2.5 kg plums'],
+    ['1.125 cups oats', 2, '2¼ cups oats'],
+    ['1 and 1/2 cups oats', 2, '3 cups oats'],
+    ['1 / 2 cup milk', 2, '1 cup milk'],
+    ['a 1/2 cup sugar', 2, '1 cup sugar'],
+    ['3/4 of a cup of milk', 2, '1½ cups of milk'],
+    ['Juice of ½ a lemon', 4, 'Juice of 2 lemons'],
+  ],
+  'counts after the name': [
+    ['Eggs x2', 2, 'Eggs x4'],
+    ['Eggs (3)', 2, 'Eggs (6)'],
+    ['onions 2', 1.5, 'onions 3'],
+  ],
   ranges: [
+    ['between 2 and 3 cups flour', 2, 'between 4 and 6 cups flour'],
     ['2-3 leeks', 2, '4-6 leeks'],
     ['1 to 2 cups stock', 0.5, '½ to 1 cup stock'],
     ['60g-80g feta', 2, '120g-160g feta'],
@@ -59,6 +77,10 @@ const CASES: Record<string, Case[]> = {
     ['1 leg of lamb', 2, '2 legs of lamb'],
     ['1 star anise', 2, '2 star anise'],
     ['2 dozen oysters', 0.5, '1 dozen oysters'],
+    ['1 egg white', 2, '2 egg whites'],
+    ['2 cookies', 0.5, '1 cookie'],
+    ['1 Zwiebel', 2, '2 Zwiebel'],
+    ['1 cebolla picada', 2, '2 cebolla picada'],
     ['1 EGG', 2, '2 EGGS'],
     ['Juice of 1 lemon', 2, 'Juice of 2 lemons'],
     ['an apple', 2, '2 apples'],
@@ -84,6 +106,16 @@ const CASES: Record<string, Case[]> = {
     ['1 cup rice, soaked 2 hours', 2, '2 cups rice, soaked 2 hours'],
     ['1 lime, cut into 6 wedges', 2, '2 limes, cut into 6 wedges'],
     ['1 tsp 5 spice (see note 2)', 2, '2 tsp 5 spice (see note 2)'],
+    ['1-15 oz can corn', 2, '2-15 oz cans corn'],
+    ['2 - 8 oz packages tofu', 2, '4 - 8 oz packages tofu'],
+    ['14-15 oz can corn', 2, '2 x 14-15 oz cans corn'],
+    ['1/2 of a 14 oz can corn', 2, '1 14 oz can corn'],
+    ['1 cup 1/2 and 1/2', 2, '2 cups 1/2 and 1/2'],
+    [
+      '2 chops, 1 inch thick (1 lb total)',
+      2,
+      '4 chops, 1 inch thick (2 lb total)',
+    ],
     ['1 9-inch pie shell', 2, '2 9-inch pie shells'],
   ],
 };
@@ -96,6 +128,16 @@ describe.each(Object.entries(CASES))('scaleIngredientText: %s', (_, cases) => {
   test.each(cases)('%j with non-breaking spaces', (text, factor, expected) => {
     const scaled = scaleIngredientText(text.replace(/ /g, '\u00a0'), factor);
     expect(scaled.replace(/\u00a0/g, ' ')).toBe(expected);
+  });
+
+  test.each(cases)('%j with double spaces', (text, factor, expected) => {
+    const scaled = scaleIngredientText(text.replace(/ /g, '  '), factor);
+    expect(scaled.replace(/ +/g, ' ')).toBe(expected);
+  });
+
+  test.each(cases)('%j in upper case', (text, factor, expected) => {
+    const scaled = scaleIngredientText(text.toUpperCase(), factor);
+    expect(scaled.toLowerCase()).toBe(expected.toLowerCase());
   });
 });
 
@@ -118,6 +160,9 @@ describe('segmentIngredientText', () => {
     ['100 g pasta per person', true],
     ['1 cup water for every 2 cups rice', true],
     ['9x13-inch baking pan', true],
+    ['garlic 4', true],
+    ['7 Up, chilled', false],
+    ['flour type 55', false],
     ['salt to taste', false],
     ['2% milk', false],
     ['00 flour', false],

@@ -6,16 +6,17 @@ import {
 import { findAmounts } from './findAmounts';
 import { findFoodName } from './foodName';
 import { isScalableNote } from './ingredientNotes';
-import { type IngredientLine, readIngredientLine } from './readIngredientLine';
+import { matchAt } from './patterns';
+import { getIngredientLine, type IngredientLine } from './readIngredientLine';
 import { type ScalableAmount, scaleAmounts } from './scaleAmount';
 import { applyTextEdits, joinSegments } from './textEdits';
 import type { TextSegment } from './types';
 import { isMeasuredUnit } from './units';
 
 const UNSCALED_AMOUNT_PATTERN =
-  /^[^\w¼-¾]{0,8}(?:[1-9¼-¾⅐-⅞](?!\d?\s?-?(?:%|spice|up\b))|[lI]\/\d)|\b(?:few|couple|several|dozen)\b/i;
+  /^[^\w¼-¾]{0,8}(?:[1-9¼-¾⅐-⅞](?!\d?[\s-]{0,8}(?:%|spice|up\b))|[lI]\/\d)|[\s(][1-9]\)?$|\b(?:few|couple|several|dozen)\b/i;
 const PER_PIECE_PATTERN =
-  /^,?\s\(?(?:per|for each|for every)\s(?!package|recipe|instruction|direction|taste|the|your)/i;
+  /,?\s{1,8}\(?(?:per|for\s{1,8}(?:each|every))\s{1,8}(?!\s|package|recipe|instruction|direction|taste|the|your)/iy;
 /** "11/2" is probably 1 1/2 with its space lost. */
 const MISREAD_FRACTION_PATTERN = /^\d\d\/\d(?!\d)/;
 
@@ -29,12 +30,12 @@ export function hasFixedAmount(
   }
   const amountText = text.slice(amount.startIndex, amount.endIndex);
   const isUncountedPlural =
-    amount.unitMatch !== null && /[^s]s$/i.test(amountText);
+    !amount.quantity && amount.unitMatch !== null && /[^s]s$/i.test(amountText);
   return (
-    PER_PIECE_PATTERN.test(getFollowingText(text, name)) ||
+    matchAt(PER_PIECE_PATTERN, text, name.endIndex) !== null ||
     MISREAD_FRACTION_PATTERN.test(amountText) ||
-    (!amount.quantity &&
-      (isUncountedPlural || isUtensilOrPortionSize(text, amount)))
+    isUncountedPlural ||
+    (!amount.quantity && isUtensilOrPortionSize(text, amount))
   );
 }
 
@@ -73,7 +74,7 @@ export function segmentIngredientText(
   text: string,
   factor: number,
 ): { segments: TextSegment[]; isUnscaled: boolean } {
-  const line = readIngredientLine(text);
+  const line = getIngredientLine(text);
   const amounts = findScalableAmounts(text, line);
   return {
     segments: applyTextEdits(text, scaleAmounts(text, amounts, factor)),

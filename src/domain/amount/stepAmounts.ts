@@ -2,24 +2,20 @@ import {
   getFollowingText,
   getPrecedingText,
   isCutResult,
+  isEquipmentSetting,
   isEquivalentOf,
   isUtensilOrPortionSize,
 } from './amountContext';
-import { findAmounts } from './findAmounts';
+import { findAmounts, findImpliedAmounts } from './findAmounts';
 import { getIngredientNouns } from './mentions';
+import { getWordStems } from './nouns';
 import { parseIngredient } from './parseIngredient';
+import { createWordSet, LETTERS, matchAt, skipPattern } from './patterns';
 import { isPerPieceAmount } from './perPiece';
 import type { ScalableAmount } from './scaleAmount';
 import type { Amount, TextSpan } from './types';
 import { isFoodUnit, isMeasuredUnit } from './units';
 import { FUNCTION_WORDS } from './wordLists';
-import {
-  createWordSet,
-  getWordStems,
-  LETTERS,
-  matchAt,
-  skipPattern,
-} from './words';
 
 const LABEL_PREFIX_PATTERN =
   /\b(?:step|mark|gas|speed|level|number|no\.?|note|page|setting|position|serves?|every|by)\s?$/i;
@@ -27,7 +23,7 @@ const LABEL_PREFIX_PATTERN =
 const HANDLING_PREFIX_PATTERN =
   /\b(?:take|lay|place|put|dip|roll(?: out)?|unroll|remove|transfer|spread|work(?:ing)?(?: with)?|top with|over|onto|on)\s$/i;
 const WORD_PATTERN = new RegExp(`\\s+([${LETTERS}][${LETTERS}'’-]{0,30})`, 'y');
-const BRACKET_PATTERN = /\s\(\d[^()]{0,30}\)/y;
+const BRACKET_PATTERN = /\s{1,8}\(\d[^()]{0,30}\)/y;
 const MAX_NAME_WORD_COUNT = 5;
 const functionWords = createWordSet(FUNCTION_WORDS);
 
@@ -114,11 +110,13 @@ function getScalableAmount(
   } else {
     // "Whisk into 1 cup milk" is an amount, but "divide into 50 g lots" is not.
     isFoodAmount =
-      quantity !== null &&
-      (isPartitive || foodWord !== null || !isCutResult(text, amount));
+      isPartitive ||
+      foodWord !== null ||
+      (quantity !== null && !isCutResult(text, amount));
   }
   return isFoodAmount &&
     !isUtensilOrPortionSize(text, amount) &&
+    !isEquipmentSetting(text, amount) &&
     !isPerPieceAmount(text, amount)
     ? { amount, name: isPartitive ? null : foodWord }
     : null;
@@ -126,6 +124,12 @@ function getScalableAmount(
 
 /** The amounts of food in a step. Counts qualify only when they count an ingredient. */
 export function findStepAmounts(text: string, ingredientTexts: string[]) {
+  const candidates = [...findAmounts(text), ...findImpliedAmounts(text)].sort(
+    (a, b) => a.startIndex - b.startIndex,
+  );
+  if (candidates.length === 0) {
+    return [];
+  }
   const ingredients: IngredientsByNoun = new Map(
     ingredientTexts.flatMap(ingredientText =>
       getIngredientNouns(ingredientText).map(
@@ -135,7 +139,7 @@ export function findStepAmounts(text: string, ingredientTexts: string[]) {
   );
   const amounts: ScalableAmount[] = [];
   let previous: Amount | undefined;
-  for (const amount of findAmounts(text)) {
+  for (const amount of candidates) {
     if (
       previous?.unitMatch &&
       isFoodUnit(previous.unitMatch.unit) &&

@@ -1,6 +1,6 @@
+import { LETTERS, matchAt, splitList } from './patterns';
 import type { Unit, UnitKind, UnitMatch } from './types';
 import * as data from './unitData';
-import { LETTERS, matchAt, splitList } from './words';
 
 const ABBREVIATION_MAX_LENGTH = 3;
 const MIN_CELSIUS_TEMPERATURE = 30;
@@ -11,7 +11,7 @@ const UNIT_PATTERN = new RegExp(
 const INCH_SUFFIX_PATTERN = /\.|\s+(?:\(|piece|thick|long|wide)/iy;
 /** Foods whose names start with a unit. */
 const UNIT_FOOD_PATTERN =
-  /(?:rib|strip|cube)\s?(?:eye|steak|roast|chop)|stem\s+ginger|leaf\s+lettuce/iy;
+  /(?:rib|strip|cube)\s{0,8}(?:eye|steak|roast|chop)|stem\s+ginger|leaf\s+lettuce/iy;
 
 function addPluralSuffix(word: string): string {
   if (word === 'dozen') {

@@ -31,7 +31,7 @@ export const UNIT_MODIFIERS = `a of big bushy crushed cut dried extra fat few fi
   scant several size sized slightly sm small thick thin tightly tiny unpeeled us very well whole wide additional`;
 
 /** Words, as patterns, that can precede the first amount of a line. */
-export const APPROXIMATION_WORDS = `about a\\s+couple\\s+of a\\s+couple a\\s+few approximately approx around roughly scant generous heaping heaped rounded slightly
+export const APPROXIMATION_WORDS = `about between a\\s+couple\\s+of a\\s+couple a\\s+few approximately approx around roughly scant generous heaping heaped rounded slightly
   optional plus another additional up to at least just under over`;
 
 /** After "a" or "an", these show that the article is not the number one. */
@@ -63,11 +63,11 @@ export const ALTERNATIVE_NOUNS = `apple baguette banana breast carrot chile chil
   onion peach pear pepper potato shallot steak thigh tomato tortilla`;
 
 /** Singular and plural forms that the general English rules get wrong. */
-export const IRREGULAR_NOUNS = `brioche/brioches brownie/brownies chile/chiles chili/chilies chilli/chillies endive/endives
-  mango/mangoes octopus/octopuses pita/pitas quiche/quiches veggie/veggies ciabatta/ciabattas base/bases`;
+export const IRREGULAR_NOUNS = `chili/chilies chilli/chillies 
+  mango/mangoes octopus/octopuses quiche/quiches veggie/veggies smoothie/smoothies`;
 
 /** After a measure, these make it the size of a utensil or a portion: "2 quart saucepan". */
-export const SIZED_NOUNS = `ball basin bowl capacity casserole cooker dish increment jug ladle loaf measure mold mould oven pan
+export const SIZED_NOUNS = `ball basin bowl capacity casserole cooker dish increment jug ladle loaf measure measuring mold mould oven pan
   patty patties portion pot ramekin saucepan scoop serving skillet springform stockpot tin`;
 
 export const UTENSIL_MODIFIERS = `baking bundt cake ceramic cookie deep dutch glass gratin heavy instant large liquid measuring

@@ -7,6 +7,7 @@ import {
   type TextSegment,
 } from '../amount';
 import { type GroceryEntry, parseEntry } from './parseEntry';
+import { multiplyQuantity } from './readQuantities';
 import { formatQuantity, sumQuantities } from './sumQuantities';
 import type { GroceryItem, GroceryRow } from './types';
 
@@ -29,11 +30,9 @@ function describeMergedLines(lines: ScaledText[]): Description {
   const entries = lines.map(([text]) => parseEntry(text));
   const totals = sumQuantities(
     lines.flatMap(([text, factor]) =>
-      parseEntry(text).quantities.map(quantity => ({
-        ...quantity,
-        minValue: quantity.minValue * factor,
-        maxValue: quantity.maxValue * factor,
-      })),
+      parseEntry(text).quantities.map(quantity =>
+        multiplyQuantity(quantity, factor),
+      ),
     ),
   );
   const amounts = totals.map(formatQuantity);

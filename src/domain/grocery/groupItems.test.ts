@@ -41,6 +41,14 @@ describe('groupItemsByAisle', () => {
       '1 (200g) tin + 1 (400g) tin peaches',
     ],
     [['1 tsp salt', 'salt, to taste'], '1 tsp salt, plus extra'],
+    [['3 scallions', '2 green onions'], '5 scallions'],
+    [['1 dozen eggs', '2 eggs'], '14 eggs'],
+    [['2 stalks celery', '1 celery rib'], '3 stalks celery'],
+    [
+      ['1 cup butter, unsalted', '1 cup unsalted butter'],
+      '2 cups unsalted butter',
+    ],
+    [['1 can corn, 15 oz', '2 cans corn (15 oz each)'], '3 (15 oz) cans corn'],
     [['Salt', 'salt to taste'], 'salt'],
     [['1 jalapeño', '1\u00a0JALAPEN\u0303O'], '2 jalapeños'],
   ])('merges %j', (texts, expected) => {
@@ -56,6 +64,11 @@ describe('groupItemsByAisle', () => {
     ['2 яйца', '2 лука'],
     ['1 lb small (baby) leeks', '1 lb small (new) potatoes'],
     ['50 g butter, plus 10 g for the pan', '20 g butter'],
+    ['1 cup tomatoes, canned', '1 cup tomatoes'],
+    ['1 cup flour (gluten-free)', '1 cup flour'],
+    ['1 egg, beaten with 1 tsp milk', '2 eggs'],
+    ['1 tbsp dill or 1 tsp dried', '1 tbsp dill or 1 tsp dried'],
+    ['2 cans corn (30 oz total)', '2 cans corn (30 oz total)'],
     ['80 g rice per person', '100 g rice'],
   ])('keeps %j and %j apart', (...texts) => {
     expect(getMergedTexts(buildGroceryItems(...texts)).sort()).toEqual(

@@ -1,24 +1,17 @@
 import {
+  createAlternation,
   createWordSet,
   DESCRIPTIVE_WORDS,
   getWordStems,
   hasFixedAmount,
   type IngredientLine,
-  isMeasuredUnit,
   memoizeByText,
   PREPARATION_WORDS,
-  readIngredientLine,
-  type Unit,
+  getIngredientLine,
 } from '../amount';
 import { type Aisle, findAisle } from './aisles';
-
-export interface EntryQuantity {
-  minValue: number;
-  maxValue: number;
-  unit: Unit | undefined;
-  /** The size of one package or piece as written, such as "14 oz"; otherwise empty. */
-  sizeText: string;
-}
+import { type EntryQuantity, readQuantities } from './readQuantities';
+import { PRODUCT_QUALIFIERS, SYNONYM_KEYS } from './wordLists';
 
 /** What merging needs to know about an item's unscaled text. */
 export interface GroceryEntry {
@@ -39,9 +32,15 @@ const descriptiveWords = createWordSet(DESCRIPTIVE_WORDS);
 /** Products that are sold prepared, so the preparation is part of the name. */
 const PREPARED_PRODUCT_PATTERN =
   /\b(?:(?:crushed|diced|chopped|peeled) (?:plum )?tomatoes|minced (?:beef|pork|lamb|meat|turkey|chicken)|crushed (?:red|pineapple)|shredded coconut|sliced (?:bread|almonds)|extra[\s-](?:virgin|firm|sharp|lean))/i;
-/** A second amount in the notes that the sum would lose: ", plus 2 tbsp for the pan". */
-const EXTRA_AMOUNT_PATTERN = /(?:\b(?:plus|and)|\+)\s(?:about\s)?[\d¼-¾⅐-⅞]/i;
-const PACKAGE_SIZE_PATTERN = /\(\s*([\d¼-¾⅐-⅞][^()]{0,30})\)/;
+/** A second amount in the notes that the sum would lose or leave unscaled: "plus 2 tbsp", "or 1 tsp dried". */
+const EXTRA_AMOUNT_PATTERN =
+  /(?:\b(?:plus|and|with)|\+|^[^,(]{0,80}\bor)\s{1,8}(?:about\s{1,8})?[\d¼-¾⅐-⅞]/i;
+const QUALIFIER_PATTERN = new RegExp(
+  `(?<=[,(]\\s{0,8})${createAlternation(
+    PRODUCT_QUALIFIERS,
+  )}(?=\\s{0,8}(?:[,)]|$))`,
+  'gi',
+);
 
 function removeLeadingWords(name: string, ...wordSets: Set<string>[]): string {
   const words = name.split(' ');
@@ -59,37 +58,22 @@ function removeLeadingWords(name: string, ...wordSets: Set<string>[]): string {
   return words.join(' ');
 }
 
-function readQuantities(
-  text: string,
-  { amount, additions, trailingUnit }: IngredientLine,
-): EntryQuantity[] {
-  if (!amount) {
-    return [];
-  }
-  const { size } = amount;
-  let sizeText = '';
-  if (size && !isMeasuredUnit(amount.unitMatch?.unit)) {
-    sizeText = text.slice(size.startIndex, size.endIndex);
-  } else if (amount.unitMatch?.unit.kind === 'package') {
-    sizeText =
-      PACKAGE_SIZE_PATTERN.exec(text.slice(amount.endIndex))?.[1] ?? '';
-  }
-  return [amount, ...additions].map(({ quantity, unitMatch }, index) => ({
-    minValue: quantity?.value ?? 1,
-    maxValue: quantity?.maxValue ?? quantity?.value ?? 1,
-    unit: (unitMatch ?? trailingUnit)?.unit,
-    sizeText: index === 0 ? sizeText : '',
-  }));
+/** The food's name, after any product qualifiers from its notes. */
+function readName(text: string, { name, trailingUnit }: IngredientLine) {
+  const notes = text.slice(name.startIndex);
+  const qualifiers = notes.match(QUALIFIER_PATTERN) ?? [];
+  const food = text
+    .slice(name.startIndex, trailingUnit?.startIndex ?? name.endIndex)
+    .replace(/\([^()]*\)?/g, '');
+  return [...qualifiers, food]
+    .join(' ')
+    .replace(/[\s,]+/g, ' ')
+    .trim();
 }
 
 export const parseEntry = memoizeByText((text): GroceryEntry => {
-  const line = readIngredientLine(text);
-  const nameEndIndex = line.trailingUnit?.startIndex ?? line.name.endIndex;
-  const name = text
-    .slice(line.name.startIndex, nameEndIndex)
-    .replace(/\([^()]*\)?/g, '')
-    .replace(/[\s,]+/g, ' ')
-    .trim();
+  const line = getIngredientLine(text);
+  const name = readName(text, line);
   const fullName = removeLeadingWords(name, preparationWords);
   const baseName = removeLeadingWords(name, preparationWords, descriptiveWords);
   const fullStems = getWordStems(fullName);
@@ -106,12 +90,15 @@ export const parseEntry = memoizeByText((text): GroceryEntry => {
   const hasUnreadAmount = line.amount
     ? hasFixedAmount(text, line)
     : /[\d¼-¾⅐-⅞]/.test(text);
+  const quantities = readQuantities(text, line);
+  const hasTotalSize = /\btotal\b/i.test(quantities[0]?.sizeText ?? '');
+  const canMerge = key && !hasExtraAmount && !hasUnreadAmount && !hasTotalSize;
   return {
-    mergeKey: key && !hasExtraAmount && !hasUnreadAmount ? key : null,
+    mergeKey: canMerge ? SYNONYM_KEYS.get(key) ?? key : null,
     fullName,
     baseName,
     fullNameKey: fullStems.join(''),
-    quantities: readQuantities(text, line),
+    quantities,
     aisle: findAisle(fullStems, line.amount?.unitMatch?.unit),
   };
 });

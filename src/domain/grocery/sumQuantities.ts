@@ -1,6 +1,6 @@
 import { findUnit, formatRange, isMeasuredUnit, type Unit } from '../amount';
 import { groupValues } from './groupValues';
-import type { EntryQuantity } from './parseEntry';
+import type { EntryQuantity } from './readQuantities';
 
 /** Above this count a small unit is awkward: 17 tbsp reads better as 1 cup + 1 tbsp. */
 const MAX_SMALL_UNIT_COUNT = 12;

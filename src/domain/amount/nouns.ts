@@ -1,32 +1,14 @@
 import pluralize from 'pluralize';
 
+import { COUNTABLE_NOUNS } from './countableNouns';
 import { memoizeByText } from './memoizeByText';
+import { createWordSet, LETTERS, splitList } from './patterns';
 import { IRREGULAR_NOUNS, UNCOUNTABLE_NOUNS } from './wordLists';
 
-/** For use inside a character class: Latin letters and combining accents. */
-export const LETTERS = 'A-Za-zÀ-ÖØ-öø-ž\\u0300-\\u036f';
-
 const WORD_PATTERN = new RegExp(`[${LETTERS}]+`, 'g');
+const REGULAR_PLURAL_PATTERN = /[dgklmnprt]s$/;
 
-export const splitList = (list: string) => list.split(/\s+/);
-
-export const createWordSet = (list: string) => new Set(splitList(list));
-
-export const createAlternation = (list: string) =>
-  `(?:${splitList(list).join('|')})`;
-
-/** Runs a sticky `pattern` at `index`. */
-export function matchAt(pattern: RegExp, text: string, index: number) {
-  pattern.lastIndex = index;
-  return pattern.exec(text);
-}
-
-/** The index after a sticky `pattern`, or `index` when it does not match there. */
-export function skipPattern(pattern: RegExp, text: string, index: number) {
-  pattern.lastIndex = index;
-  return pattern.test(text) ? pattern.lastIndex : index;
-}
-
+const countableNouns = createWordSet(COUNTABLE_NOUNS);
 const uncountableNouns = createWordSet(UNCOUNTABLE_NOUNS);
 const irregularForms = new Map(
   splitList(IRREGULAR_NOUNS).flatMap(entry => {
@@ -38,25 +20,33 @@ const irregularForms = new Map(
 export const isUncountableNoun = (word: string) =>
   uncountableNouns.has(word.toLowerCase());
 
+/** `pluralize` is slow and turns "cookies" into "cooky", so known and regular nouns bypass it. */
+function getSingularForm(plural: string): string {
+  const stem = plural.slice(0, -1);
+  return countableNouns.has(stem) || REGULAR_PLURAL_PATTERN.test(plural)
+    ? stem
+    : pluralize.singular(plural);
+}
+
 /** Keeps the case of the letters that do not change. */
 export function inflectNoun(word: string, isPlural: boolean): string {
   const lowerCaseWord = word.toLowerCase();
   if (
     uncountableNouns.has(lowerCaseWord) ||
-    (!isPlural && !lowerCaseWord.endsWith('s'))
+    (!isPlural && !/[^s]s$/.test(lowerCaseWord))
   ) {
     return word;
   }
   const form =
     irregularForms.get(lowerCaseWord)?.[isPlural ? 1 : 0] ??
-    pluralize(lowerCaseWord, isPlural ? 2 : 1);
+    (isPlural ? pluralize(lowerCaseWord) : getSingularForm(lowerCaseWord));
   if (word === word.toUpperCase()) {
     return form.toUpperCase();
   }
   return word.charAt(0) + form.slice(1);
 }
 
-const getSingular = memoizeByText(word => inflectNoun(word, false));
+const getWordStem = memoizeByText(word => inflectNoun(word, false));
 
 /** Lowercase, unaccented, singular words, for comparing the names of foods. */
 export function getWordStems(text: string): string[] {
@@ -64,5 +54,11 @@ export function getWordStems(text: string): string[] {
     .normalize('NFD')
     .replace(/[\u0300-\u036f'’]/g, '')
     .toLowerCase();
-  return (plainText.match(WORD_PATTERN) ?? []).map(getSingular);
+  return (plainText.match(WORD_PATTERN) ?? []).map(word =>
+    word.endsWith('s') ? getWordStem(word) : word,
+  );
 }
+
+/** Whether `text` ends in a known English noun that has a plural. */
+export const endsWithCountableNoun = (text: string) =>
+  countableNouns.has(getWordStems(text).pop() ?? '');
