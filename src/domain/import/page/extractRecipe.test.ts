@@ -204,6 +204,33 @@ test.each([
   expect(extractBody(markup + RECIPE)).toMatchObject(PANCAKES);
 });
 
+test.each([
+  ['a list', STEPS],
+  [
+    'paragraphs',
+    `<div><p>A family favorite.</p><p>${FIRST_STEP}</p><p>${SECOND_STEP}</p><p>So good!</p></div>`,
+  ],
+])(
+  'takes the steps that structured data lacks from %s with no heading',
+  (_, markup) => {
+    const page = buildJsonLdPage(
+      JSON.stringify(buildSchemaRecipe({ recipeInstructions: [] })),
+    );
+    const menu = '<ul><li><a href="/">Bake with us</a></li></ul>';
+    expect(extractBody(page + menu + markup)?.steps).toMatchObject(
+      PANCAKES.steps,
+    );
+  },
+);
+
+test('stops reading a page of too many elements', () => {
+  const longList = `<ul>${'<li>a</li>'.repeat(100_000)}</ul>`;
+  expect(extractBody(longList + RECIPE)).toBeNull();
+  expect(extractBody(`<main>${RECIPE}</main>${longList}`)).toMatchObject(
+    PANCAKES,
+  );
+});
+
 test('a damaged page gives null or a recipe without empty lines', () => {
   const page = fc.constantFrom(
     RECIPE,

@@ -33,7 +33,10 @@ function addVisibleText(
   structured: RecipeSource,
   root: HtmlElement,
 ): RecipeSource {
-  const visible = readVisibleText(root);
+  const visible = readVisibleText(
+    root,
+    hasLines(structured) && structured.steps.length === 0,
+  );
   const source = mergeSources(structured, visible);
   // Some sites publish only the names of the ingredients as structured data.
   return !hasAmounts(source) &&

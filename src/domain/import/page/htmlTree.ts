@@ -9,6 +9,8 @@ export interface HtmlElement {
 
 /** Deeper tags are dropped and their text kept, so recursion over the tree is safe. */
 const MAX_DEPTH = 128;
+/** Several times the size of a large recipe page. The rest of a larger page is not read. */
+const MAX_NODE_COUNT = 60_000;
 
 export function parseHtml(html: string): HtmlElement {
   const root: HtmlElement = {
@@ -19,8 +21,16 @@ export function parseHtml(html: string): HtmlElement {
   };
   let current = root;
   let depth = 0;
-  new Parser({
+  let nodeCount = 0;
+  const countNode = () => {
+    nodeCount += 1;
+    if (nodeCount > MAX_NODE_COUNT) {
+      parser.pause();
+    }
+  };
+  const parser = new Parser({
     onopentag(name, attributes) {
+      countNode();
       depth += 1;
       if (depth <= MAX_DEPTH) {
         const element = { name, attributes, children: [], parent: current };
@@ -34,10 +44,13 @@ export function parseHtml(html: string): HtmlElement {
       }
       depth = Math.max(0, depth - 1);
     },
+    oncomment: countNode,
     ontext(text) {
+      countNode();
       current.children.push(text);
     },
-  }).end(html);
+  });
+  parser.end(html);
   return root;
 }
 

@@ -1,4 +1,3 @@
 export { extractRecipe } from './extractRecipe';
 export type { PageRecipe } from './recipeSource';
 export { findSchemaRecipes, readSchemaRecipe } from './schemaRecipe';
-export type { SchemaRecipe } from './schemaRecipe';

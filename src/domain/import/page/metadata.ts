@@ -2,7 +2,7 @@ import { findElements, type HtmlElement } from './htmlTree';
 import { readText } from './schemaValues';
 import { getElementText } from './textLines';
 
-export interface PageMetadata {
+interface PageMetadata {
   title: string;
   /** Empty when the site shortened it, because part of a recipe would be missing. */
   description: string;

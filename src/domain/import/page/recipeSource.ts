@@ -1,7 +1,7 @@
 import { MAX_RECIPE_LINE_COUNT, MAX_TEXT_LENGTH } from '../../limits';
 import type { RecipeDraft } from '../../recipe/types';
 
-export interface SourceLine {
+export interface SectionedLine {
   text: string;
   section?: string;
 }
@@ -10,8 +10,8 @@ export interface SourceLine {
 export interface RecipeSource {
   title: string;
   yieldText: string;
-  ingredients: SourceLine[];
-  steps: SourceLine[];
+  ingredients: SectionedLine[];
+  steps: SectionedLine[];
   notes: string;
   /** May be relative to the page. */
   photoUrl: string;

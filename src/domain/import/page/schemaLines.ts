@@ -1,6 +1,6 @@
 import { STEP_LABELS } from '../text/vocabulary';
 import { isJsonObject, type JsonObject } from './json';
-import type { SourceLine } from './recipeSource';
+import type { SectionedLine } from './recipeSource';
 import { listValues, readText, readTextLines } from './schemaValues';
 
 /** Published lists nest three levels at most; the limit bounds the recursion. */
@@ -30,7 +30,7 @@ function readList(
   readItem: ReadItem,
   section?: string,
   depth = 0,
-): SourceLine[] {
+): SectionedLine[] {
   return listValues(value).flatMap(item => {
     const children = isJsonObject(item) && (item.itemListElement ?? item.item);
     const childLines =
@@ -68,7 +68,7 @@ function readStep(item: unknown): string[] {
     : readTextLines(item.description ?? item.name);
 }
 
-export function readIngredients(recipe: JsonObject): SourceLine[] {
+export function readIngredients(recipe: JsonObject): SectionedLine[] {
   const value =
     recipe.recipeIngredient ?? recipe.recipeIngredients ?? recipe.ingredients;
   const items = listValues(value);
@@ -78,6 +78,6 @@ export function readIngredients(recipe: JsonObject): SourceLine[] {
     : readList(value, readIngredient);
 }
 
-export function readSteps(recipe: JsonObject): SourceLine[] {
+export function readSteps(recipe: JsonObject): SectionedLine[] {
   return readList(recipe.recipeInstructions ?? recipe.step, readStep);
 }

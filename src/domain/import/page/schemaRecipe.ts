@@ -11,7 +11,7 @@ import {
   readUrl,
 } from './schemaValues';
 
-export interface SchemaRecipe extends PageRecipe {
+interface SchemaRecipe extends PageRecipe {
   sourceUrl: string | null;
 }
 

@@ -1,4 +1,4 @@
-import type { SourceLine } from './recipeSource';
+import type { SectionedLine } from './recipeSource';
 import type { TextLine } from './textLines';
 
 const MAX_HEADING_LENGTH = 60;
@@ -11,7 +11,7 @@ export function isHeading({ text, isBold }: TextLine): boolean {
 }
 
 /** Responsive pages hold one copy of a list for each layout. */
-export function removeRepetition(lines: SourceLine[]): SourceLine[] {
+export function removeRepetition(lines: SectionedLine[]): SectionedLine[] {
   const half = lines.length / 2;
   const isRepeated =
     half >= 2 &&
@@ -20,11 +20,11 @@ export function removeRepetition(lines: SourceLine[]): SourceLine[] {
 }
 
 /** Turns each heading into the section of the lines after it. */
-export function splitSections(lines: TextLine[]): SourceLine[] {
+export function splitSections(lines: TextLine[]): SectionedLine[] {
   if (lines.every(isHeading)) {
     return lines.map(({ text }) => ({ text }));
   }
-  const sourceLines: SourceLine[] = [];
+  const sourceLines: SectionedLine[] = [];
   let section: string | undefined;
   for (const line of lines) {
     if (isHeading(line)) {

@@ -1,4 +1,4 @@
-export const createWordSet = (words: string) => new Set(words.split(/\s+/));
+import { createWordSet } from '../../amount';
 
 /** Elements that start a new line. */
 export const BLOCK_TAGS = createWordSet(

@@ -1,5 +1,7 @@
 import { parseIngredient } from '../../amount';
 import { MAX_RECIPE_LINE_COUNT } from '../../limits';
+import { isInstructionText } from '../../step';
+import { hasCookingWord } from '../text/lineKinds';
 import type { PageLine } from './lineRoles';
 
 const MAX_ITEM_LENGTH = 160;
@@ -48,4 +50,36 @@ export function findMeasuredRun(lines: PageLine[]): PageLine[] {
     .map(items => ({ items, measuredCount: items.filter(isMeasured).length }))
     .sort((left, right) => right.measuredCount - left.measuredCount);
   return best?.items ?? [];
+}
+
+const isCookingInstruction = ({ text, isControl }: PageLine) =>
+  !isControl && hasCookingWord(text) && isInstructionText(text);
+
+/** Finds the sibling lines that hold the most cooking instructions, from the first of those on. */
+export function findInstructionRun(lines: PageLine[]): PageLine[] {
+  const runs: PageLine[][] = [];
+  for (const line of lines.filter(({ role }) => role === 'content')) {
+    const run = runs.at(-1);
+    const runBlock = run?.[0]?.block;
+    if (
+      runBlock?.parent === line.block.parent &&
+      runBlock.name === line.block.name
+    ) {
+      run?.push(line);
+    } else {
+      runs.push([line]);
+    }
+  }
+  const [best] = runs
+    .map(items => ({ items, flags: items.map(isCookingInstruction) }))
+    .map(run => ({ ...run, count: run.flags.filter(Boolean).length }))
+    .sort((left, right) => right.count - left.count);
+  if (!best?.count) {
+    return [];
+  }
+  // A list holds only steps, while paragraphs have commentary around them.
+  const isStep = best.items.map(({ text }) => isInstructionText(text));
+  return best.items[0]?.block.name === 'li'
+    ? best.items
+    : best.items.slice(isStep.indexOf(true), isStep.lastIndexOf(true) + 1);
 }

@@ -2,7 +2,11 @@ import { findElements, type HtmlElement } from './htmlTree';
 import { type PageLine, readPageLines } from './lineRoles';
 import { EMPTY_SOURCE, type RecipeSource } from './recipeSource';
 import { splitSections } from './sections';
-import { findMeasuredRun, hasIngredientAmounts } from './unlabelledLists';
+import {
+  findInstructionRun,
+  findMeasuredRun,
+  hasIngredientAmounts,
+} from './unlabelledLists';
 import {
   isTypicalLine,
   type ListKind,
@@ -130,15 +134,22 @@ function removeStepNumbers(steps: PageLine[]): PageLine[] {
   });
 }
 
-export function readVisibleText(root: HtmlElement): RecipeSource {
+/** With `requiresSteps`, steps need neither a label nor a visible ingredient list. */
+export function readVisibleText(
+  root: HtmlElement,
+  requiresSteps: boolean,
+): RecipeSource {
   const lines = readPageLines(root);
   const ingredients = findIngredients(root, lines);
+  const steps = findSteps(root, lines, ingredients);
   return {
     ...EMPTY_SOURCE,
     yieldText: findYieldText(lines, findLineIndex(lines, ingredients[0])),
     ingredients: splitSections(ingredients),
     steps: splitSections(
-      removeStepNumbers(findSteps(root, lines, ingredients)),
+      removeStepNumbers(
+        steps.length === 0 && requiresSteps ? findInstructionRun(lines) : steps,
+      ),
     ),
   };
 }

@@ -1,6 +1,5 @@
-import type { CheckReason, RecipeDraft, RecipeLine } from '../../recipe/types';
-import { parseSteps } from '../../step';
-import type { ParsedStep } from '../../step/types';
+import type { RecipeDraft, RecipeLine } from '../../recipe/types';
+import { getTimeCheckReason, parseSteps } from '../../step';
 import type { DraftEntry } from './types';
 
 export interface DraftContent
@@ -18,13 +17,6 @@ function createLine(entry: DraftEntry): RecipeLine {
     ...(checkReason && { checkReason }),
     ...(sourceRegion && { sourceRegion }),
   };
-}
-
-function getTimeCheckReason(step: ParsedStep): CheckReason | undefined {
-  if (!step.checkFlag) {
-    return undefined;
-  }
-  return step.requiresDuration ? 'perWeightTime' : 'advancePrep';
 }
 
 /** Parses the steps of `content` and changes none of its text. */

@@ -1,4 +1,5 @@
 import type { DescribedLine } from './describeLines';
+import { startsWithAmount } from './lineKinds';
 import { scoreLine } from './scoreLine';
 import type { Zone } from './types';
 
@@ -11,6 +12,7 @@ const ZONES: readonly Zone[] = [
 /** Added to each line's score. A zone that is absent is excluded. */
 export type ZoneBiases = Partial<Record<Zone, number>>;
 
+const MAX_SHORT_LINE_WORD_COUNT = 6;
 const BOUNDARY_COST = 1;
 const MID_BLOCK_COST = 3.5;
 /** Steps return to ingredients only in a recipe of several components. */
@@ -33,6 +35,9 @@ function getTransitionCost(from: Zone, to: Zone, line: DescribedLine): number {
   return from === 'introduction' && to === 'steps' ? NO_INGREDIENTS_COST : 0;
 }
 
+const isShortAmountLine = ({ text, wordCount }: DescribedLine) =>
+  startsWithAmount(text) && wordCount <= MAX_SHORT_LINE_WORD_COUNT;
+
 function getBoundaryCost(
   line: DescribedLine,
   previousLine?: DescribedLine,
@@ -46,6 +51,8 @@ function getBoundaryCost(
   return line.followsBlankLine ||
     line.followsNote ||
     line.isSection ||
+    line.isChat !== previousLine.isChat ||
+    (line.isInstruction && isShortAmountLine(previousLine)) ||
     line.marker?.style !== previousLine.marker?.style
     ? BOUNDARY_COST
     : MID_BLOCK_COST;

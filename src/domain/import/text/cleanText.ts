@@ -34,6 +34,10 @@ export function removeMarkup(text: string): string {
 
 /** The form that vocabulary.ts is matched against: lower case, no accents, no emoji. */
 export function foldText(text: string): string {
+  // Most lines are ASCII, and each is folded several times.
+  if (!/[^ -~]/.test(text)) {
+    return collapseSpaces(text).toLowerCase();
+  }
   return removeEmoji(text)
     .normalize('NFD')
     .replace(/[\u0300-\u036F]/g, '')

@@ -32,7 +32,7 @@ function getListType({ lines }: LineGroup): ListContext['listType'] {
   return countLines('bullet') * 2 >= lines.length ? 'bullet' : null;
 }
 
-function namesSection(
+function isSectionName(
   line: DescribedLine,
   { nextLine, listType }: ListContext,
 ): boolean {
@@ -119,7 +119,7 @@ export function collectEntries(group: LineGroup): {
       listType,
       isBetweenItems: index > firstItemIndex && index < lastItemIndex,
     };
-    const role = namesSection(line, context)
+    const role = isSectionName(line, context)
       ? 'section'
       : getRole(line, context);
     isAfterword ||= isBelowSteps && role === 'note';

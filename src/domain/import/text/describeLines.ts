@@ -6,7 +6,8 @@ import {
   readPartHeading,
   type PartHeading,
 } from './headings';
-import { isNoteText, startsWithAmount } from './lineKinds';
+import { isChatText, isNoteText, startsWithAmount } from './lineKinds';
+import { isMessageClosing } from './messageText';
 import { isYieldStatement } from './parseServings';
 import type { TextLine } from './types';
 
@@ -24,6 +25,8 @@ export interface DescribedLine extends TextLine {
   isInstruction: boolean;
   hasDuration: boolean;
   isSentence: boolean;
+  /** The line opens the way a message to a person does. */
+  isChat: boolean;
   /** The line names a section by its markup or wording. */
   isSection: boolean;
   /** The line before is a note or the yield, which often ends the directions. */
@@ -40,6 +43,12 @@ function getKind({ text, marker }: TextLine): DescribedLine['kind'] {
   return isNoteText(text) ? 'note' : 'content';
 }
 
+/** A signature, which is never the first line, is read like a block of notes. */
+const readHeading = (text: string, isFirstLine: boolean): PartHeading | null =>
+  !isFirstLine && isMessageClosing(text)
+    ? { part: 'notes', qualifier: '' }
+    : readPartHeading(text);
+
 function describeLine(
   line: TextLine,
   previousLine?: DescribedLine,
@@ -54,7 +63,8 @@ function describeLine(
   return {
     ...line,
     kind: getKind(line),
-    heading: marker?.type === 'number' ? null : readPartHeading(text),
+    heading:
+      marker?.type === 'number' ? null : readHeading(text, !previousLine),
     wordCount: countWords(text.replace(/ \([^()]*\)/g, '')),
     // The "A" of "A family favorite" is not an amount.
     hasAmount:
@@ -65,6 +75,7 @@ function describeLine(
     isInstruction,
     hasDuration: findDurations(text.slice(0, MAX_INGREDIENT_LENGTH)).length > 0,
     isSentence: endsSentence(text),
+    isChat: marker?.type !== 'number' && isChatText(text),
     isSection:
       marker?.type === 'heading' ||
       (marker?.type !== 'number' && isSectionHeading(text)),

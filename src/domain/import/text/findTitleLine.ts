@@ -1,7 +1,7 @@
 import { MAX_TITLE_LENGTH } from '../../limits';
 import type { DescribedLine } from './describeLines';
 import { isSectionHeading } from './headings';
-import { isChatText, startsWithAmount } from './lineKinds';
+import { startsWithAmount } from './lineKinds';
 
 const MAX_SENTENCE_TITLE_WORD_COUNT = 8;
 const MAX_INSTRUCTION_TITLE_WORD_COUNT = 6;
@@ -9,7 +9,7 @@ const MAX_INSTRUCTION_TITLE_WORD_COUNT = 6;
 function isTitleText(line: DescribedLine): boolean {
   return (
     line.text.length <= MAX_TITLE_LENGTH &&
-    !isChatText(line.text) &&
+    !line.isChat &&
     !/[,?]$/.test(line.text) &&
     !(line.isSentence && line.wordCount > MAX_SENTENCE_TITLE_WORD_COUNT)
   );
@@ -78,12 +78,12 @@ export function findTitleLine(
     }
     if (isTitleText(line) || line.marker?.type === 'heading') {
       return fallbackLine &&
-        !isChatText(fallbackLine.text) &&
+        !fallbackLine.isChat &&
         opensIngredientList(line, lines[index + 1])
         ? fallbackLine
         : line;
     }
     fallbackLine ??= line;
   }
-  return fallbackLine && !isChatText(fallbackLine.text) ? fallbackLine : null;
+  return fallbackLine && !fallbackLine.isChat ? fallbackLine : null;
 }

@@ -12,6 +12,8 @@ export interface LineGroup {
 
 type Block = Omit<LineGroup, 'zone'>;
 
+const PREHEAT = /^pre-?heat\b/i;
+
 const getPart = (block: Block) => block.headingLine?.heading?.part;
 
 function splitBlocks(lines: readonly DescribedLine[]): Block[] {
@@ -88,8 +90,10 @@ export function groupLines(lines: readonly DescribedLine[]): LineGroup[] {
     const rules = getZoneRules(getPart(block), headedParts, hasSteps);
     const zones = assignZones(block.lines, ...rules);
     block.lines.forEach((line, index) => {
-      const zone = zones[index] ?? 'closing';
-      if (zone !== zones[index - 1]) {
+      // Cards often state the oven's temperature above the ingredients.
+      const isPreheat = !block.headingLine && PREHEAT.test(line.text);
+      const zone = isPreheat ? 'steps' : zones[index] ?? 'closing';
+      if (index === 0 || zone !== groups.at(-1)?.zone) {
         groups.push({ zone, headingLine: block.headingLine, lines: [] });
       }
       groups.at(-1)?.lines.push(line);

@@ -1,7 +1,7 @@
 import { parseStep } from '../../step';
 import type { DescribedLine } from './describeLines';
 import type { LineGroup } from './groupLines';
-import { hasCookingWord, isChatText, startsWithAmount } from './lineKinds';
+import { hasCookingWord, startsWithAmount } from './lineKinds';
 import type { RecipeReading } from './readRecipeLines';
 
 const MAX_INGREDIENT_WORD_COUNT = 12;
@@ -13,15 +13,16 @@ const DECISIVE_STEP_COUNT = 3;
 const isAmountLine = (line: DescribedLine) =>
   (line.hasUnit || startsWithAmount(line.text)) &&
   line.wordCount <= MAX_INGREDIENT_WORD_COUNT &&
-  !isChatText(line.text);
+  !line.isChat;
 
 /** 0 for the imperatives of other texts, such as "Press the button for 10 seconds". */
 function countCookingSigns({
   text,
   isInstruction,
   hasDuration,
+  isChat,
 }: DescribedLine): number {
-  if (!isInstruction || isChatText(text)) {
+  if (!isInstruction || isChat) {
     return 0;
   }
   const signCount =

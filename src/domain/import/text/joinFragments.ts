@@ -20,7 +20,8 @@ function joinFragment(fragment: TextLine, line: TextLine): TextLine | null {
   if (startsWithAmount(line.text)) {
     const isLabel =
       isFigureLabel(fragment.text) ||
-      (!/\d/.test(fragment.text) && isYieldStatement(`${fragment.text} 1`));
+      (!isYieldStatement(fragment.text) &&
+        isYieldStatement(`${fragment.text} 1`));
     return isLabel ? mergeLines(fragment, line) : null;
   }
   if (!isAmountOnly(fragment.text) || readPartHeading(line.text)) {

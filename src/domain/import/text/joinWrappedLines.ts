@@ -9,6 +9,7 @@ import { CONNECTING_WORDS } from './vocabulary';
 
 /** An item this long has probably wrapped, even where the wrap width is unknown. */
 const MIN_WRAPPED_ITEM_LENGTH = 40;
+const MIN_WRAPPED_SENTENCE_LENGTH = 28;
 const MIN_PROSE_WORD_COUNT = 4;
 const OPEN_ENDING = new RegExp(`(?: (?:${CONNECTING_WORDS})|[,&(])$`, 'i');
 
@@ -85,7 +86,15 @@ function continuesPlainLine({
   line,
 }: JoinContext): boolean {
   if (!previousLine.isFullWidth) {
-    return false;
+    // Too few lines wrap to show the width, but this line ends the sentence above it.
+    return (
+      previousLine.text.length >= MIN_WRAPPED_SENTENCE_LENGTH &&
+      !endsSentence(previousLine.text) &&
+      !startsInLowerCase(firstLine.text) &&
+      startsInLowerCase(line.text) &&
+      endsSentence(line.text) &&
+      isInstructionText(firstLine.text)
+    );
   }
   if (!startsWithAmount(firstLine.text)) {
     return (

@@ -23,7 +23,7 @@ const FIRST_COUNT = new RegExp(
   `${COUNT}( ?dozen)?([ -]?(?:${YIELD_MEASURES})\\b| ?["”])?`,
 );
 const YIELD_STATEMENT = new RegExp(
-  `^\\(?(?:(?:this )?recipe )?(?:(?:${SERVING_PREFIXES})[ :=–-]*(?:(?:${FOR_WORDS}) )?${APPROXIMATION}\\d|` +
+  `^\\(?(?:(?:this |the )?recipe |this |it )?(?:(?:${SERVING_PREFIXES})[ :=–-]*(?:(?:${FOR_WORDS}) )?${APPROXIMATION}\\d|` +
     `(?:(?:${FOR_WORDS}) )?${APPROXIMATION}${COUNT} ?(?:${SERVING_NOUNS})(?:$| ?[.,:()|]))`,
 );
 const PLAIN_YIELD = new RegExp(
@@ -34,6 +34,7 @@ function foldYield(text: string): string {
   return foldText(text.trim().slice(0, MAX_YIELD_LENGTH))
     .replace(COUNT_WORD, word => String(COUNT_WORDS.indexOf(word) + 1))
     .replace(/(\d) ?(?:½|1\/2)/g, '$1.5')
+    .replace(/doz\b\.?/, 'dozen')
     .replace(/\b(?:a )?half(?: a)? dozen/, '6')
     .replace(/\ba dozen/, '12');
 }

@@ -4,6 +4,7 @@ import {
   removeMarkup,
   splitLines,
 } from './cleanText';
+import { removeMessagePrefixes } from './messageText';
 import { readListMarker } from './readListMarker';
 import type { ListMarker, SourceLine, TextLine } from './types';
 import { readPartHeading } from './headings';
@@ -16,7 +17,7 @@ const MIN_WRAPPED_LINE_COUNT = 2;
 
 /** Marks the lines of hard-wrapped text that reach the wrap width. */
 export function createSourceLines(text: string): SourceLine[] {
-  const texts = splitLines(text).filter(
+  const texts = removeMessagePrefixes(splitLines(text)).filter(
     (line, index, allLines) => line !== '' || allLines[index - 1] !== '',
   );
   const wrapWidth = texts.reduce(

@@ -1,11 +1,13 @@
 import { EMOJI_PATTERN, removeEmoji } from './cleanText';
 import { collectEntries } from './collectEntries';
 import { describeLines, type DescribedLine } from './describeLines';
+import { findImpliedTitle } from './findImpliedTitle';
 import { findTitleLine } from './findTitleLine';
 import { groupLines, type LineGroup } from './groupLines';
 import { joinFragments } from './joinFragments';
 import { joinWrappedLines } from './joinWrappedLines';
 import { findYield } from './findYield';
+import { labelLaterRecipes } from './labelLaterRecipes';
 import { readLines } from './readLines';
 import { splitInlineLists } from './splitInlineLists';
 import { splitSentences } from './splitMethod';
@@ -39,14 +41,16 @@ export function readRecipeLines(
   sourceLines: readonly SourceLine[],
 ): RecipeReading {
   const textLines = readLines(splitInlineLists(sourceLines));
-  const lines = describeLines(joinFragments(joinWrappedLines(textLines)));
+  const lines = labelLaterRecipes(
+    describeLines(joinFragments(joinWrappedLines(textLines))),
+  );
   const titleLine = findTitleLine(lines);
   const titleIndex = titleLine ? lines.indexOf(titleLine) : -1;
   const groups = groupLines(lines.slice(titleIndex + 1));
   const [ingredients = [], steps = []] = ['ingredients', 'steps'].map(zone =>
     groups.filter(group => group.zone === zone).map(collectEntries),
   );
-  const title = titleLine ? readTitle(titleLine) : '';
+  const title = titleLine ? readTitle(titleLine) : findImpliedTitle(lines);
   const recipeYield = findYield(lines);
   const usedLines = new Set([
     title === removeEmoji(titleLine?.text ?? '') ? titleLine : null,

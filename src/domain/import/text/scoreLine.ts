@@ -1,5 +1,5 @@
 import type { DescribedLine } from './describeLines';
-import { isChatText, startsWithAmount } from './lineKinds';
+import { startsWithAmount } from './lineKinds';
 import type { Zone } from './types';
 import { NUMBER_WORDS } from './vocabulary';
 
@@ -8,46 +8,52 @@ const AMOUNT_WORD = new RegExp(
   'i',
 );
 
-const weigh = (condition: boolean, weight: number) => (condition ? weight : 0);
+/** With a time, these make a card's last step: "350° 10 min", "9x13 pan, 25 min". */
+const OVEN_OR_PAN =
+  /^(?:\d{3} ?(?:[°º]|deg|[fc]\b)|\d{1,2}"? ?[x×] ?\d{1,2}\b)/i;
+
+const applyWeight = (condition: boolean, weight: number) =>
+  condition ? weight : 0;
 
 /** How well `line` fits each zone. Only the differences between scores matter. */
 export function scoreLine(line: DescribedLine): Record<Zone, number> {
-  const { text, wordCount, isInstruction, isSentence } = line;
+  const { text, wordCount, isInstruction, isSentence, isChat } = line;
   const isNumbered = line.marker?.type === 'number';
   if (line.isSection) {
     // A section heading belongs with the lines below it.
     return { introduction: 0, ingredients: 0.2, steps: 0.2, closing: 0 };
   }
+  const isBakingShorthand = line.hasDuration && OVEN_OR_PAN.test(text);
   const hasLeadingAmount =
-    startsWithAmount(text) || (line.hasAmount && AMOUNT_WORD.test(text));
+    !isBakingShorthand &&
+    (startsWithAmount(text) || (line.hasAmount && AMOUNT_WORD.test(text)));
   const isAmountProminent = hasLeadingAmount || wordCount <= 6;
-  const isChat = !isNumbered && isChatText(text);
   const isProse = wordCount > 8 && !hasLeadingAmount;
-  const uncertainty = weigh(line.checkReason !== undefined, -0.5);
+  const uncertainty = applyWeight(line.checkReason !== undefined, -0.5);
   return {
     introduction:
       uncertainty +
-      weigh(isProse, 1) +
-      weigh(isProse && isSentence && !isInstruction, 1.5),
+      applyWeight(isProse, 1) +
+      applyWeight(isProse && isSentence && !isInstruction, 1.5),
     ingredients:
-      weigh(hasLeadingAmount, 2) +
-      weigh(line.hasAmount && isAmountProminent, line.hasUnit ? 2 : 1) +
-      weigh(line.marker?.type === 'bullet', 1) +
-      weigh(wordCount <= 4, 1) +
-      weigh(wordCount <= 8, 0.5) +
-      weigh(wordCount > 14, -1) +
-      weigh(wordCount > 30, -2) +
-      weigh(isSentence && wordCount > 4, -1) +
-      weigh(isInstruction, isSentence ? -3 : -2) +
-      weigh(isChat, -2),
+      applyWeight(hasLeadingAmount, 2) +
+      applyWeight(line.hasAmount && isAmountProminent, line.hasUnit ? 2 : 1) +
+      applyWeight(line.marker?.type === 'bullet', 1) +
+      applyWeight(wordCount <= 4, 1) +
+      applyWeight(wordCount <= 8, 0.5) +
+      applyWeight(wordCount > 14, -1) +
+      applyWeight(wordCount > 30, -2) +
+      applyWeight(isSentence && wordCount > 4, -1) +
+      applyWeight(isInstruction, isSentence ? -3 : -2) +
+      applyWeight(isChat, line.hasAmount ? -2 : -3),
     steps:
-      weigh(isInstruction, 2.5) +
-      weigh(isNumbered, 2) +
-      weigh(line.hasDuration && !hasLeadingAmount, 1.5) +
-      weigh(isSentence, 0.75) +
-      weigh(isProse, 1) +
-      weigh(hasLeadingAmount, -1.5) +
-      weigh(isChat && !isInstruction, -1),
-    closing: uncertainty + weigh(isChat && !isInstruction, 2),
+      applyWeight(isInstruction, 2.5) +
+      applyWeight(isNumbered, 2) +
+      applyWeight(line.hasDuration && !hasLeadingAmount, 1.5) +
+      applyWeight(isSentence, 0.75) +
+      applyWeight(isProse, 1) +
+      applyWeight(hasLeadingAmount, -1.5) +
+      applyWeight(isChat && !isInstruction, -1),
+    closing: uncertainty + applyWeight(isChat && !isInstruction, 2),
   };
 }

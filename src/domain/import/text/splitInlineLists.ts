@@ -3,7 +3,10 @@ import { readPartHeading } from './headings';
 import { isYieldStatement } from './parseServings';
 import { splitNumberedText, splitSentences } from './splitMethod';
 import type { RecipePart, SourceLine } from './types';
-import { splitIngredientList } from './splitIngredientList';
+import {
+  splitIngredientColumns,
+  splitIngredientList,
+} from './splitIngredientList';
 
 // Captions lose their line breaks, so a whole recipe may arrive as one line.
 
@@ -15,9 +18,13 @@ const MIN_ITEM_COUNT = 2;
 const MAX_CAPTION_LINE_COUNT = 2;
 /** The start of "1 cup rice, 2 cups water", after a title. */
 const UNHEADED_LIST = new RegExp(
-  `(?<=^|(?:[.!:]|${EMOJI_PATTERN}) ?)\\p{N}[^,.!]{2,50}, \\p{N}`,
+  `(?<=^|(?:[.!:]|\\b(?:needs?|takes) |${EMOJI_PATTERN}) ?)\\p{N}[^,.!]{2,50}, \\p{N}`,
   'u',
 );
+
+/** "For my tomato sauce you need", of which only the dish's name is kept. */
+const LIST_INTRODUCTION =
+  /^(?:(?:for|to make) (?:the |my )?)?(.{0,200}?)\b(?:you|u)(?:['’]ll| will)? need:? $/i;
 
 function splitPartText(text: string, part: RecipePart | null): string[] {
   if (part !== 'ingredients') {
@@ -31,7 +38,11 @@ function splitPartText(text: string, part: RecipePart | null): string[] {
 }
 
 /** The longest run of words at the end of `label` that heads ingredients or steps. */
-function findHeading(label: string, followingText: string) {
+function findHeading(
+  label: string,
+  followingText: string,
+  currentPart: RecipePart | null,
+) {
   const words = label.split(' ');
   for (let index = 0; index < words.length; index += 1) {
     const text = words.slice(index).join(' ');
@@ -41,7 +52,7 @@ function findHeading(label: string, followingText: string) {
       index === 0 ||
       (part === 'ingredients'
         ? /\p{N}/u.test(followingText)
-        : /^\p{Lu}/u.test(text));
+        : currentPart === 'ingredients' || /^\p{Lu}/u.test(text));
     if (part && part !== 'notes' && isHeading) {
       return { text, part };
     }
@@ -58,6 +69,7 @@ function splitAtHeadings(text: string, seenParts: Set<RecipePart>): string[] {
     const heading = findHeading(
       match[0],
       text.slice(endIndex, endIndex + LOOKAHEAD_LENGTH),
+      part,
     );
     if (heading && !seenParts.has(heading.part)) {
       const precedingText = text.slice(
@@ -82,7 +94,7 @@ function splitAtUnheadedList(text: string): string[] {
   return index < 0
     ? [text]
     : [
-        text.slice(0, index),
+        text.slice(0, index).replace(LIST_INTRODUCTION, '$1'),
         ...splitPartText(text.slice(index), 'ingredients'),
       ];
 }
@@ -115,7 +127,8 @@ export function splitInlineLists(lines: readonly SourceLine[]): SourceLine[] {
       .flatMap(text =>
         isCaption && seenParts.size === 0 ? splitAtUnheadedList(text) : text,
       )
-      .flatMap(splitAtYield);
+      .flatMap(splitAtYield)
+      .flatMap(splitIngredientColumns);
     return texts.map((text, index) => ({
       ...line,
       text,

@@ -6,6 +6,8 @@ const INLINE_NUMBER = new RegExp(
   'giu',
 );
 const SENTENCE_END = /[.!?] (?=\p{Lu})|。/gu;
+/** For a message typed without capitals. */
+const LOWER_CASE_SENTENCE_END = /[.!?] (?=\p{Ll})|。/gu;
 const ABBREVIATION = new RegExp(`(?:^|[ \\d(])(?:${ABBREVIATIONS})$`, 'i');
 const ABBREVIATION_WINDOW_LENGTH = 8;
 
@@ -31,7 +33,8 @@ export function splitNumberedText(text: string): string[] {
 }
 
 export function splitSentences(text: string): string[] {
-  const indexes = [...text.matchAll(SENTENCE_END)]
+  const pattern = /\p{Lu}/u.test(text) ? SENTENCE_END : LOWER_CASE_SENTENCE_END;
+  const indexes = [...text.matchAll(pattern)]
     .filter(
       ({ index }) =>
         !ABBREVIATION.test(

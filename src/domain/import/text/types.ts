@@ -1,7 +1,7 @@
 import type { RecipeLine } from '../../recipe/types';
 
 /** What recognition knows about a line. Pasted text has neither field. */
-export type LineOrigin = Pick<RecipeLine, 'checkReason' | 'sourceRegion'>;
+type LineOrigin = Pick<RecipeLine, 'checkReason' | 'sourceRegion'>;
 
 export interface SourceLine extends LineOrigin {
   /** As written, with its list marker. Empty for a blank line. */

@@ -3,7 +3,7 @@
 // the Nordic languages, Polish, Czech, Hungarian, Romanian, Greek and Russian.
 
 export const INGREDIENT_HEADINGS =
-  "ingredients?(?: list| needed| required| used)?|ingredient\\(s\\)|(?:what )?you(?:'ll| will)? need|what's needed|shopping list|" +
+  "ingredients?(?: list| needed| required| used)?|ingredient\\(s\\)|(?:what )?you(?:'ll| will)? need|what's needed|shopping list|(?:qty|quantity|amount) ingredients?|" +
   'zutaten|ingredientes|ingredienti|ingredienten|ingrediente|benodigdheden|ingredienser|ainekset|' +
   'składniki|suroviny|ingredience|hozzavalok|υλικα|ингредиенты';
 
@@ -59,7 +59,7 @@ export const FIGURE_LABELS =
 /** Labels that a colon and text follow, as in "Cuisine: Thai". */
 export const TEXT_LABELS =
   'notes?|(?:pro |top )?tips?|n\\.?b\\.?|p\\.?s\\.?|course|cuisine|category|keywords?|tags|author|source|difficulty|' +
-  'nutrition|equipment|(?:prep|cook|cooking|total) time|music|instagram|facebook|website';
+  'nutrition|equipment|(?:prep|cook|cooking|total) time|from(?: the kitchen of)?|to|cc|sent|date|subject|music|instagram|facebook|website';
 
 /** Parts of a dish, which name a section when they stand alone above an amount. */
 export const COMPONENT_NAMES =
@@ -80,17 +80,22 @@ export const PROMOTION_PHRASES =
 
 /** Whole lines that close a recipe. */
 export const SIGN_OFFS =
-  '(?:enjoy|bon appetit|guten appetit|buon appetito|buen provecho|happy (?:baking|cooking))|love,.{0,20}|xoxo';
+  '(?:enjoy|bon appetit|guten appetit|buon appetito|buen provecho|happy (?:baking|cooking))|xoxo';
+
+/** Whole lines after which a message holds a signature or a quoted reply. */
+export const MESSAGE_CLOSINGS =
+  '(?:(?:lots of |with |much )?love|(?:all the )?best(?: wishes)?|(?:best |kind |warm )?regards|cheers|(?:many )?thanks|sincerely|hugs|take care)(?:,(?: \\S{1,20}){0,2})?|' +
+  'sent from my .{1,30}|get outlook for .{1,10}|on .{6,140} wrote:';
 
 export const GREETINGS =
-  "hi|hey|hello|dear|ok|okay|omg|lol|thanks|thank you|sure|here(?:'s| is| you go)|i|i'm|i've|you|we|this is|fwd|sent from";
+  "hi|hey|hello|dear|ok|okay|omg|lol|lmk|btw|haha|hope|thanks|thank you|sure|here(?:'s| is| you go)|i|i'm|i've|you|we|this is|fwd|sent from";
 
 /** A line that ends in one of these words continues on the next. */
 export const CONNECTING_WORDS =
   'a|an|the|and|or|of|to|into|with|for|until|about|at|from|plus|then|your|und|oder|mit|et|ou|avec|con';
 
 export const ABBREVIATIONS =
-  'approx|appx|ca|c|t|tsp|tbsp|tbs|tbl|oz|lbs?|pkg|qt|pt|gr|no|e\\.g|i\\.e|vs|st|dr|mrs?|z\\.b|el|tl';
+  'approx|appx|ca|c|t|tsp|tbsp|tbs|tbl|oz|lbs?|pkg|qt|pt|gr|no|e\\.g|i\\.e|vs|st|dr|mrs?|sm|med|lg|doz|z\\.b|el|tl';
 
 /** Word stems that an instruction outside the kitchen seldom has. */
 export const COOKING_STEMS =
