@@ -1,16 +1,22 @@
 import { findOvenTemperatures } from './findOvenTemperatures';
-import type { StatedTime } from './findSentenceTimes';
-import { findStatedTimes } from './findStatedTimes';
-import { resolveActivities, type Activity } from './resolveActivities';
-import { splitSentences } from './splitSentences';
-import { endsWithOverlapHeading, startsWithOverlap } from './startsWithOverlap';
-import { tokenizeText, type Token } from './tokenizeText';
+import { resolveActivities, type Activity } from './grammar/resolveActivities';
+import { splitSentences } from './grammar/splitSentences';
+import { tokenizeText, type Token } from './grammar/tokenizeText';
+import { EMPTY_FOOD_CONTEXT, type FoodContext } from './label/getImpliedFood';
+import { resolveObjects, type VerbObject } from './label/resolveObjects';
+import {
+  endsWithOverlapHeading,
+  startsWithOverlap,
+} from './overlap/startsWithOverlap';
+import type { StatedTime } from './time/findSentenceTimes';
+import { findStatedTimes } from './time/findStatedTimes';
 
 /** A step's text with some or all of what it has the cook do. */
 export interface StepContent {
   source: string;
   tokens: readonly Token[];
   activities: readonly Activity[];
+  objects: ReadonlyMap<Activity, VerbObject>;
   times: readonly StatedTime[];
 }
 
@@ -22,8 +28,7 @@ export interface StepAnalysis extends StepContent {
   ovenTemperatureF: number | null;
   /** The setting in effect after the step. */
   finalTemperatureF: number | null;
-  /** The food that a following verb with no object refers to. */
-  mainFood: string | null;
+  foodContext: FoodContext;
 }
 
 export function analyzeStep(
@@ -32,15 +37,21 @@ export function analyzeStep(
 ): StepAnalysis {
   const tokens = tokenizeText(source);
   const sentences = splitSentences(tokens);
-  const { activities, mainFood } = resolveActivities(
+  const inheritedTemperatureF = previous?.finalTemperatureF ?? null;
+  const activities = resolveActivities(
     tokens,
     sentences,
-    previous?.mainFood ?? null,
+    inheritedTemperatureF !== null,
+  );
+  const { objects, foodContext } = resolveObjects(
+    tokens,
+    activities,
+    previous?.foodContext ?? EMPTY_FOOD_CONTEXT,
   );
   const temperatures = activities.some(activity => activity.usesOven)
     ? findOvenTemperatures(tokens, sentences)
     : [];
-  const inheritedTemperatureF = previous?.finalTemperatureF ?? null;
+
   const times = findStatedTimes(tokens, sentences);
   // In "Bake 15 minutes, then reduce the oven to 350°F" the bake is at the earlier setting.
   const firstBakeEnd =
@@ -54,6 +65,7 @@ export function analyzeStep(
     source,
     tokens,
     activities,
+    objects,
     times,
     overlapsPreviousStep:
       startsWithOverlap(tokens, sentences) ||
@@ -66,6 +78,6 @@ export function analyzeStep(
     finalTemperatureF:
       temperatures[temperatures.length - 1]?.temperatureF ??
       inheritedTemperatureF,
-    mainFood,
+    foodContext,
   };
 }

@@ -1,101 +1,23 @@
 import type { StepContent } from './analyzeStep';
-import { createFallbackLabel, createLabel } from './createLabel';
-import { getActivityMinutes, type EstimateContext } from './estimateMinutes';
-import type { StatedTime } from './findSentenceTimes';
-import { getTotalSeconds } from './findStatedTimes';
-import { isOnHeat, type Activity } from './resolveActivities';
-import type { Clause } from './splitSentences';
-import { hasWord, type Token } from './tokenizeText';
-import type { StepTask, StepTimer } from './types';
+import type { EstimateContext } from './estimate/estimateMinutes';
+import { isOnHeat, type Activity } from './grammar/resolveActivities';
+import type { Token } from './grammar/tokenizeText';
+import { isHandsOff } from './isHandsOff';
 import {
-  CONSTANT_WORDS,
-  MOMENTARY_VERBS,
-  UNATTENDED_WORDS,
-} from './words/actions';
+  createTimedLabel,
+  createUntimedLabel,
+  findHighestRanked,
+} from './label/selectLabel';
+import type { StatedTime } from './time/findSentenceTimes';
+import { getTotalSeconds } from './time/findStatedTimes';
+import { mapTimedActivities } from './time/mapTimedActivities';
+import type { StepKind, StepTask, StepTimer } from './types';
 import { MINUTE_SEC } from './words/times';
 
 /** An activity with its stated or estimated length. */
 interface TaskPart {
   activity: Activity;
   durationSec: number;
-  label: string | null;
-}
-
-/** "Cook" for this long, or a time with no known verb, does not need the cook throughout. */
-const MIN_UNATTENDED_SEC = 15 * MINUTE_SEC;
-/** How far from its verb a word such as "cover" still applies, in tokens. It keeps parsing linear. */
-const CONTEXT_LENGTH = 12;
-
-function isTimeable({ action }: Activity): boolean {
-  return (
-    action !== null &&
-    action.category !== 'minor' &&
-    !MOMENTARY_VERBS.has(action.verb)
-  );
-}
-
-/** Maps each clause to the activity that its time measures: in "Simmer and stir, 5 minutes", the simmering. */
-function mapTimedActivities(
-  activities: readonly Activity[],
-): Map<Clause, Activity> {
-  const timedActivities = new Map<Clause, Activity>();
-  let lastTimeable: Activity | null = null;
-  for (const activity of activities) {
-    if (isTimeable(activity)) lastTimeable = activity;
-    const isCooking =
-      lastTimeable?.action?.category === 'stove' ||
-      lastTimeable?.action?.category === 'oven';
-    const continuesLast =
-      !activity.action ||
-      lastTimeable?.sentence === activity.sentence ||
-      isCooking;
-    timedActivities.set(
-      activity.clause,
-      (continuesLast && lastTimeable) || activity,
-    );
-  }
-  return timedActivities;
-}
-
-function isHandsOff(
-  tokens: readonly Token[],
-  { activity, durationSec }: TaskPart,
-): boolean {
-  const { action, sentence } = activity;
-  const clause = {
-    start: activity.clause.start,
-    end: Math.min(
-      activity.clause.end,
-      activity.clause.start + 2 * CONTEXT_LENGTH,
-    ),
-  };
-  if (action?.isHandsOff)
-    return (
-      action.category !== 'stove' || !hasWord(tokens, clause, CONSTANT_WORDS)
-    );
-  if (action?.verb !== 'cook' && isTimeable(activity)) return false;
-  if (action?.verb === 'stir' || hasWord(tokens, clause, CONSTANT_WORDS))
-    return false;
-  const context = {
-    start: Math.max(sentence.start, clause.start - CONTEXT_LENGTH),
-    end: clause.end,
-  };
-  return (
-    durationSec >= MIN_UNATTENDED_SEC ||
-    (action?.verb === 'cook' && hasWord(tokens, context, UNATTENDED_WORDS))
-  );
-}
-
-/** "Add the rice, 20 minutes" times the cooking or the wait, not the adding. */
-function createTimedLabel(
-  { action, food }: Activity,
-  usesHeat: boolean,
-  usesOven: boolean,
-): string | null {
-  if (!action) return null;
-  if (!MOMENTARY_VERBS.has(action.verb)) return createLabel(action.verb, food);
-  if (usesOven) return createLabel('bake', food);
-  return usesHeat ? createLabel('cook', food) : createLabel('wait', null);
 }
 
 function createTimers(
@@ -113,32 +35,93 @@ function createTimers(
     : [timer];
 }
 
-function getEstimatedParts(
-  content: StepContent,
-  context: EstimateContext,
-): TaskPart[] {
-  return content.activities.flatMap(activity =>
-    activity.action
-      ? {
-          activity,
-          durationSec:
-            getActivityMinutes(content, activity, context) * MINUTE_SEC,
-          label: createLabel(activity.action.verb, activity.food),
-        }
-      : [],
-  );
+/** The kind of the greater share of the time. */
+function getKind(
+  tokens: readonly Token[],
+  parts: readonly TaskPart[],
+): StepKind {
+  let handsOffBalanceSec = 0;
+  for (const { activity, durationSec } of parts)
+    handsOffBalanceSec += isHandsOff(tokens, activity, durationSec)
+      ? durationSec
+      : -durationSec;
+  return handsOffBalanceSec > 0 ? 'handsOff' : 'active';
 }
 
-/** The label of the longest part; between equals, of the first that names its food. */
-function selectLabel(parts: readonly TaskPart[]): string | null {
-  const getRank = ({ durationSec, activity }: TaskPart) =>
-    durationSec + (activity.food ? 0.5 : 0);
-  let selected: TaskPart | null = null;
-  for (const part of parts) {
-    if (part.label && (!selected || getRank(part) > getRank(selected)))
-      selected = part;
-  }
-  return selected?.label ?? null;
+function getHeatUse(tokens: readonly Token[], activities: readonly Activity[]) {
+  return {
+    usesHeat: activities.some(activity => isOnHeat(tokens, activity)),
+    usesOven: activities.some(activity => activity.usesOven),
+  };
+}
+
+function createUntimedTask(
+  content: StepContent,
+  context: EstimateContext,
+): StepTask {
+  const { tokens } = content;
+  const performed = context.isHeading
+    ? []
+    : content.activities.filter(activity => !activity.isAside);
+  const parts = performed.map(activity => ({
+    activity,
+    durationSec: (context.activityMinutes.get(activity) ?? 0) * MINUTE_SEC,
+  }));
+  const { usesHeat, usesOven } = getHeatUse(tokens, performed);
+  return {
+    label: createUntimedLabel(content, context),
+    kind: getKind(tokens, parts),
+    durationMin: null,
+    timers: [],
+    usesHeat,
+    usesOven,
+  };
+}
+
+function createTimedTask(
+  content: StepContent,
+  context: EstimateContext,
+): StepTask {
+  const { tokens, activities, times } = content;
+  const heatUse = getHeatUse(
+    tokens,
+    activities.filter(activity => activity.sentence.role !== 'advice'),
+  );
+  const timedActivities = mapTimedActivities(activities);
+  const parts = times.flatMap(time => {
+    const activity = timedActivities.get(time.clause);
+    return activity
+      ? {
+          activity,
+          time,
+          durationSec: getTotalSeconds([time]),
+          label: createTimedLabel(content, activity, heatUse),
+        }
+      : [];
+  });
+  // "Bake 10 minutes, then cool 30" is the baking step.
+  const heatIndex = parts.findIndex(({ activity }) =>
+    isOnHeat(tokens, activity),
+  );
+  const candidates = parts.filter(
+    ({ label, activity }, index) =>
+      label &&
+      !(
+        heatIndex >= 0 &&
+        index > heatIndex &&
+        activity.action?.category === 'wait'
+      ),
+  );
+  const label =
+    findHighestRanked(candidates, part => part.durationSec)?.label ??
+    createUntimedLabel(content, context);
+  return {
+    label,
+    kind: getKind(tokens, parts),
+    durationMin: Math.ceil(getTotalSeconds(times) / MINUTE_SEC),
+    timers: parts.flatMap(part => createTimers(part.time, part.label ?? label)),
+    ...heatUse,
+  };
 }
 
 /** The task's `durationMin` is the sum of the stated times rounded up, or null when there are none. */
@@ -146,44 +129,7 @@ export function createTask(
   content: StepContent,
   context: EstimateContext,
 ): StepTask {
-  const { source, tokens, activities, times } = content;
-  const isTimed = times.length > 0;
-  const performed = activities.filter(activity => isTimed || !activity.isAside);
-  const usesHeat = performed.some(activity => isOnHeat(tokens, activity));
-  const usesOven = performed.some(activity => activity.usesOven);
-  const timedActivities = isTimed ? mapTimedActivities(activities) : null;
-  const timedParts = times.flatMap(time => {
-    const activity = timedActivities?.get(time.clause);
-    return activity
-      ? {
-          activity,
-          time,
-          durationSec: getTotalSeconds([time]),
-          label: createTimedLabel(activity, usesHeat, usesOven),
-        }
-      : [];
-  });
-  const parts = isTimed ? timedParts : getEstimatedParts(content, context);
-  const label =
-    selectLabel(parts) ??
-    selectLabel(getEstimatedParts(content, context)) ??
-    createFallbackLabel(source, tokens);
-  const handsOffBalanceSec = parts.reduce(
-    (balance, part) =>
-      balance +
-      (isHandsOff(tokens, part) ? part.durationSec : -part.durationSec),
-    0,
-  );
-  return {
-    label,
-    kind: handsOffBalanceSec > 0 ? 'handsOff' : 'active',
-    durationMin: isTimed
-      ? Math.ceil(getTotalSeconds(times) / MINUTE_SEC)
-      : null,
-    timers: timedParts.flatMap(part =>
-      createTimers(part.time, part.label ?? label),
-    ),
-    usesHeat,
-    usesOven,
-  };
+  return content.times.length > 0
+    ? createTimedTask(content, context)
+    : createUntimedTask(content, context);
 }

@@ -1,5 +1,5 @@
-import { findTimePhrases } from './findTimePhrases';
-import { tokenizeText } from './tokenizeText';
+import { tokenizeText } from './grammar/tokenizeText';
+import { findTimePhrases } from './time/findTimePhrases';
 import type { DurationMatch } from './types';
 
 /** Every time phrase in `text`, whether or not it becomes a timer. */

@@ -1,5 +1,5 @@
-import type { Sentence } from './splitSentences';
-import { getText, type Token } from './tokenizeText';
+import type { Sentence } from './grammar/classifySentences';
+import { getText, type Token } from './grammar/tokenizeText';
 import {
   CELSIUS_WORDS,
   DEGREE_WORDS,

@@ -1,10 +1,10 @@
-import { getFirstWord, splitSentences } from './splitSentences';
-import { getText, tokenizeText } from './tokenizeText';
+import { splitSentences } from './grammar/splitSentences';
+import { getText, tokenizeText } from './grammar/tokenizeText';
 import {
   AMBIGUOUS_VERBS,
   INTRODUCTORY_WORDS,
   OBJECT_OPENERS,
-} from './words/actions';
+} from './words/verbs';
 
 /** A direction's first verb is within this many characters. */
 const OPENING_LENGTH = 160;
@@ -20,7 +20,7 @@ export function isInstructionText(text: string): boolean {
   const sentence = splitSentences(words)[0];
   const clause = sentence?.clauses.find(({ action }) => action);
   if (!sentence || !clause?.action) return false;
-  const firstWord = getFirstWord(words, sentence);
+  const { firstWord } = sentence;
   if (clause.start > 0) {
     // "For serving" and "To garnish" head ingredients.
     const hasContent =

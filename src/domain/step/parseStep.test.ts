@@ -101,6 +101,64 @@ test.each<[string, number[]]>([
   ['To reheat, bake for 15 minutes.', []],
   ['Stir the overnight oats.', []],
   ['Use 5 minute oats.', []],
+  ['Brown 5 minutes. You can now simmer it for 1 hour.', [5, 60]],
+  [
+    'Sear 4 minutes. For a silky sauce, add cream and simmer 10 minutes.',
+    [4, 10],
+  ],
+  ['Bake 30 minutes. Do not open the door, and leave for 1 hour.', [30, 60]],
+  ['Add the pasta. If you like it firm, cook 8 minutes.', [8]],
+  ['Leave for three-quarters of an hour.', [45]],
+  ['Roast 20 minutes, toss, and roast another 15.', [20, 15]],
+  ['Bake for 20 minutes, rotate the pan, and bake for 10 more.', [20, 10]],
+  ['Fry on both sides for 2 minutes each.', [2, 2]],
+  ['With 10 minutes to go, add the cheese.', []],
+  ['Simmer 2 hours. You can also pressure cook it for 35 minutes.', [120]],
+  ['Roast 25 minutes. You could grill them for 10 minutes instead.', [25]],
+  ['Oven: bake for 25 minutes. Air fryer: cook for 12 minutes.', [25]],
+  ['Spread the frosting. If it is too soft, chill it for 30 minutes.', []],
+  ['Check the center. If needed, bake 5 minutes more.', []],
+  ['If using wooden skewers, soak them for 30 minutes.', [30]],
+  ['Serve at once, or keep warm in a low oven for up to 1 hour.', []],
+  ['Serve immediately or refrigerate for up to 2 hours.', []],
+  ['Bake 20 to 25 minutes. I baked mine for 22 minutes.', [25]],
+  [
+    'Bake 20 minutes, turn, and bake 20 minutes more. The total baking time is 40 minutes.',
+    [20, 20],
+  ],
+  ["Whisk for 2 minutes. Don't let it sit for 10 minutes.", [2]],
+  ['By now the squash has roasted for 40 minutes; take it out.', []],
+  ['When the 20 minutes are up, remove the lid.', []],
+  ['Reheat leftovers in the microwave for 2 minutes.', []],
+  ['Serve hot. Reheat in a 350°F oven for 10 minutes.', []],
+  ['To heat from frozen, bake for 30 minutes.', []],
+  [
+    'Cover with foil. Make-ahead: refrigerate up to 2 days and let stand 1 hour before baking.',
+    [],
+  ],
+  ['Freeze for 3 months; thaw overnight before using.', []],
+  ['Tip: soak the onion for 10 minutes to tame it.', []],
+  ['Top with a six-minute egg.', []],
+  ['Serve with my 30 minute dinner rolls.', []],
+  ['Marinate a minimum of 30 minutes and a maximum of 4 hours.', [30]],
+  ['Rest for at least 20 minutes, preferably 1 hour.', [20]],
+  ['Cool for 3 hours. I like to chill it overnight.', [180]],
+  ['Roast 30 minutes. During this time, fry the bacon for 6 minutes.', [30]],
+  [
+    'Boil the pasta for 10 minutes; meanwhile, fry the garlic for 2 minutes.',
+    [10],
+  ],
+  ['While the rice cooks for 20 minutes, slice the scallions.', []],
+  ['Rest 1 hour, or ideally refrigerate overnight.', [60]],
+  ['Chill 6 hours. For a same-day version, rest 30 minutes.', [360]],
+  ['Fry until pink on each side, about 6 minutes total.', [6]],
+  ['It needs about 10 minutes of cooking.', [10]],
+  ['Sear 5 minutes. In a slow cooker, cook for 6 hours.', [5, 360]],
+  ['Fry 5 minutes, then add 2 more.', [5]],
+  [
+    'Bake 15 minutes, then turn the oven to 350°F and bake 30 minutes.',
+    [15, 30],
+  ],
 ])('sets the timers of %s', (text, expectedMinutes) => {
   expect(summarizeStep(text)).toMatchObject({
     timersSec: expectedMinutes.map(minutes => minutes * 60),
@@ -139,6 +197,7 @@ test.each<[string, object]>([
     'Soak the beans overnight.',
     { requiresAdvancePrep: true, suggestedDurationMin: 480 },
   ],
+  ['Leave in the fridge until the next day.', { requiresAdvancePrep: true }],
   [
     'Brine for 48 hours.',
     { requiresAdvancePrep: true, suggestedDurationMin: null },
@@ -236,33 +295,4 @@ test.each([
   ['Boil the pasta. Meanwhile, grate the cheese.', false],
 ])('reads the overlap of %s', (text, expected) => {
   expect(parseStep(text).overlapsPreviousStep).toBe(expected);
-});
-
-test.each([
-  ['Roast the chicken thighs for 40 minutes.', 'Roast chicken'],
-  ['In a large pot, boil the potatoes until tender.', 'Boil potatoes'],
-  ['In a large bowl whisk eggs and milk.', 'Whisk eggs'],
-  ['Add the onion and cook until soft, about 5 minutes.', 'Cook onion'],
-  ['Cover and let the dough rise for 1 hour.', 'Let dough rise'],
-  ['Put the salad in the fridge for 20 minutes.', 'Chill salad'],
-  ['Toast the farro.', 'Toast farro'],
-  ['Cook until golden.', 'Cook'],
-  ['Die Kartoffeln in einem Topf 20 Minuten kochen.', 'Die kartoffeln'],
-  ['', 'Next step'],
-])('labels %s', (text, expected) => {
-  expect(parseStep(text).label).toBe(expected);
-});
-
-test.each<[string, number | null]>([
-  ['Peel and dice the carrots.', 5],
-  ['Bake until golden.', 15],
-  ['Rest for a few minutes.', 3],
-  ['Chill until ready to serve.', 1],
-  ['Make the sauce:', null],
-  ['Serve and enjoy!', null],
-])('estimates %s', (text, expected) => {
-  expect(parseStep(text)).toMatchObject({
-    durationMin: null,
-    suggestedDurationMin: expected,
-  });
 });

@@ -4,19 +4,19 @@ import {
   type StepAnalysis,
   type StepContent,
 } from './analyzeStep';
-import { createEstimateContexts } from './createEstimateContexts';
 import { createTask } from './createTask';
+import { createEstimateContexts } from './estimate/createEstimateContexts';
 import {
   estimateMinutes,
-  NEUTRAL_CONTEXT,
   type EstimateContext,
-} from './estimateMinutes';
-import type { Activity } from './resolveActivities';
+} from './estimate/estimateMinutes';
+import type { Activity } from './grammar/resolveActivities';
+import { extendOverlaps } from './overlap/extendOverlaps';
 import type { ParsedStep } from './types';
+import { PREHEAT_MIN } from './words/times';
 
 type StepTiming = Omit<ParsedStep, 'overlapsPreviousStep' | 'ovenTemperatureF'>;
 
-const PREHEAT_MIN = 15;
 const HOT_PREHEAT_MIN = 20;
 const HOT_OVEN_F = 425;
 
@@ -115,7 +115,7 @@ function createStep(
 }
 
 export function parseStep(text: string): ParsedStep {
-  return createStep(analyzeStep(text), NEUTRAL_CONTEXT);
+  return parseSteps([text])[0]!;
 }
 
 /**
@@ -128,7 +128,8 @@ export function parseSteps(texts: readonly string[]): ParsedStep[] {
     analyses.push(analyzeStep(text, analyses[index - 1])),
   );
   const contexts = createEstimateContexts(analyses);
-  return analyses.map((analysis, index) =>
-    createStep(analysis, contexts[index] ?? NEUTRAL_CONTEXT),
+  const steps = analyses.map((analysis, index) =>
+    createStep(analysis, contexts[index]!),
   );
+  return extendOverlaps(steps, analyses, contexts);
 }

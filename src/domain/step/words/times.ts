@@ -1,9 +1,11 @@
-import { createWordSet } from './createWordSet';
+import { createPhraseSet, createWordSet } from './createWordSet';
 
 export const MINUTE_SEC = 60;
 export const HOUR_SEC = 60 * MINUTE_SEC;
 export const DAY_SEC = 24 * HOUR_SEC;
 export const MONTH_SEC = 30 * DAY_SEC;
+/** A preheat with no stated time. */
+export const PREHEAT_MIN = 15;
 
 /** English, then other European languages, without diacritics. */
 const UNIT_WORDS: [number, string][] = [
@@ -72,13 +74,13 @@ export const APPROXIMATION_WORDS = createWordSet(
 
 /** Before a time that is an interval or an offset into another time. */
 export const OFFSET_PREFIXES = createWordSet(
-  'every each after at within than the_last the_final',
+  'every each after at within than the_last the_final when_the once_the',
 );
 /** After a time that is not spent on the step. */
 export const OFFSET_SUFFIXES =
   createWordSet(`less fewer shy short ahead earlier early old later apart left remaining
   interval intervals burst bursts increment increments mark in_advance at_a before_the before_end
-  from_the after_each into_the of_cooking of_baking`);
+  from_the after_each into_the of_cooking of_baking to_go are_up is_up`);
 /** Mark a second time for the same verb as a continuation. */
 export const SEQUENCE_WORDS = createWordSet(
   'then and plus more another additional further other second again followed',
@@ -91,7 +93,7 @@ export const WEIGHT_UNITS = createWordSet(
   'pound pounds lb lbs kg kilo kilos kilogram kilograms g gram grams oz ounce ounces',
 );
 export const RATE_WORDS = createWordSet('per / each every a');
-export const PER_SIDE_PHRASES = createWordSet(
+export const PER_SIDE_PHRASES = createPhraseSet(
   'per_side each_side a_side /_side either_side',
 );
 export const STORAGE_WORDS = createWordSet(
@@ -101,10 +103,6 @@ export const STORAGE_WORDS = createWordSet(
 export const LONG_STORAGE_WORDS = createWordSet(
   'keep last airtight can could may stay stays best fresh good if',
 );
-/** Open a sentence that offers a variant or a remark. */
-export const ASIDE_OPENERS = createWordSet(
-  'if alternatively alternately or otherwise optional optionally note notes tip tips',
-);
 export const VAGUE_COUNTS = createWordSet('few several');
 /** A period after one of these does not end the sentence. */
 export const ABBREVIATIONS = createWordSet(
@@ -113,18 +111,29 @@ export const ABBREVIATIONS = createWordSet(
 /** A period after one of these may or may not end the sentence. */
 export const UNIT_ABBREVIATIONS = createWordSet('min mins hr hrs sec secs');
 /** Introduce a time that has already passed: "once it has rested for 10 minutes". */
-export const ELAPSED_WORDS = createWordSet('once after when');
-export const PERFECT_PHRASES = createWordSet(
-  'has_been have_been s_been ve_been',
+export const ELAPSED_WORDS = createWordSet('once after when while');
+export const PERFECT_PHRASES = createPhraseSet(
+  `has_been have_been s_been ve_been has_roasted have_roasted has_baked have_baked has_cooked have_cooked
+  has_rested have_rested has_simmered has_chilled`,
 );
-/** Open a sentence about a variant when a comma follows: "For mini muffins, bake 12 minutes". */
-export const VARIANT_OPENERS = createWordSet('for to');
-export const STORAGE_PHRASES = createWordSet(
+export const STORAGE_PHRASES = createPhraseSet(
   'to_reheat to_store make_ahead do_ahead to_freeze from_frozen keep_warm in_advance',
 );
-/** "The next day, …" opens an instruction although it starts with an article. */
-export const DAY_WORDS = createWordSet('day night morning');
 /** Mark a sentence with no known verb as further work. */
 export const CONTINUATION_WORDS = createWordSet(
   'then more another additional further longer for',
 );
+/** Before a time that limits an earlier one: "1 hour and up to 4 hours". */
+export const UPPER_LIMIT_PHRASES = createPhraseSet('up_to maximum_of max_of');
+export const OVERNIGHT_PHRASES = createPhraseSet(
+  'over_night until_tomorrow until_morning',
+);
+export const OVERNIGHT_HEADS = createWordSet('overnight over until');
+/** Before a time that the food needs: "it needs 10 minutes of cooking". */
+export const NEED_VERBS = createWordSet('need needs takes');
+/** Every stated time includes one of these. */
+export const TIME_WORDS = new Set([
+  ...UNIT_SECONDS.keys(),
+  ...SUFFIX_UNIT_SECONDS.keys(),
+  ...createWordSet('overnight night morning tomorrow'),
+]);

@@ -1,14 +1,13 @@
+import type { Sentence } from '../grammar/classifySentences';
+import type { Clause } from '../grammar/splitSentences';
 import {
-  findPrefixIndex,
-  isElapsed,
-  isOffsetOrName,
-  isPerSide,
-  isPerWeight,
-} from './classifyPhrase';
-import type { TimePhrase } from './findTimePhrases';
-import { isAlternative } from './isAlternative';
-import type { Clause, Sentence } from './splitSentences';
-import { getPair, getText, hasPair, hasWord, type Token } from './tokenizeText';
+  getText,
+  hasPair,
+  hasWord,
+  isPairAt,
+  type Token,
+} from '../grammar/tokenizeText';
+import { SERVING_VERBS } from '../words/sentences';
 import {
   DAY_SEC,
   HOUR_SEC,
@@ -16,7 +15,18 @@ import {
   MONTH_SEC,
   STORAGE_PHRASES,
   STORAGE_WORDS,
-} from './words/times';
+  UPPER_LIMIT_PHRASES,
+} from '../words/times';
+import {
+  findPrefixIndex,
+  isElapsed,
+  isOffsetOrName,
+  isPerSide,
+  isPerWeight,
+} from './classifyPhrase';
+import { findOvernightClause } from './findOvernightClause';
+import type { TimePhrase } from './findTimePhrases';
+import { isAlternative } from './isAlternative';
 
 /** A time that the cook spends on the step. */
 export interface StatedTime {
@@ -32,20 +42,18 @@ const MAX_UPPER_LIMIT_SEC = 3 * HOUR_SEC;
 /** "2 hours to 2 days" is a minimum with a storage limit. */
 const MIN_STORAGE_BOUND_SEC = 12 * HOUR_SEC;
 
-function findOvernightClause(
+/** "Serve warm, or chill for an hour" offers a choice. */
+function isChoice(
   tokens: readonly Token[],
-  sentence: Sentence,
-): Clause | undefined {
-  return sentence.clauses.find(({ start, end }) => {
-    for (let index = start; index < end; index += 1) {
-      const text = getText(tokens, index);
-      const isOvernight =
-        text === 'overnight' ||
-        (text === 'over' && getPair(tokens, index) === 'over_night');
-      if (isOvernight && getText(tokens, index + 1) !== 'oats') return true;
-    }
-    return false;
-  });
+  clause: Clause,
+  { clauses }: Sentence,
+): boolean {
+  if (getText(tokens, clause.start - 1) !== 'or') return false;
+  return (
+    SERVING_VERBS.has(clauses[0]?.action?.verb ?? '') ||
+    (getText(tokens, clause.start - 2) === ',' &&
+      clause.action?.category === 'wait')
+  );
 }
 
 function createTime(
@@ -76,13 +84,12 @@ function startsStorageAdvice(
   );
 }
 
-/** Months, or days in a sentence about keeping: "it can wait 2 days", "eat it in 2 days". */
+/** Days in a sentence about keeping: "it can wait 2 days", "eat it in 2 days". */
 function isShelfLife(
   tokens: readonly Token[],
   phrase: TimePhrase,
   allowsLongTime: boolean,
 ): boolean {
-  if (phrase.durationSec >= MONTH_SEC) return true;
   const prefix = getText(tokens, phrase.start - 1);
   const isLong = (phrase.lowerBoundSec ?? phrase.durationSec) >= DAY_SEC;
   return isLong && (!allowsLongTime || prefix === 'in' || prefix === 'up');
@@ -111,7 +118,9 @@ export function findSentenceTimes(
     if (!clause) break;
     const lowerLimit = scannedIndex;
     scannedIndex = phrase.end;
-    isStorage ||= startsStorageAdvice(tokens, phrase, clause, lowerLimit);
+    isStorage ||=
+      phrase.durationSec >= MONTH_SEC ||
+      startsStorageAdvice(tokens, phrase, clause, lowerLimit);
     if (isStorage || isShelfLife(tokens, phrase, allowsLongTime)) continue;
     const lastTime = times[times.length - 1];
     const isSameClause = lastTime?.clause === clause;
@@ -120,21 +129,19 @@ export function findSentenceTimes(
       if (!isSameClause) times.push(createTime(phrase, 'perWeight', clause));
       continue;
     }
-    // "Serve warm, or chill for an hour" offers a choice.
-    const isOptional =
-      times.length === 0 &&
-      getPair(tokens, clause.start - 2) === ',_or' &&
-      clause.action?.category === 'wait';
     if (
-      isOptional ||
+      (times.length === 0 && isChoice(tokens, clause, sentence)) ||
       isOffsetOrName(tokens, phrase, clause) ||
       isElapsed(tokens, phrase, clause)
     ) {
       previous &&= phrase;
       continue;
     }
-    const isUpperLimit =
-      getPair(tokens, findPrefixIndex(tokens, phrase) - 1) === 'up_to';
+    const isUpperLimit = isPairAt(
+      tokens,
+      findPrefixIndex(tokens, phrase) - 1,
+      UPPER_LIMIT_PHRASES,
+    );
     if (
       isUpperLimit &&
       (isSameClause || phrase.durationSec > MAX_UPPER_LIMIT_SEC)
@@ -161,9 +168,15 @@ export function findSentenceTimes(
   const isOvernightRequired =
     overnightClause &&
     allowsLongTime &&
+    !isStorage &&
     !hasWord(tokens, sentence, STORAGE_WORDS) &&
     !times.some(time => time.clause === overnightClause) &&
-    !(times.length > 0 && getText(tokens, overnightClause.start - 1) === 'or');
+    !(
+      times.length > 0 &&
+      [1, 2].some(
+        offset => getText(tokens, overnightClause.start - offset) === 'or',
+      )
+    );
   if (isOvernightRequired) {
     times.push({
       type: 'overnight',

@@ -1,5 +1,5 @@
-import { getText, isAttached, type Token } from './tokenizeText';
-import { FRACTION_WORDS, NUMBER_WORDS } from './words/times';
+import { getText, isAttached, type Token } from '../grammar/tokenizeText';
+import { FRACTION_WORDS, NUMBER_WORDS } from '../words/times';
 
 interface NumberMatch {
   value: number;

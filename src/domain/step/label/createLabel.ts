@@ -1,11 +1,14 @@
-import type { Token } from './tokenizeText';
-import { TRAILING_WORDS } from './words/foods';
+import type { Token } from '../grammar/tokenizeText';
+import { TRAILING_WORDS } from '../words/foods';
+import type { VerbObject } from './resolveObjects';
 
 const MAX_LABEL_LENGTH = 24;
 const DEFAULT_LABEL = 'Next step';
 const VERB_NAMES = new Map([
   ['bring_to_boil', 'bring to a boil'],
   ['saute', 'sauté'],
+  ['sautee', 'sauté'],
+  ['salt', 'season'],
   ['puree', 'purée'],
   ['stir_fry', 'stir-fry'],
   ['deep_fry', 'deep-fry'],
@@ -27,17 +30,33 @@ function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
-/** "Roast chicken"; the verb alone when `food` is null or does not fit. */
-export function createLabel(verb: string, food: string | null): string {
+/** Read as nouns when they stand alone. */
+const BARE_VERB_NAMES = new Map([
+  ['cool', 'let cool'],
+  ['rest', 'let rest'],
+  ['place', 'arrange'],
+  ['put', 'arrange'],
+]);
+
+function joinPhrase(verb: string, name: string, object: string): string {
+  if (verb === 'rise') return `let ${object} rise`;
+  if (verb === 'bring_to_boil') return `bring ${object} to a boil`;
+  return verb === 'set_aside' ? `set ${object} aside` : `${name} ${object}`;
+}
+
+/** "Roast chicken". The particle is dropped when the label would not fit, and then the object. */
+export function createLabel(verb: string, object?: VerbObject): string {
   const name = VERB_NAMES.get(verb) ?? verb.replace('_', ' ');
-  let label = `${name} ${food}`;
-  if (verb === 'wait') label = name;
-  else if (verb === 'rise') label = `let ${food} rise`;
-  else if (verb === 'bring_to_boil') label = `bring ${food} to a boil`;
-  else if (verb === 'set_aside') label = `set ${food} aside`;
-  return capitalizeText(
-    food && label.length <= MAX_LABEL_LENGTH ? label : name,
-  );
+  if (object && verb !== 'wait') {
+    const labels = [
+      object.particle ? `${name} ${object.particle} ${object.name}` : '',
+      joinPhrase(verb, name, object.name),
+      verb === 'bring_to_boil' ? `boil ${object.name}` : '',
+    ];
+    const label = labels.find(text => text && text.length <= MAX_LABEL_LENGTH);
+    if (label) return capitalizeText(label);
+  }
+  return capitalizeText(BARE_VERB_NAMES.get(name) ?? name);
 }
 
 /** The opening words of `source`, for a heading, a remark or another language. */

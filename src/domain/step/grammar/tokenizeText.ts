@@ -1,3 +1,5 @@
+import type { PhraseSet } from '../words/createWordSet';
+
 export interface Token {
   /** Lower case, without diacritics; dashes, quotes and slashes are in their ASCII forms. */
   text: string;
@@ -14,7 +16,8 @@ export interface TokenRange {
 
 // Explicit ranges, because an interpreted \p{L} is several times slower.
 const TOKEN_PATTERN =
-  /([a-zA-Z]+(?![a-zA-Z\u00c0-\u024f\u0300-\u036f]))|(\d+(?:[.,]\d+)?)|([a-zA-Z\u00c0-\u024f\u0300-\u1fff\u3040-\ud7ff]+)|[^\s\u200b\u00ad]/g;
+  /[a-zA-Z\u00c0-\u024f\u0300-\u1fff\u3040-\ud7ff]+|\d+(?:[.,]\d+)?|[^\s\u200b\u00ad]/g;
+const NON_ASCII_LETTER_PATTERN = /[\u00c0-\u024f\u0300-\u1fff\u3040-\ud7ff]/;
 const DIACRITIC_PATTERN = /[\u0300-\u036f]/g;
 const ASCII_SYMBOLS = new Map([
   ['–', '-'],
@@ -31,34 +34,33 @@ const ASCII_SYMBOLS = new Map([
   [']', ')'],
 ]);
 
+function getType(text: string, hasNonAsciiLetter: boolean): Token['type'] {
+  const code = text.charCodeAt(0);
+  if ((code >= 97 && code <= 122) || (code >= 65 && code <= 90)) return 'word';
+  if (code >= 48 && code <= 57) return 'number';
+  return hasNonAsciiLetter && NON_ASCII_LETTER_PATTERN.test(text)
+    ? 'word'
+    : 'symbol';
+}
+
 export function tokenizeText(source: string): Token[] {
-  const tokens: Token[] = [];
-  TOKEN_PATTERN.lastIndex = 0;
-  for (
-    let match = TOKEN_PATTERN.exec(source);
-    match;
-    match = TOKEN_PATTERN.exec(source)
-  ) {
-    let text = match[0];
-    let type: Token['type'] = 'word';
-    if (match[1]) {
-      text = text.toLowerCase();
-    } else if (match[2]) {
-      type = 'number';
-    } else if (match[3]) {
-      text = text.toLowerCase().normalize('NFD').replace(DIACRITIC_PATTERN, '');
-    } else {
-      type = 'symbol';
-      text = ASCII_SYMBOLS.get(text) ?? text;
-    }
-    tokens.push({
-      text,
-      type,
-      startIndex: match.index,
-      endIndex: TOKEN_PATTERN.lastIndex,
-    });
-  }
-  return tokens;
+  // Lowering other letters can change the length, and with it the indexes, so they are lowered by token.
+  const hasNonAsciiLetter = NON_ASCII_LETTER_PATTERN.test(source);
+  const input = hasNonAsciiLetter ? source : source.toLowerCase();
+  let endIndex = 0;
+  return (input.match(TOKEN_PATTERN) ?? []).map(match => {
+    const startIndex = input.indexOf(match, endIndex);
+    endIndex = startIndex + match.length;
+    const type = getType(match, hasNonAsciiLetter);
+    let text = match;
+    if (type === 'symbol') text = ASCII_SYMBOLS.get(match) ?? match;
+    else if (hasNonAsciiLetter)
+      text = match
+        .toLowerCase()
+        .normalize('NFD')
+        .replace(DIACRITIC_PATTERN, '');
+    return { text, type, startIndex, endIndex };
+  });
 }
 
 /** Empty when `index` is out of range. */
@@ -90,13 +92,29 @@ export function hasWord(
   return false;
 }
 
+/** True when the token at `index` and the next word are in `phrases`. Skips a hyphen. */
+export function isPairAt(
+  tokens: readonly Token[],
+  index: number,
+  phrases: PhraseSet,
+): boolean {
+  const secondWords = phrases.get(tokens[index]?.text ?? '');
+  if (!secondWords) return false;
+  const next = getText(tokens, index + 1);
+  return secondWords.has(next === '-' ? getText(tokens, index + 2) : next);
+}
+
 export function hasPair(
   tokens: readonly Token[],
   { start, end }: TokenRange,
-  pairs: ReadonlySet<string>,
+  phrases: PhraseSet,
 ): boolean {
   for (let index = start; index < end - 1; index += 1) {
-    if (pairs.has(getPair(tokens, index))) return true;
+    if (
+      phrases.has(tokens[index]?.text ?? '') &&
+      isPairAt(tokens, index, phrases)
+    )
+      return true;
   }
   return false;
 }

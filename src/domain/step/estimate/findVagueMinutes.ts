@@ -1,10 +1,10 @@
-import { getText, type Token, type TokenRange } from './tokenizeText';
+import { getText, type Token, type TokenRange } from '../grammar/tokenizeText';
 import {
   HOUR_SEC,
   MINUTE_SEC,
   UNIT_SECONDS,
   VAGUE_COUNTS,
-} from './words/times';
+} from '../words/times';
 
 const VAGUE_COUNT = 3;
 
@@ -15,7 +15,7 @@ export function findVagueMinutes(
 ): number | null {
   for (let index = start; index < end; index += 1) {
     if (
-      !VAGUE_COUNTS.has(getText(tokens, index)) ||
+      !VAGUE_COUNTS.has(tokens[index]?.text ?? '') ||
       getText(tokens, index - 1) === 'every'
     )
       continue;

@@ -1,7 +1,13 @@
+import { type Action } from '../words/actions';
+import { ABBREVIATIONS, UNIT_ABBREVIATIONS } from '../words/times';
+import { CAUSATIVE_VERBS } from '../words/verbs';
+import {
+  classifySentences,
+  type Sentence,
+  type UnclassifiedSentence,
+} from './classifySentences';
 import { readAction } from './readAction';
 import { getText, type Token, type TokenRange } from './tokenizeText';
-import { CAUSATIVE_VERBS, type Action } from './words/actions';
-import { ABBREVIATIONS, UNIT_ABBREVIATIONS } from './words/times';
 
 /** An instruction verb and the tokens up to the next one. */
 export interface Clause extends TokenRange {
@@ -9,10 +15,6 @@ export interface Clause extends TokenRange {
   action: Action | null;
   /** The index after the verb. */
   objectStart: number;
-}
-
-export interface Sentence extends TokenRange {
-  clauses: Clause[];
 }
 
 const createVerbContext = () => ({
@@ -35,48 +37,41 @@ function isSentenceEnd(tokens: readonly Token[], index: number): boolean {
 }
 
 export function splitSentences(tokens: readonly Token[]): Sentence[] {
-  const sentences: Sentence[] = [];
+  const sentences: UnclassifiedSentence[] = [];
   let clauses: Clause[] = [];
+  let clause: Clause | null = null;
   let context = createVerbContext();
   let start = 0;
   for (let index = 0; index < tokens.length; ) {
-    const isWord = tokens[index]?.type === 'word';
+    const token = tokens[index];
+    const isWord = token?.type === 'word';
     const match = isWord ? readAction(tokens, index, context) : null;
-    const end = match?.end ?? index + 1;
-    const clause = clauses[clauses.length - 1];
-    if (match || !clause) {
-      clauses.push({
+    const end: number = match ? match.end : index + 1;
+    if (clause && !match) {
+      clause.end = end;
+    } else {
+      clause = {
         start: index,
         end,
         action: match?.action ?? null,
         objectStart: match?.end ?? index,
-      });
-    } else {
-      clause.end = end;
+      };
+      clauses.push(clause);
     }
     if (match) {
       context.hasVerb = true;
       context.followsCausative = CAUSATIVE_VERBS.has(match.action.verb);
     }
     if (isWord) context.isSentenceStart = false;
-    else if (getText(tokens, index) === ':') context.isSentenceStart = true;
+    else if (token?.text === ':') context.isSentenceStart = true;
     if (end >= tokens.length || (!isWord && isSentenceEnd(tokens, index))) {
       sentences.push({ start, end, clauses });
       clauses = [];
+      clause = null;
       context = createVerbContext();
       start = end;
     }
     index = end;
   }
-  return sentences;
-}
-
-/** Empty when the range has no word. */
-export function getFirstWord(
-  tokens: readonly Token[],
-  { start, end }: TokenRange,
-): string {
-  let index = start;
-  while (index < end && tokens[index]?.type !== 'word') index += 1;
-  return index < end ? getText(tokens, index) : '';
+  return classifySentences(tokens, sentences);
 }

@@ -1,11 +1,12 @@
+import type { Clause } from '../grammar/splitSentences';
+import { getPair, getText, hasWord, type Token } from '../grammar/tokenizeText';
+import { OVERLAP_WORDS } from '../words/cues';
+import { OR_QUALIFIERS, SEQUENCE_WORDS } from '../words/times';
 import { findPrefixIndex } from './classifyPhrase';
 import type { TimePhrase } from './findTimePhrases';
-import type { Clause } from './splitSentences';
-import { getPair, getText, hasWord, type Token } from './tokenizeText';
-import { OR_QUALIFIERS, SEQUENCE_WORDS } from './words/times';
 
 /**
- * True when `phrase` restates or replaces `previous`, the preceding time in its sentence:
+ * True when `phrase` restates, replaces or runs within `previous`, the preceding time in its sentence:
  * "12 minutes, or microwave for 5", "4 minutes per side, 8 minutes in total".
  */
 export function isAlternative(
@@ -40,6 +41,12 @@ export function isAlternative(
     }
   }
   if (isOpen) return true;
+  // "Boil 10 minutes; meanwhile, fry the garlic for 2 minutes."
+  if (
+    phrase.durationSec <= previous.durationSec &&
+    hasWord(tokens, { start: previous.end, end: phrase.start }, OVERLAP_WORDS)
+  )
+    return true;
 
   const isTotal =
     getText(tokens, phrase.end) === 'total' ||

@@ -1,24 +1,26 @@
-import type { TimePhrase } from './findTimePhrases';
-import type { Clause } from './splitSentences';
+import type { Clause } from '../grammar/splitSentences';
 import {
   getPair,
   getText,
   hasPair,
   hasWord,
   isAttached,
+  isPairAt,
   type Token,
-} from './tokenizeText';
-import { DETERMINERS, MAIN_FOODS, OTHER_FOODS } from './words/foods';
+} from '../grammar/tokenizeText';
+import { DETERMINERS, MAIN_FOODS, OTHER_FOODS } from '../words/foods';
 import {
   APPROXIMATION_WORDS,
   ELAPSED_WORDS,
+  NEED_VERBS,
   PERFECT_PHRASES,
   OFFSET_PREFIXES,
   OFFSET_SUFFIXES,
   PER_SIDE_PHRASES,
   RATE_WORDS,
   WEIGHT_UNITS,
-} from './words/times';
+} from '../words/times';
+import type { TimePhrase } from './findTimePhrases';
 
 /** How far the words that qualify a time can be from it, in tokens. It keeps parsing linear. */
 const CONTEXT_LENGTH = 6;
@@ -63,6 +65,7 @@ export function isOffsetOrName(
   )
     return true;
   if (OFFSET_SUFFIXES.has(suffix)) return true;
+  if (NEED_VERBS.has(prefix)) return false;
   // "Rest 10 minutes before the glaze goes on" has "for" or a verb that waits; an offset has neither.
   const isSpent = prefix === 'for' || clause.action?.isHandsOff === true;
   if (OFFSET_SUFFIXES.has(getPair(tokens, phrase.end)))
@@ -116,15 +119,21 @@ export function isPerSide(
   ) {
     if (tokens[index]?.type === 'number' || getText(tokens, index) === 'until')
       break;
-    const pair = getPair(tokens, index);
     if (
-      PER_SIDE_PHRASES.has(pair) ||
-      (pair === 'both_sides' &&
-        index === phrase.end + 1 &&
-        getText(tokens, phrase.end) === 'on')
+      isPairAt(tokens, index, PER_SIDE_PHRASES) ||
+      (index === phrase.end &&
+        getText(tokens, index) === 'on' &&
+        getPair(tokens, index + 1) === 'both_sides')
     )
       return true;
   }
+  if (getText(tokens, phrase.end) === 'total') return false;
+  // "On both sides for 2 minutes each."
+  if (
+    getText(tokens, phrase.end) === 'each' &&
+    getText(tokens, findPrefixIndex(tokens, phrase) - 1) === 'sides'
+  )
+    return true;
   return (
     lowerLimit <= clause.start &&
     hasPair(

@@ -1,14 +1,20 @@
-import type { Sentence } from './splitSentences';
-import { getPair, getText, hasWord, type Token } from './tokenizeText';
+import type { Sentence } from '../grammar/classifySentences';
 import {
-  HEADING_VERBS,
+  getText,
+  hasWord,
+  isPairAt,
+  type Token,
+} from '../grammar/tokenizeText';
+import {
   MANNER_WORDS,
   OVERLAP_PHRASES,
+  OVERLAP_WORDS,
   PROGRESS_VERBS,
-} from './words/actions';
+} from '../words/cues';
+import { HEADING_VERBS } from '../words/verbs';
 
 /** True when `sentence` is work to do during the preceding step: "Meanwhile…", "…while the rice cooks". */
-function isOverlapSentence(
+export function isOverlapSentence(
   tokens: readonly Token[],
   sentence: Sentence,
 ): boolean {
@@ -16,11 +22,11 @@ function isOverlapSentence(
   const introductionEnd =
     firstClause && !firstClause.action ? firstClause.end : sentence.start;
   for (let index = sentence.start; index < sentence.end; index += 1) {
-    const text = getText(tokens, index);
+    const text = tokens[index]?.text ?? '';
     const isIntroduction = index < introductionEnd;
     if (
-      OVERLAP_PHRASES.has(text) ||
-      (isIntroduction && OVERLAP_PHRASES.has(getPair(tokens, index)))
+      OVERLAP_WORDS.has(text) ||
+      (isIntroduction && isPairAt(tokens, index, OVERLAP_PHRASES))
     )
       return true;
     const isWhile = text === 'while' || text === 'whilst';
