@@ -44,3 +44,9 @@ textarea,
 [aria-modal] :not([role]):focus {
   outline: none;
 }
+
+/* A covered screen keeps its layout on a phone. Without one, a virtualized list would render every row. */
+#root [style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

@@ -56,8 +56,10 @@ export function createPreviewControls(
       loadSamples([createDinnerInProgress(clock.getNow())]),
     loadEightTimers: () =>
       loadSamples([createMealWithEightTimers(clock.getNow())]),
-    loadLargeLibrary: () =>
-      store.set(addLibraryDataAtom, { recipes: generateRecipes(2000) }),
+    async loadLargeLibrary() {
+      await waitUntilIdle(store);
+      await store.set(addLibraryDataAtom, { recipes: generateRecipes(2000) });
+    },
     advanceClock(minutes: number) {
       setConditions({
         clockOffsetMs: getConditions().clockOffsetMs + minutes * MINUTE_MS,

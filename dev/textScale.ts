@@ -36,6 +36,9 @@ function makeStyleRulesScalable() {
 }
 
 export function applyTextScale(fontScale: number): void {
+  if (fontScale === 1) {
+    return;
+  }
   makeStyleRulesScalable();
   const scaledElements = new WeakSet<Element>();
   new MutationObserver(() => {

@@ -10,3 +10,9 @@ jest.mock('react-native/Libraries/Utilities/warnOnce', () => ({
   __esModule: true,
   default: () => {},
 }));
+
+// Mocked scroll views have no native tag, which Reanimated warns about for each sortable list.
+const reanimated = require('react-native-reanimated');
+reanimated.configureReanimatedLogger({
+  level: reanimated.ReanimatedLogLevel.error,
+});

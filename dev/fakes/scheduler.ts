@@ -1,13 +1,12 @@
 import type { Timestamp } from '../../src/domain/time';
 import type { AlarmContent, Scheduler } from '../../src/services/alarms';
-import type { Clock } from '../../src/services/device';
 
 export interface FakeScheduler extends Scheduler {
   alarms: Map<string, AlarmContent & { at: Timestamp }>;
   testAlarmTimes: Timestamp[];
 }
 
-export function createFakeScheduler(clock: Clock): FakeScheduler {
+export function createFakeScheduler(): FakeScheduler {
   const alarms: FakeScheduler['alarms'] = new Map();
   const testAlarmTimes: Timestamp[] = [];
   return {
@@ -20,10 +19,7 @@ export function createFakeScheduler(clock: Clock): FakeScheduler {
       alarms.delete(id);
     },
     async getScheduledAlarms() {
-      return [...alarms].map(([id, { at }]) => ({
-        id,
-        hasFired: at <= clock.getNow(),
-      }));
+      return [...alarms.keys()];
     },
     async scheduleTestAlarm(at) {
       testAlarmTimes.push(at);

@@ -39,7 +39,7 @@ export async function createPreviewServices() {
     files,
     components,
     imageStore: await createImageStore(),
-    scheduler: createFakeScheduler(clock),
+    scheduler: createFakeScheduler(),
     lockScreen: { setContent: async () => {} },
     alarmPermissions: {
       async getStatuses() {

@@ -1,4 +1,15 @@
 import { cookingScenes } from './cooking';
+import { editorScenes } from './editor';
+import { groceryScenes } from './grocery';
+import { importScenes } from './import';
 import { planningScenes } from './planning';
+import { settingsScenes } from './settings';
 
-export const SCENES = [...planningScenes, ...cookingScenes];
+export const SCENES = [
+  ...planningScenes,
+  ...cookingScenes,
+  ...editorScenes,
+  ...importScenes,
+  ...groceryScenes,
+  ...settingsScenes,
+];

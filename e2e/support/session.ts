@@ -6,9 +6,9 @@ import { startServer } from './server';
 export type Session = Awaited<ReturnType<typeof startSession>>;
 
 /** One build of the preview and one browser, shared by any number of simulated phones. */
-export async function startSession() {
+export async function startSession(browserArgs?: string[]) {
   const server = await startServer();
-  const browser = await launchBrowser();
+  const browser = await launchBrowser(browserArgs);
   return {
     /** Rejects when `run` rejects or the app throws an uncaught error. */
     async withPhone(options: PhoneOptions, run: (page: Page) => Promise<void>) {

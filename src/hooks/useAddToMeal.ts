@@ -1,25 +1,22 @@
-import { useAtomValue, useSetAtom } from 'jotai';
+import { useSetAtom } from 'jotai';
 
 import { getDefaultServeAt } from '../domain/calendar';
 import type { Recipe } from '../domain/recipe/types';
 import {
   addDish,
   createMeal,
-  getServeTime,
-  isMealInPlanning,
   setDishServings,
   type Meal,
 } from '../domain/schedule';
-import { createId, mealsAtom, saveMealAtom } from '../store';
+import { createId, saveMealAtom } from '../store';
 import { describeAddDishError } from './usePlanner';
 import { useStatusTime } from './useTime';
+import { useUpcomingMeals } from './useUpcomingMeals';
 
 export function useAddToMeal(recipe: Recipe, servings: number | null) {
   const now = useStatusTime();
   const saveMeal = useSetAtom(saveMealAtom);
-  const upcomingMeals = [...useAtomValue(mealsAtom).values()]
-    .filter(meal => isMealInPlanning(meal) && getServeTime(meal) > now)
-    .sort((left, right) => getServeTime(left) - getServeTime(right));
+  const upcomingMeals = useUpcomingMeals();
   return {
     upcomingMeals,
     createNewMeal: () =>

@@ -8,9 +8,10 @@ import {
   searchRecipes,
   sortedRecipesAtom,
 } from '../store';
+import { useValueWhileFocused } from './useValueWhileFocused';
 
 export function useRecipeLibrary() {
-  const recipes = useAtomValue(sortedRecipesAtom);
+  const recipes = useValueWhileFocused(sortedRecipesAtom);
   const isLoaded = useAtomValue(isLibraryLoadedAtom);
   const [query, setQuery] = useState('');
   // The field updates at once; the list follows at a lower priority.

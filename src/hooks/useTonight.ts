@@ -13,6 +13,7 @@ import {
   statusTimeAtom,
 } from '../store';
 import { useRootNavigation } from './useRootNavigation';
+import { useValueWhileFocused } from './useValueWhileFocused';
 
 const todayAtom = atom(get => startOfDay(get(statusTimeAtom)).getTime());
 
@@ -22,7 +23,7 @@ const hasNoRecipesAtom = atom(
 
 export function useTonight() {
   const navigation = useRootNavigation();
-  const meals = useAtomValue(mealsAtom);
+  const meals = useValueWhileFocused(mealsAtom);
   const today = useAtomValue(todayAtom);
   const [chosenDay, selectDay] = useState<Timestamp>(today);
   // The chosen day leaves the strip when the app stays open past midnight.

@@ -36,6 +36,12 @@ const TASK_OPTIONS = {
   gestureEnabled: false,
 };
 
+/** Not `animation: 'none'`: that removes a covered screen's layout, and its lists would render every row. */
+const FADE_OPTIONS = {
+  ...TransitionPresets.ModalFadeTransition,
+  animation: 'fade',
+} as const;
+
 const renderLayout: ComponentProps<typeof Stack.Navigator>['layout'] = ({
   children,
   state,
@@ -64,13 +70,17 @@ export function RootNavigator() {
         screenOptions={{
           headerShown: false,
           cardStyle: styles.card,
-          ...(reducesMotion && { animation: 'none' }),
+          ...(reducesMotion && FADE_OPTIONS),
         }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="Recipe" component={RecipeScreen} />
         <Stack.Screen name="MealPlanner" component={MealPlannerScreen} />
         <Stack.Screen name="FileImport" component={FileImportScreen} />
-        <Stack.Group screenOptions={TASK_OPTIONS}>
+        <Stack.Group
+          screenOptions={{
+            ...TASK_OPTIONS,
+            ...(reducesMotion && FADE_OPTIONS),
+          }}>
           <Stack.Screen name="PasteImport" component={PasteImportScreen} />
           <Stack.Screen name="LinkImport" component={LinkImportScreen} />
           <Stack.Screen name="ImageImport" component={ImageImportScreen} />

@@ -10,19 +10,13 @@ export interface AlarmContent extends Omit<Alarm, 'id' | 'at'> {
   sound: AlarmSound;
 }
 
-export interface ScheduledAlarm {
-  id: string;
-  /** True once the alarm has fired and is ringing or displayed. */
-  hasFired: boolean;
-}
-
 export interface Scheduler {
   /** Replaces any alarm with the same `id`. An `at` in the past fires immediately. */
   schedule(id: string, at: Timestamp, content: AlarmContent): Promise<void>;
   /** Removes a pending alarm, or silences and removes one that has fired. */
   cancel(id: string): Promise<void>;
-  /** Pending alarms, and fired alarms that are still ringing or displayed. */
-  getScheduledAlarms(): Promise<ScheduledAlarm[]>;
+  /** The ids of pending alarms, and of fired alarms that are still ringing or displayed. */
+  getScheduledAlarms(): Promise<string[]>;
   /** Fires a sample alarm that `getScheduledAlarms` does not list. */
   scheduleTestAlarm(at: Timestamp, sound: AlarmSound): Promise<void>;
 }

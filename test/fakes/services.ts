@@ -53,7 +53,7 @@ export function createFakeServices() {
     clock,
     device: createFakeDevice(),
     storage: createFakeStorage(),
-    scheduler: createFakeScheduler(clock),
+    scheduler: createFakeScheduler(),
     alarmPermissions: {
       getStatuses: jest.fn(
         async (): Promise<AlarmPermissionStatuses> => ({

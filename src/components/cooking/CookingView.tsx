@@ -1,18 +1,16 @@
-import { useCallback } from 'react';
+import { useCallback, useDeferredValue } from 'react';
 
 import { getProgress, getRunningSteps } from '../../domain/cooking';
 import { formatList } from '../../domain/format';
 import type { Meal } from '../../domain/schedule';
 import { useScrollToAlarm } from '../../hooks/useScrollToAlarm';
 import { IllustratedMessage } from '../feedback';
-import { Column, SectionTitle } from '../layout';
-import { ConflictBanners } from '../meal/ConflictBanners';
-import { MealChart } from '../meal/MealChart';
 import { PrepTip } from '../meal/PrepTip';
 import { TimelineLayout } from '../meal/TimelineLayout';
 import { AlarmWarning } from './AlarmWarning';
 import type { CookingSheet } from './cookingSheet';
 import { CurrentSteps } from './CurrentSteps';
+import { MealOverview } from './MealOverview';
 
 interface CookingViewProps {
   meal: Meal;
@@ -25,25 +23,22 @@ export function CookingView({ meal, onOpenSheet }: CookingViewProps) {
     (stepId: string) => onOpenSheet({ name: 'step', stepId }),
     [onOpenSheet],
   );
+  const openCheck = useCallback(
+    (stepId: string) => onOpenSheet({ name: 'check', stepId }),
+    [onOpenSheet],
+  );
+  // The cards answer a tap at once; the chart and the timeline follow at a lower priority.
+  const deferredMeal = useDeferredValue(meal);
   const hasBegun =
     getProgress(meal).completedCount > 0 || getRunningSteps(meal).length > 0;
   return (
     <TimelineLayout
       ref={listRef}
       paneRef={paneRef}
-      meal={meal}
+      meal={deferredMeal}
       showsProgress
       onPressStep={openStep}
-      header={
-        <Column>
-          <SectionTitle title="At a glance" />
-          <MealChart meal={meal} />
-          <ConflictBanners
-            meal={meal}
-            onResolve={() => onOpenSheet({ name: 'conflicts' })}
-          />
-        </Column>
-      }>
+      header={<MealOverview meal={deferredMeal} onOpenSheet={onOpenSheet} />}>
       {meal.state === 'finished' ? (
         <IllustratedMessage
           artwork="served"
@@ -54,10 +49,7 @@ export function CookingView({ meal, onOpenSheet }: CookingViewProps) {
         <>
           <AlarmWarning />
           {!hasBegun && <PrepTip meal={meal} />}
-          <CurrentSteps
-            meal={meal}
-            onDone={stepId => onOpenSheet({ name: 'check', stepId })}
-          />
+          <CurrentSteps meal={meal} onDone={openCheck} />
         </>
       )}
     </TimelineLayout>

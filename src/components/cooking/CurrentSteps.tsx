@@ -4,10 +4,9 @@ import type { Meal } from '../../domain/schedule';
 import { MINUTE_MS } from '../../domain/time';
 import { useStatusTime } from '../../hooks/useTime';
 import { Column, Row, SectionTitle } from '../layout';
-import { AppText, Card } from '../ui';
+import { AppText } from '../ui';
+import { NextStepCard } from './NextStepCard';
 import { RunningCard } from './RunningCard';
-import { StepButtons } from './StepButtons';
-import { StepDetails } from './StepDetails';
 
 interface CurrentStepsProps {
   meal: Meal;
@@ -33,7 +32,7 @@ export function CurrentSteps({ meal, onDone }: CurrentStepsProps) {
               mealId={meal.id}
               step={step}
               dish={dish}
-              onDone={() => onDone(step.id)}
+              onDone={onDone}
             />
           ))}
         </Column>
@@ -50,14 +49,12 @@ export function CurrentSteps({ meal, onDone }: CurrentStepsProps) {
             </AppText>
           </Row>
           {nextSteps.map(nextStep => (
-            <Card key={nextStep.step.id} tone="filled">
-              <StepDetails {...nextStep} />
-              <StepButtons
-                mealId={meal.id}
-                step={nextStep.step}
-                onDone={() => onDone(nextStep.step.id)}
-              />
-            </Card>
+            <NextStepCard
+              key={nextStep.step.id}
+              {...nextStep}
+              mealId={meal.id}
+              onDone={onDone}
+            />
           ))}
         </Column>
       )}

@@ -1,9 +1,8 @@
 import { View } from 'react-native';
 
-import { getStepStatus } from '../../domain/cooking';
 import type { TimelineEntry } from '../../domain/schedule';
 import { useRemainingFraction } from '../../hooks/useRemainingFraction';
-import { useStatusTime } from '../../hooks/useTime';
+import { useStepStatus } from '../../hooks/useTime';
 import { createStylesHook, radii, useTheme } from '../../theme';
 import { DishText } from '../meal/DishText';
 
@@ -36,7 +35,7 @@ function CountdownBar({
 /** Sized by the window alone: it is already larger than any system text size. */
 export function LargeTimer({ step, dish, grid, onPress }: LargeTimerProps) {
   const styles = useStyles();
-  const status = getStepStatus(step, useStatusTime());
+  const status = useStepStatus(step);
   const hasExpired = status === 'awaitingCheck';
 
   const isPaused = status === 'paused';

@@ -1,6 +1,7 @@
-import { getStepStatus } from '../../domain/cooking';
+import { memo } from 'react';
+
 import type { TimelineEntry } from '../../domain/schedule';
-import { useStatusTime } from '../../hooks/useTime';
+import { useStepStatus } from '../../hooks/useTime';
 import { StepIngredients } from '../meal/StepIngredients';
 import { StepText } from '../meal/StepText';
 import { Card } from '../ui';
@@ -9,12 +10,17 @@ import { TimerSummary } from './TimerSummary';
 
 interface RunningCardProps extends TimelineEntry {
   mealId: string;
-  onDone: () => void;
+  onDone: (stepId: string) => void;
 }
 
 /** An active step keeps its text and ingredients in view. A hands-off step takes less room. */
-export function RunningCard({ mealId, step, dish, onDone }: RunningCardProps) {
-  const hasExpired = getStepStatus(step, useStatusTime()) === 'awaitingCheck';
+export const RunningCard = memo(function RunningCardView({
+  mealId,
+  step,
+  dish,
+  onDone,
+}: RunningCardProps) {
+  const hasExpired = useStepStatus(step) === 'awaitingCheck';
   const isActive = step.kind === 'active';
   return (
     <Card tone={hasExpired ? 'primary' : 'outlined'}>
@@ -25,7 +31,7 @@ export function RunningCard({ mealId, step, dish, onDone }: RunningCardProps) {
         variant={isActive ? 'body' : 'detail'}
       />
       {isActive && <StepIngredients step={step} dish={dish} />}
-      <StepButtons mealId={mealId} step={step} onDone={onDone} />
+      <StepButtons mealId={mealId} step={step} onDone={() => onDone(step.id)} />
     </Card>
   );
-}
+});

@@ -1,7 +1,6 @@
-import { getStepStatus } from '../../domain/cooking';
 import type { ScheduledStep } from '../../domain/schedule';
 import { useCookingActions } from '../../hooks/useCookingActions';
-import { useStatusTime } from '../../hooks/useTime';
+import { useStepStatus } from '../../hooks/useTime';
 import { AppButton } from '../forms';
 import { EqualColumns } from '../layout';
 import { getTimerLabel } from './timerText';
@@ -23,7 +22,7 @@ export function StepButtons({
   onStart,
 }: StepButtonsProps) {
   const { dispatchAction, addMinute } = useCookingActions(mealId);
-  const status = getStepStatus(step, useStatusTime());
+  const status = useStepStatus(step);
   const stepId = step.id;
   const isPending = step.state === 'pending';
   const isRinging =

@@ -4,7 +4,7 @@ import { formatSeconds } from '../../domain/format';
 import type { TimelineEntry } from '../../domain/schedule';
 import type { Timestamp } from '../../domain/time';
 import { useDateFormats } from '../../hooks/useDateFormats';
-import { useStatusTime } from '../../hooks/useTime';
+import { useCurrentMinute } from '../../hooks/useTime';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { Column, Row } from '../layout';
 import { DishText } from '../meal/DishText';
@@ -19,7 +19,7 @@ interface StepDetailsProps extends TimelineEntry {
 
 /** A step in large type, with its scaled ingredients and its timers. */
 export function StepDetails({ step, dish, startsAt }: StepDetailsProps) {
-  const now = useStatusTime();
+  const now = useCurrentMinute();
   const { isStacked } = useWindowLayout();
   const { formatTimeWithDay } = useDateFormats();
   const timerNames = step.timers.map(

@@ -1,8 +1,7 @@
 import { StyleSheet } from 'react-native';
 
-import { getStepStatus } from '../../domain/cooking';
 import type { TimelineEntry } from '../../domain/schedule';
-import { useStatusTime } from '../../hooks/useTime';
+import { useStepStatus } from '../../hooks/useTime';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { Column, Row } from '../layout';
 import { AppText, Badge } from '../ui';
@@ -13,7 +12,7 @@ import { getExpiryPrompt, getTimerLabel } from './timerText';
 /** The ring, name and countdown of a step in progress. */
 export function TimerSummary({ step, dish }: TimelineEntry) {
   const { isStacked } = useWindowLayout();
-  const status = getStepStatus(step, useStatusTime());
+  const status = useStepStatus(step);
   const position =
     step.timers.length > 1
       ? ` · timer ${step.timerIndex + 1} of ${step.timers.length}`

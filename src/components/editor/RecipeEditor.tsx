@@ -6,8 +6,9 @@ import type { Recipe } from '../../domain/recipe/types';
 import { useEditorExit } from '../../hooks/useEditorExit';
 import { useRecipeDetailsForm } from '../../hooks/useRecipeDetailsForm';
 import { useScrollToLine } from '../../hooks/useScrollToLine';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { spacing } from '../../theme';
-import { Screen, ScrollPane } from '../layout';
+import { Screen, ScrollPane, SplitView } from '../layout';
 import { ConfirmSheet } from '../modals';
 import { TopBar } from '../navigation';
 import { ColorPicker } from './ColorPicker';
@@ -35,6 +36,7 @@ export function RecipeEditor({
   onLeave,
 }: RecipeEditorProps) {
   const { color, sourceImages, ingredients, steps } = recipe;
+  const { fold } = useWindowLayout();
   const [sheet, openSheet] = useState<EditorSheet | null>(null);
   const { control, handleSubmit } = useRecipeDetailsForm(recipe);
   const { leaveQuestion, saveRecipe } = useEditorExit();
@@ -55,10 +57,33 @@ export function RecipeEditor({
     }
   }
 
+  const extras = (
+    <>
+      <NotesField notes={recipe.notes} />
+      <ColorPicker />
+      <PhotoField recipe={recipe} />
+      <SourceImageList />
+    </>
+  );
+  const linesPane = (
+    <ScrollPane ref={scrollRef}>
+      <View
+        ref={contentRef}
+        onLayout={handleContentLayout}
+        style={styles.content}>
+        <DetailsFields recipe={recipe} control={control} />
+        <IngredientsSection ingredients={ingredients} scrollRef={scrollRef} />
+        <DirectionsSection steps={steps} scrollRef={scrollRef} />
+        {!fold && extras}
+      </View>
+    </ScrollPane>
+  );
+
   return (
     <EditorContext value={context}>
       <Screen
         scrolls={false}
+        isSplit={fold !== null}
         header={
           <TopBar
             title={isNew ? 'Review recipe' : 'Edit recipe'}
@@ -77,23 +102,14 @@ export function RecipeEditor({
             )}
           />
         }>
-        <ScrollPane ref={scrollRef}>
-          <View
-            ref={contentRef}
-            onLayout={handleContentLayout}
-            style={styles.content}>
-            <DetailsFields recipe={recipe} control={control} />
-            <IngredientsSection
-              ingredients={ingredients}
-              scrollRef={scrollRef}
-            />
-            <DirectionsSection steps={steps} scrollRef={scrollRef} />
-            <NotesField notes={recipe.notes} />
-            <ColorPicker />
-            <PhotoField recipe={recipe} />
-            <SourceImageList />
-          </View>
-        </ScrollPane>
+        {fold ? (
+          <SplitView
+            primary={linesPane}
+            secondary={<ScrollPane>{extras}</ScrollPane>}
+          />
+        ) : (
+          linesPane
+        )}
         {sheet && (
           <EditorSheets
             sheet={sheet}

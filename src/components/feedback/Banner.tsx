@@ -1,6 +1,6 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { radii, spacing, useTheme } from '../../theme';
 import { AppButton } from '../forms';
@@ -36,13 +36,7 @@ export function Banner({
   const isButtonInline =
     !isStacked && (action?.label.length ?? 0) <= MAX_INLINE_LABEL_LENGTH;
 
-  useEffect(() => {
-    if (isAlert) {
-      AccessibilityInfo.announceForAccessibility(
-        [title, message].join(' ').trim(),
-      );
-    }
-  }, [isAlert, title, message]);
+  useAnnouncement(isAlert ? [title, message].join(' ').trim() : null);
 
   return (
     <View style={[styles.banner, { backgroundColor: colors[background] }]}>

@@ -15,6 +15,8 @@ interface IllustratedMessageProps {
   children?: ReactNode;
 }
 
+const MIN_ARTWORK_WINDOW_HEIGHT = 480;
+
 /** An empty, finished or failed state, centered in the available space. */
 export function IllustratedMessage({
   artwork,
@@ -22,11 +24,13 @@ export function IllustratedMessage({
   message,
   children,
 }: IllustratedMessageProps) {
-  const { isStacked } = useWindowLayout();
+  const { isStacked, height } = useWindowLayout();
   const textStyle = !isStacked && styles.text;
   return (
     <Column align="center" style={styles.container}>
-      {!isStacked && <Artwork name={artwork} />}
+      {!isStacked && height >= MIN_ARTWORK_WINDOW_HEIGHT && (
+        <Artwork name={artwork} />
+      )}
       <AppText role="heading" variant="heading" isCentered style={textStyle}>
         {title}
       </AppText>

@@ -7,12 +7,18 @@ import { useCurrentToast } from '../../hooks/useToast';
 import { spacing } from '../../theme';
 import { ToastView } from './ToastView';
 
+interface ToastOutletProps {
+  /** With two panes, keeps toasts off the fold and off the right pane's actions. */
+  isInPrimaryPane?: boolean;
+}
+
 /** Displays the current toast and any save error on the focused screen. */
-export function ToastOutlet() {
+export function ToastOutlet({ isInPrimaryPane }: ToastOutletProps) {
   const isFocused = useIsFocused();
   const { toast, dismissToast } = useCurrentToast();
   const { hasSaveError, retrySave } = useSaveError();
-  const width = usePrimaryPaneWidth() ?? '100%';
+  const paneWidth = usePrimaryPaneWidth();
+  const width = (isInPrimaryPane && paneWidth) || '100%';
   if (!isFocused) {
     return null;
   }

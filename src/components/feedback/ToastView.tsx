@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import type { ToastContent } from '../../hooks/useToast';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { createStylesHook, radii, spacing } from '../../theme';
 import { AppButton } from '../forms';
 import { AppText, IconCircle } from '../ui';
@@ -9,9 +10,10 @@ const ICONS = { success: 'check', warning: 'alert-outline' } as const;
 
 export function ToastView({ message, tone = 'success', action }: ToastContent) {
   const styles = useStyles();
+  const { isStacked } = useWindowLayout();
   return (
     <View pointerEvents={action ? 'auto' : 'none'} style={styles.toast}>
-      <IconCircle name={ICONS[tone]} tone={tone} />
+      {!isStacked && <IconCircle name={ICONS[tone]} tone={tone} />}
       <AppText
         variant="detail"
         weight="medium"

@@ -1,10 +1,13 @@
 import { object, string } from 'yup';
 
-const MAX_ITEM_LENGTH = 500;
+import { MAX_GROCERY_ITEM_LENGTH } from '../../domain/limits';
 
 export const itemFormSchema = object({
   text: string()
     .trim()
     .required('Type an item, such as 2 lemons.')
-    .max(MAX_ITEM_LENGTH, `Keep an item to ${MAX_ITEM_LENGTH} characters.`),
+    .max(
+      MAX_GROCERY_ITEM_LENGTH,
+      `Keep an item to ${MAX_GROCERY_ITEM_LENGTH} characters.`,
+    ),
 });

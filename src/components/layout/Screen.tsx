@@ -16,7 +16,7 @@ interface ScreenProps {
   hasTabBar?: boolean;
   /** The children pad the top safe area. */
   extendsUnderStatusBar?: boolean;
-  /** The children are a SplitView, so the footer aligns with its left pane. */
+  /** The children are a SplitView, so the footer and toasts align with its left pane. */
   isSplit?: boolean;
   children: ReactNode;
 }
@@ -46,7 +46,7 @@ export function Screen({
         {header}
         <View style={styles.fill}>
           {scrolls ? <ScrollPane>{children}</ScrollPane> : children}
-          <ToastOutlet />
+          <ToastOutlet isInPrimaryPane={isSplit} />
         </View>
         {footer ? <Footer isUnderPrimaryPane={isSplit}>{footer}</Footer> : null}
       </KeyboardAvoidingView>

@@ -5,7 +5,7 @@ import { combineDayAndTime } from '../../domain/calendar';
 import type { Meal } from '../../domain/schedule';
 import { useMealActions } from '../../hooks/useMealActions';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
-import { useStatusTime } from '../../hooks/useTime';
+import { useCurrentMinute } from '../../hooks/useTime';
 import { AppButton, SystemDateTimePicker, type ButtonVariant } from '../forms';
 
 interface CopyMealButtonProps {
@@ -16,7 +16,7 @@ interface CopyMealButtonProps {
 /** Asks for a date, and replaces the current screen with the planner of the copy. */
 export function CopyMealButton({ meal, variant }: CopyMealButtonProps) {
   const navigation = useRootNavigation();
-  const now = useStatusTime();
+  const now = useCurrentMinute();
   const { copyMealTo } = useMealActions(meal);
   const [isPicking, setIsPicking] = useState(false);
   return (

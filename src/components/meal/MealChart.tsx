@@ -12,7 +12,7 @@ import {
 } from '../../domain/schedule';
 import { MINUTE_MS } from '../../domain/time';
 import { useDateFormats } from '../../hooks/useDateFormats';
-import { useStatusTime } from '../../hooks/useTime';
+import { useCurrentMinute } from '../../hooks/useTime';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { TOUCH_TARGET_SIZE } from '../../theme';
 import { Row } from '../layout';
@@ -29,7 +29,7 @@ interface MealChartProps {
 
 /** The meal at a glance: one lane per dish on a shared clock. */
 export function MealChart({ meal, onPressDish }: MealChartProps) {
-  const now = useStatusTime();
+  const now = useCurrentMinute();
   const { isStacked } = useWindowLayout();
   const { formatClock, formatTimeWithDay } = useDateFormats();
   const serveTime = getServeTime(meal);

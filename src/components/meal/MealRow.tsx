@@ -1,6 +1,6 @@
 import { getServeTime, isMealClosed, type Meal } from '../../domain/schedule';
 import { useDateFormats } from '../../hooks/useDateFormats';
-import { useStatusTime } from '../../hooks/useTime';
+import { useCurrentMinute } from '../../hooks/useTime';
 import { ListRow, type IconName, type ListRowProps } from '../ui';
 import { formatDishCount, MEAL_STATE_LABELS } from './mealText';
 
@@ -23,7 +23,7 @@ function getMealIcon({ state, mode }: Meal): IconName {
 }
 
 export function MealRow({ meal, ...rowProps }: MealRowProps) {
-  const now = useStatusTime();
+  const now = useCurrentMinute();
   const { formatDay, formatTime } = useDateFormats();
   const serveTime = getServeTime(meal);
   const summary =

@@ -4,7 +4,7 @@ import { getStartTime, isMealClosed, type Meal } from '../../domain/schedule';
 import { useDateFormats } from '../../hooks/useDateFormats';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { useStartCooking } from '../../hooks/useStartCooking';
-import { useStatusTime } from '../../hooks/useTime';
+import { useCurrentMinute } from '../../hooks/useTime';
 import { useShowToast } from '../../hooks/useToast';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { AppButton } from '../forms';
@@ -18,7 +18,7 @@ interface PlannerFooterProps {
 
 export function PlannerFooter({ meal }: PlannerFooterProps) {
   const navigation = useRootNavigation();
-  const now = useStatusTime();
+  const now = useCurrentMinute();
   const showToast = useShowToast();
   const { formatTime, formatDay } = useDateFormats();
   const { startCooking } = useStartCooking(meal);

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { combineDayAndTime } from '../../domain/calendar';
 import type { Timestamp } from '../../domain/time';
 import { useDateFormats } from '../../hooks/useDateFormats';
-import { useStatusTime } from '../../hooks/useTime';
+import { useCurrentMinute } from '../../hooks/useTime';
 import {
   createStylesHook,
   radii,
@@ -21,7 +21,7 @@ interface ServeTimeFieldsProps {
 
 export function ServeTimeFields({ serveTime, onChange }: ServeTimeFieldsProps) {
   const styles = useStyles();
-  const now = useStatusTime();
+  const now = useCurrentMinute();
   const { formatDay, formatTime } = useDateFormats();
   const [pickerMode, setPickerMode] = useState<'date' | 'time' | null>(null);
   const fields = [

@@ -11,7 +11,7 @@ import {
 import { MINUTE_MS, type Timestamp } from '../../domain/time';
 import { useDateFormats } from '../../hooks/useDateFormats';
 import { useServices } from '../../hooks/useServices';
-import { useStatusTime } from '../../hooks/useTime';
+import { useCurrentMinute } from '../../hooks/useTime';
 import { createStylesHook, MEAL_GRADIENT, radii, spacing } from '../../theme';
 import { Row } from '../layout';
 import { formatDishCount } from '../meal/mealText';
@@ -56,7 +56,7 @@ export function NextMealCard({ meal, onPress }: NextMealCardProps) {
   const { Gradient } = useServices().components;
   const formats = useDateFormats();
   const serveTime = getServeTime(meal);
-  const startText = describeStart(meal, useStatusTime(), formats);
+  const startText = describeStart(meal, useCurrentMinute(), formats);
   const summary = `${formatDishCount(meal)} · ${formatMinutes(
     getActiveMinutes(meal.steps),
   )} active`;

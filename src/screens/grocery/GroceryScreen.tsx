@@ -13,7 +13,7 @@ export function GroceryScreen() {
   const [sheet, setSheet] = useState<GrocerySheet | null>(null);
   const list = <GroceryList onOpenSheet={setSheet} />;
   return (
-    <Screen scrolls={false} hasTabBar>
+    <Screen scrolls={false} isSplit hasTabBar>
       <SplitView
         primary={
           <>

@@ -36,7 +36,7 @@ export function RecipesScreen({
   }, [selectedRecipeId, isFocused, isTwoPane, openRecipe]);
 
   return (
-    <Screen scrolls={false} hasTabBar>
+    <Screen scrolls={false} isSplit hasTabBar>
       <SplitView
         primary={
           <RecipeLibrary

@@ -6,7 +6,7 @@ import { useTonight } from '../../hooks/useTonight';
 export function TonightScreen() {
   const tonight = useTonight();
   return (
-    <Screen scrolls={false} hasTabBar>
+    <Screen scrolls={false} isSplit hasTabBar>
       <SplitView
         primary={<MealAgenda tonight={tonight} />}
         secondary={

@@ -59,7 +59,7 @@ interface SystemAlarmsModule {
   scheduleAlarm(request: SystemAlarmRequest): Promise<void>;
   cancelAlarm(id: string): Promise<void>;
   /** Maps each alarm's id to whether it is ringing. */
-  getAlarms(): Promise<Record<string, boolean>>;
+  getAlarms(): Promise<string[]>;
   takeResponses(): Promise<SystemAlarmResponse[]>;
   addListener(event: 'onResponse', listener: () => void): Subscription;
 }

@@ -21,8 +21,7 @@ export function createAlarmReconciler(store: AppStore) {
       return;
     }
     const { clock, device, scheduler } = store.get(servicesAtom);
-    const scheduledAlarms = await scheduler.getScheduledAlarms();
-    const scheduledIds = new Set(scheduledAlarms.map(({ id }) => id));
+    const scheduledIds = new Set(await scheduler.getScheduledAlarms());
     const now = clock.getNow();
     const { timers, reminders, retainedIds } = getAlarmPlan(
       store.get(activeMealsAtom),

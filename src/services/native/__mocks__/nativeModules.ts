@@ -18,7 +18,7 @@ const createModules = () => ({
     requestAuthorization: createAsyncMock(),
     scheduleAlarm: createAsyncMock(),
     cancelAlarm: createAsyncMock(),
-    getAlarms: createAsyncMock({}),
+    getAlarms: createAsyncMock([]),
     takeResponses: createAsyncMock([]),
     addListener: jest.fn(),
   },

@@ -124,10 +124,8 @@ export const iosScheduler: Scheduler = {
   schedule: scheduleAlarm,
   cancel: cancelAlarm,
   async getScheduledAlarms() {
-    const isRingingById = await getNativeModule('SystemAlarms').getAlarms();
-    const systemAlarms = Object.entries(isRingingById)
-      .filter(([id]) => id !== TEST_ALARM_ID)
-      .map(([id, hasFired]) => ({ id, hasFired }));
+    const ids = await getNativeModule('SystemAlarms').getAlarms();
+    const systemAlarms = ids.filter(id => id !== TEST_ALARM_ID);
     return [...systemAlarms, ...(await getNotificationAlarms())];
   },
   scheduleTestAlarm: (at, sound) =>

@@ -1,6 +1,6 @@
 import type { AlarmSound } from '../../../domain/settings';
 import { SECOND_MS, type Timestamp } from '../../../domain/time';
-import type { AlarmContent, ScheduledAlarm } from '../../alarms';
+import type { AlarmContent } from '../../alarms';
 import { notifee } from './notifee';
 
 export const TEST_ALARM_ID = 'test';
@@ -39,14 +39,14 @@ export function createTestAlarmContent(sound: AlarmSound): AlarmContent {
 }
 
 /** Notifee's pending and displayed alarms, without countdowns and the test alarm. */
-export async function getNotificationAlarms(): Promise<ScheduledAlarm[]> {
+export async function getNotificationAlarms(): Promise<string[]> {
   // A firing trigger is displayed before it is deleted, so this order cannot miss it.
   const pendingIds = await notifee.getTriggerNotificationIds();
   const displayed = await notifee.getDisplayedNotifications();
   const firedIds = displayed.flatMap(({ notification: { id, data } }) =>
     id && data?.alarmKind ? [id] : [],
   );
-  return [...new Set([...pendingIds, ...firedIds])]
-    .filter(id => id !== TEST_ALARM_ID)
-    .map(id => ({ id, hasFired: firedIds.includes(id) }));
+  return [...new Set([...pendingIds, ...firedIds])].filter(
+    id => id !== TEST_ALARM_ID,
+  );
 }
