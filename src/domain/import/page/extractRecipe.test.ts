@@ -231,6 +231,22 @@ test('stops reading a page of too many elements', () => {
   );
 });
 
+test.each([
+  ['stray end tags', '</span>'.repeat(100_000)],
+  ['attributes', `<a ${'b=c '.repeat(200_000)}></a>`],
+  ['text', `<p>${'Some words. '.repeat(100_000)}</p>`],
+])('stops reading a page at its limit of %s', (_, markup) => {
+  expect(extractBody(markup + RECIPE)).toBeNull();
+  expect(extractBody(`<main>${RECIPE}</main>${markup}`)).toMatchObject(
+    PANCAKES,
+  );
+});
+
+test.each(['script', 'style'])('reads the recipe after a large %s', tag => {
+  const markup = `<${tag}>${'a{b:c}'.repeat(300_000)}</${tag}>`;
+  expect(extractBody(markup + RECIPE)).toMatchObject(PANCAKES);
+});
+
 test('a damaged page gives null or a recipe without empty lines', () => {
   const page = fc.constantFrom(
     RECIPE,

@@ -9,8 +9,14 @@ export interface HtmlElement {
 
 /** Deeper tags are dropped and their text kept, so recursion over the tree is safe. */
 const MAX_DEPTH = 128;
-/** Several times the size of a large recipe page. The rest of a larger page is not read. */
+// Each limit is several times what a large recipe page has. The rest of a larger page is not read.
 const MAX_NODE_COUNT = 60_000;
+const MAX_END_TAG_COUNT = 60_000;
+const MAX_ATTRIBUTE_COUNT = 120_000;
+/** Excludes scripts and style sheets, which can be megabytes before the recipe. */
+const MAX_VISIBLE_TEXT_LENGTH = 1_000_000;
+/** The limits are checked after each chunk. */
+const CHUNK_LENGTH = 16_384;
 
 export function parseHtml(html: string): HtmlElement {
   const root: HtmlElement = {
@@ -22,15 +28,12 @@ export function parseHtml(html: string): HtmlElement {
   let current = root;
   let depth = 0;
   let nodeCount = 0;
-  const countNode = () => {
-    nodeCount += 1;
-    if (nodeCount > MAX_NODE_COUNT) {
-      parser.pause();
-    }
-  };
+  let endTagCount = 0;
+  let attributeCount = 0;
+  let textLength = 0;
   const parser = new Parser({
     onopentag(name, attributes) {
-      countNode();
+      nodeCount += 1;
       depth += 1;
       if (depth <= MAX_DEPTH) {
         const element = { name, attributes, children: [], parent: current };
@@ -44,13 +47,37 @@ export function parseHtml(html: string): HtmlElement {
       }
       depth = Math.max(0, depth - 1);
     },
-    oncomment: countNode,
+    onattribute() {
+      attributeCount += 1;
+    },
+    oncomment() {
+      nodeCount += 1;
+    },
     ontext(text) {
-      countNode();
-      current.children.push(text);
+      if (current.name !== 'script' && current.name !== 'style') {
+        nodeCount += 1;
+        textLength += text.length;
+        current.children.push(text);
+      }
     },
   });
-  parser.end(html);
+  const isWithinLimits = () =>
+    nodeCount <= MAX_NODE_COUNT &&
+    endTagCount <= MAX_END_TAG_COUNT &&
+    attributeCount <= MAX_ATTRIBUTE_COUNT &&
+    textLength <= MAX_VISIBLE_TEXT_LENGTH;
+
+  for (
+    let index = 0;
+    index < html.length && isWithinLimits();
+    index += CHUNK_LENGTH
+  ) {
+    const chunk = html.slice(index, index + CHUNK_LENGTH);
+    // Counted in the markup, because the parser has no callback for an end tag that closes nothing.
+    endTagCount += chunk.split('</').length - 1;
+    parser.write(chunk);
+  }
+  parser.end();
   return root;
 }
 
