@@ -2,7 +2,10 @@ import type { RecognizedPage } from '../domain/import/recognition';
 import { parseRecognizedPages } from '../domain/import/scan';
 import { MAX_RECIPE_LINE_COUNT } from '../domain/limits';
 import type { RecipeDraft, SourceImage } from '../domain/recipe/types';
+import { deleteImages } from './deleteImages';
 import type { CapturedImage, ImageStore, RecognizeText } from './images';
+
+export { deleteImages };
 
 export type RecognitionResult =
   | { status: 'recognized'; draft: RecipeDraft; skippedIndexes: number[] }
@@ -42,14 +45,6 @@ export async function recognizeRecipe(
     lines.length === 0 ? [index] : [],
   );
   return { status: 'recognized', draft, skippedIndexes };
-}
-
-/** Never rejects: the next launch purges any image that nothing references. */
-export async function deleteImages(
-  names: readonly string[],
-  imageStore: ImageStore,
-): Promise<void> {
-  await Promise.allSettled(names.map(name => imageStore.deleteImage(name)));
 }
 
 /** Copies all of `images` into `imageStore`. If one fails, deletes the others and resolves to null. */

@@ -1,11 +1,11 @@
 import { gzipSync, strToU8 } from 'fflate';
 
-import { DEFAULT_SETTINGS } from '../../src/domain/settings';
 import {
-  type LibraryData,
   listImageNames,
   renameImages,
-} from '../../src/domain/transfer';
+} from '../../src/domain/recipe/recipeImages';
+import { DEFAULT_SETTINGS } from '../../src/domain/settings';
+import { type LibraryData } from '../../src/domain/transfer';
 import {
   applyImport,
   createBackup,

@@ -12,7 +12,6 @@ export {
 export { readExternalRecipes } from './externalDocument';
 export { createExternalDraft, getSourceUrl } from './externalDraft';
 export { readImageSize } from './imageSize';
-export { listImageNames, renameImages } from './recipeImages';
 export { silenceExpiredTimers } from './restoredMeal';
 export type {
   ExternalImage,

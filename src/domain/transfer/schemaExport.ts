@@ -1,6 +1,6 @@
+import { listImageNames } from '../recipe/recipeImages';
 import type { Recipe, Step } from '../recipe/types';
 import type { JsonObject } from './fields';
-import { listImageNames } from './recipeImages';
 
 function createInstructions(steps: Step[]): JsonObject[] {
   const instructions: JsonObject[] = [];

@@ -1,11 +1,12 @@
+import { renameImages } from '../../domain/recipe/recipeImages';
 import type { Recipe } from '../../domain/recipe/types';
 import type { Settings } from '../../domain/settings';
 import {
   type LibraryRows,
   readImageSize,
-  renameImages,
   silenceExpiredTimers,
 } from '../../domain/transfer';
+import { deleteImages } from '../deleteImages';
 import type { Clock } from '../device';
 import type { ImageStore } from '../images';
 import { getEntryFailure, isCancellation } from './errors';
@@ -126,9 +127,7 @@ export async function applyImport(
     task.reportProgress(1);
     return result;
   } catch (error) {
-    await Promise.allSettled(
-      uncommittedImageNames.map(name => target.imageStore.deleteImage(name)),
-    );
+    await deleteImages(uncommittedImageNames, target.imageStore);
     return {
       ...result,
       status: isCancellation(error) ? 'cancelled' : 'failed',

@@ -2,6 +2,7 @@ import { lightFormat } from 'date-fns/lightFormat';
 import { strToU8 } from 'fflate';
 
 import { MAX_IMPORT_RECIPE_COUNT } from '../../domain/limits';
+import { listImageNames, renameImages } from '../../domain/recipe/recipeImages';
 import type { Recipe } from '../../domain/recipe/types';
 import type { Timestamp } from '../../domain/time';
 import {
@@ -9,8 +10,6 @@ import {
   formatBackupDocument,
   getEntryKind,
   type LibraryData,
-  listImageNames,
-  renameImages,
 } from '../../domain/transfer';
 import type { Files, WritableFile } from '../files';
 import type { ImageStore } from '../images';

@@ -1,11 +1,11 @@
 import { strToU8 } from 'fflate';
 
 import { MAX_SOURCE_IMAGE_COUNT } from '../../domain/limits';
+import { listImageNames } from '../../domain/recipe/recipeImages';
 import type { Recipe } from '../../domain/recipe/types';
 import {
   type ExternalRecipe,
   getSiblingName,
-  listImageNames,
   readExternalRecipes,
 } from '../../domain/transfer';
 import type { ImportDocument } from './documents';

@@ -1,8 +1,6 @@
 import { atom } from 'jotai/vanilla';
 
-import type { GroceryItem } from '../../domain/grocery/types';
-import type { Recipe } from '../../domain/recipe/types';
-import type { Meal } from '../../domain/schedule/types';
+import type { LibraryRows } from '../../domain/transfer';
 import { openStepRequestAtom } from '../atoms/alarms';
 import { recipeDeletionsAtom } from '../atoms/recipes';
 import { runtimeAtom } from '../atoms/runtime';
@@ -16,19 +14,17 @@ import {
   TABLE_NAMES,
 } from '../persistence/tables';
 
-export interface LibraryData {
-  recipes?: readonly Recipe[];
-  meals?: readonly Meal[];
-  groceryItems?: readonly GroceryItem[];
-}
-
 /**
  * Adds the rows in one atomic write, replacing any with the same id.
  * Resolves to true when the write has landed. After false, the rows stay in memory and are retried.
  */
 export const addLibraryDataAtom = atom(
   null,
-  (get, set, { recipes = [], meals = [], groceryItems = [] }: LibraryData) => {
+  (
+    get,
+    set,
+    { recipes = [], meals = [], groceryItems = [] }: Partial<LibraryRows>,
+  ) => {
     set(commitChangesAtom, [
       ...putRows('recipe', recipes),
       ...putRows('meal', meals),

@@ -13,6 +13,7 @@ import {
   dismissCorruptRowsAtom,
   disposeAppStore,
   editorDraftAtom,
+  releaseImagesAtom,
   saveRecipeAtom,
   waitUntilIdle,
 } from '..';
@@ -104,4 +105,25 @@ test('deleting all data removes the images only after the write has landed', asy
   await advanceTime(app, 5000);
   expect(listImages(app)).toEqual([]);
   expect([...app.services.storage.rows.keys()]).toEqual(['version']);
+});
+
+test('an image that cannot be deleted does not stop the purge', async () => {
+  const app = await launchWithImages();
+  const { imageStore } = app.services;
+  const { deleteImage } = imageStore;
+  imageStore.deleteImage = name =>
+    name === 'photo.jpg'
+      ? Promise.reject(new Error('File is locked'))
+      : deleteImage(name);
+  await app.store.set(deleteAllDataAtom);
+  await advanceTime(app, 5000);
+  expect(listImages(app)).toEqual(['photo.jpg']);
+});
+
+test('a released image is deleted only when nothing references it', async () => {
+  const app = await launchWithImages();
+  app.store.set(saveRecipeAtom, { ...app.recipe, photoName: null });
+  app.store.set(releaseImagesAtom, app.recipe);
+  await waitUntilIdle(app.store);
+  expect(listImages(app)).toEqual(['scan.jpg', 'draft.jpg', 'orphan.jpg']);
 });

@@ -1,6 +1,8 @@
 import { atom, type Getter } from 'jotai/vanilla';
 
+import { listImageNames } from '../../domain/recipe/recipeImages';
 import type { Recipe } from '../../domain/recipe/types';
+import { deleteImages } from '../../services/deleteImages';
 import { editorDraftAtom } from '../atoms/drafts';
 import { recipeDeletionsAtom, recipesAtom } from '../atoms/recipes';
 import { runtimeAtom, servicesAtom } from '../atoms/runtime';
@@ -13,11 +15,6 @@ import {
 import type { AppStore } from '../types';
 
 const purgeCandidatesAtom = atom<readonly string[]>([]);
-
-function getImageNames({ photoName, sourceImages }: Recipe): string[] {
-  const names = sourceImages.map(image => image.name);
-  return photoName ? [photoName, ...names] : names;
-}
 
 /**
  * Marks the images that exist now for deletion if nothing references them.
@@ -33,7 +30,7 @@ export const markPurgeCandidatesAtom = atom(null, async (get, set) => {
 
 /** Marks the images of `recipe` for deletion if nothing references them any longer. */
 export const releaseImagesAtom = atom(null, (_get, set, recipe: Recipe) =>
-  set(purgeCandidatesAtom, names => [...names, ...getImageNames(recipe)]),
+  set(purgeCandidatesAtom, names => [...names, ...listImageNames(recipe)]),
 );
 
 const canPurgeAtom = atom(
@@ -48,7 +45,7 @@ function getUnreferencedNames(get: Getter): string[] {
   const names = new Set(get(purgeCandidatesAtom));
   const excludeImages = (recipe: Recipe | undefined) => {
     if (recipe) {
-      getImageNames(recipe).forEach(name => names.delete(name));
+      listImageNames(recipe).forEach(name => names.delete(name));
     }
   };
   get(recipesAtom).forEach(excludeImages);
@@ -76,9 +73,7 @@ export function startImagePurge(store: AppStore) {
     }
     const names = getUnreferencedNames(store.get);
     store.set(purgeCandidatesAtom, []);
-    for (const name of names) {
-      await services.imageStore.deleteImage(name);
-    }
+    await deleteImages(names, services.imageStore);
   });
   void tasks.trackTask(store.set(markPurgeCandidatesAtom));
   return store.sub(canPurgeAtom, purgeTask.run);

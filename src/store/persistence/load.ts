@@ -1,6 +1,7 @@
 import { atom, type Getter, type Setter } from 'jotai/vanilla';
 
-import { activeMealsAtom } from '../atoms/meals';
+import { editorDraftAtom } from '../atoms/drafts';
+import { activeMealsAtom, mealsAtom } from '../atoms/meals';
 import { runtimeAtom, servicesAtom } from '../atoms/runtime';
 import {
   corruptRowsAtom,
@@ -56,20 +57,23 @@ const discardBrokenHistoriesAtom = atom(null, (get, set) => {
   set(commitChangesAtom, deleteUndoEntries(entries));
 });
 
+/** Puts first the recipes that an action can need before the library has loaded, such as copying a meal. */
+function sortByLoadPriority(get: Getter, recipeIds: string[]): string[] {
+  const meals = [...get(activeMealsAtom), ...get(mealsAtom).values()];
+  const draft = get(editorDraftAtom);
+  const storedIds = new Set(recipeIds);
+  const priorityIds = [
+    ...(draft ? [draft.recipe.id] : []),
+    ...meals.flatMap(meal => meal.dishes.map(dish => dish.recipeId)),
+  ].filter(id => storedIds.has(id));
+  return [...new Set([...priorityIds, ...recipeIds])];
+}
+
 const hydrateAtom = atom(null, (get, set, launchData: LaunchData) => {
   set(launchKeysAtom, launchData.keys);
   set(addStoredRowsAtom, launchData.rows);
-  const plannedIds = new Set(
-    get(activeMealsAtom).flatMap(meal =>
-      meal.dishes.map(dish => dish.recipeId),
-    ),
-  );
-  const recipeIds = getRowIds(launchData.keys, 'recipe');
   set(deferredIdsAtom, {
-    recipe: [
-      ...recipeIds.filter(id => plannedIds.has(id)),
-      ...recipeIds.filter(id => !plannedIds.has(id)),
-    ],
+    recipe: sortByLoadPriority(get, getRowIds(launchData.keys, 'recipe')),
     meal: launchData.archivedMealIds,
   });
   set(refreshClockAtom);

@@ -1,4 +1,4 @@
-import type { Recipe, RecipeLine } from '../recipe/types';
+import type { Recipe, RecipeLine } from './types';
 
 export function listImageNames(recipe: Recipe): string[] {
   const names = recipe.sourceImages.map(image => image.name);
