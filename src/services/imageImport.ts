@@ -1,6 +1,6 @@
 import type { RecognizedPage } from '../domain/import/recognition';
 import { parseRecognizedPages } from '../domain/import/scan';
-import { MAX_RECIPE_LINE_COUNT } from '../domain/limits';
+import { hasLines, hasTooManyLines } from '../domain/recipe/lineCount';
 import type { RecipeDraft, SourceImage } from '../domain/recipe/types';
 import { deleteImages } from './deleteImages';
 import type { CapturedImage, ImageStore, RecognizeText } from './images';
@@ -34,11 +34,10 @@ export async function recognizeRecipe(
     pages.push({ width: image.width, height: image.height, lines });
   }
   const draft = parseRecognizedPages(pages);
-  const lineCount = draft ? draft.ingredients.length + draft.steps.length : 0;
-  if (!draft || lineCount === 0) {
+  if (!draft || !hasLines(draft)) {
     return { status: 'noText' };
   }
-  if (lineCount > MAX_RECIPE_LINE_COUNT) {
+  if (hasTooManyLines(draft)) {
     return { status: 'tooManyLines' };
   }
   const skippedIndexes = pages.flatMap(({ lines }, index) =>

@@ -42,8 +42,7 @@ export {
   waitUntilIdle,
 } from './createAppStore';
 export { createId } from './createId';
-export { syncAlarms } from './effects/alarms';
 export { releaseImagesAtom } from './effects/images';
 export { searchRecipes } from './searchRecipes';
-export type { AppStore, CorruptRow, EditorDraft, LoadStatus } from './types';
+export type { AppStore, EditorDraft } from './types';
 export { waitForAtom } from './waitForAtom';

@@ -1,4 +1,5 @@
 import type { Recipe } from '../domain/recipe/types';
+import { removeAccents } from '../domain/text/plainText';
 
 /** Letters that NFD does not decompose. */
 const LETTER_REPLACEMENTS: Record<string, string> = {
@@ -11,11 +12,10 @@ const LETTER_REPLACEMENTS: Record<string, string> = {
   ı: 'i',
 };
 
-function normalizeText(text: string): string {
-  return text
-    .normalize('NFD')
+function createSearchKey(text: string): string {
+  return removeAccents(text)
     .toLowerCase()
-    .replace(/[\u0300-\u036f'‘’"“”]/g, '')
+    .replace(/['‘’"“”]/g, '')
     .replace(/[ßæœøłđı]/g, letter => LETTER_REPLACEMENTS[letter] ?? letter)
     .replace(/[\s,\-–—]+/g, ' ')
     .trim();
@@ -27,7 +27,7 @@ const titleKeys = new WeakMap<Recipe, string>();
 function getTitleKey(recipe: Recipe): string {
   let key = titleKeys.get(recipe);
   if (key === undefined) {
-    key = normalizeText(recipe.title);
+    key = createSearchKey(recipe.title);
     titleKeys.set(recipe, key);
   }
   return key;
@@ -46,7 +46,7 @@ export function searchRecipes(
   sortedRecipes: readonly Recipe[],
   query: string,
 ): readonly Recipe[] {
-  return normalizeText(query)
+  return createSearchKey(query)
     .split(' ')
     .filter(Boolean)
     .reduce(

@@ -1,4 +1,4 @@
-import { createAlternation } from './patterns';
+import { createAlternation } from '../text/wordSets';
 import type { Amount, TextSpan } from './types';
 import { isMeasuredUnit } from './units';
 import { SIZED_NOUNS, UTENSIL_MODIFIERS } from './wordLists';

@@ -1,4 +1,5 @@
-import { createAlternation, createWordSet, skipPattern } from './patterns';
+import { createAlternation, createWordSet } from '../text/wordSets';
+import { skipPattern } from './patterns';
 import type { TextSpan } from './types';
 import {
   DESCRIPTIVE_WORDS,

@@ -4,7 +4,6 @@ export { memoizeByText } from './memoizeByText';
 export { findMentionedIngredients } from './mentions';
 export { getWordStems } from './nouns';
 export { parseIngredient } from './parseIngredient';
-export { createAlternation, createWordSet } from './patterns';
 export { type IngredientLine, getIngredientLine } from './readIngredientLine';
 export { getScaleFactor } from './scaleAmount';
 export {
@@ -14,6 +13,6 @@ export {
 } from './scaleIngredient';
 export { scaleStepText, segmentStepText } from './scaleStep';
 export { applyTextEdits, joinSegments } from './textEdits';
-export type { ParsedIngredient, TextSegment, Unit } from './types';
+export type { TextSegment, Unit } from './types';
 export { findUnit, isMeasuredUnit } from './units';
 export { DESCRIPTIVE_WORDS, PREPARATION_WORDS } from './wordLists';

@@ -1,6 +1,7 @@
+import { createAlternation, createWordSet } from '../text/wordSets';
 import { isAdjective } from './foodName';
 import { endsWithCountableNoun, inflectNoun } from './nouns';
-import { createAlternation, createWordSet, LETTERS } from './patterns';
+import { LETTERS } from './patterns';
 import type { TextEdit, TextSpan } from './types';
 import { ALTERNATIVE_NOUNS, PREPARATION_WORDS } from './wordLists';
 

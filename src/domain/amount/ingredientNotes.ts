@@ -1,10 +1,10 @@
+import { createAlternation } from '../text/wordSets';
 import {
   getFollowingText,
   getPrecedingText,
   isCutResult,
   isUtensilOrPortionSize,
 } from './amountContext';
-import { createAlternation } from './patterns';
 import type { IngredientLine } from './readIngredientLine';
 import type { Amount } from './types';
 import { isFoodUnit, isMeasuredUnit } from './units';

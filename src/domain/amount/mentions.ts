@@ -1,6 +1,6 @@
+import { createWordSet } from '../text/wordSets';
 import { memoizeByText } from './memoizeByText';
 import { getWordStems } from './nouns';
-import { createWordSet } from './patterns';
 import { getIngredientLine } from './readIngredientLine';
 import {
   COMPOUND_NAMES,

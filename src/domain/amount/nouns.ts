@@ -1,8 +1,10 @@
 import pluralize from 'pluralize';
 
+import { removeAccents } from '../text/plainText';
+import { createWordSet, splitList } from '../text/wordSets';
 import { COUNTABLE_NOUNS } from './countableNouns';
 import { memoizeByText } from './memoizeByText';
-import { createWordSet, LETTERS, splitList } from './patterns';
+import { LETTERS } from './patterns';
 import { IRREGULAR_NOUNS, UNCOUNTABLE_NOUNS } from './wordLists';
 
 const WORD_PATTERN = new RegExp(`[${LETTERS}]+`, 'g');
@@ -50,10 +52,7 @@ const getWordStem = memoizeByText(word => inflectNoun(word, false));
 
 /** Lowercase, unaccented, singular words, for comparing the names of foods. */
 export function getWordStems(text: string): string[] {
-  const plainText = text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f'’]/g, '')
-    .toLowerCase();
+  const plainText = removeAccents(text).replace(/['’]/g, '').toLowerCase();
   return (plainText.match(WORD_PATTERN) ?? []).map(word =>
     word.endsWith('s') ? getWordStem(word) : word,
   );

@@ -1,4 +1,5 @@
-import { createWordSet, matchAt, skipPattern } from './patterns';
+import { createWordSet } from '../text/wordSets';
+import { matchAt, skipPattern } from './patterns';
 import { FRACTION_CHARACTERS } from './quantity';
 import { readMeasure, readModifiedUnit } from './readMeasure';
 import type { Amount, Measure, Quantity, UnitMatch } from './types';

@@ -1,14 +1,9 @@
+import { createAlternation, createWordSet } from '../text/wordSets';
 import { findAmounts } from './findAmounts';
 import { findFoodName, getLastWord } from './foodName';
 import { memoizeByText } from './memoizeByText';
 import { endsWithCountableNoun, isUncountableNoun } from './nouns';
-import {
-  createAlternation,
-  createWordSet,
-  LETTERS,
-  matchAt,
-  skipPattern,
-} from './patterns';
+import { LETTERS, matchAt, skipPattern } from './patterns';
 import { readAmount, readImpliedAmount } from './readAmount';
 import { readMeasure } from './readMeasure';
 import type { Amount, Measure, TextSpan, UnitMatch } from './types';

@@ -1,4 +1,5 @@
-import { createWordSet, matchAt, skipPattern } from './patterns';
+import { createWordSet } from '../text/wordSets';
+import { matchAt, skipPattern } from './patterns';
 import { RANGE_SEPARATOR_PATTERN, readQuantity } from './quantity';
 import type { Measure, UnitMatch } from './types';
 import { findUnit, isFoodUnit, readUnit } from './units';

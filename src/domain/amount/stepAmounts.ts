@@ -1,3 +1,4 @@
+import { createWordSet } from '../text/wordSets';
 import {
   getFollowingText,
   getPrecedingText,
@@ -10,7 +11,7 @@ import { findAmounts, findImpliedAmounts } from './findAmounts';
 import { getIngredientNouns } from './mentions';
 import { getWordStems } from './nouns';
 import { parseIngredient } from './parseIngredient';
-import { createWordSet, LETTERS, matchAt, skipPattern } from './patterns';
+import { LETTERS, matchAt, skipPattern } from './patterns';
 import { isPerPieceAmount } from './perPiece';
 import type { ScalableAmount } from './scaleAmount';
 import type { Amount, TextSpan } from './types';

@@ -1,4 +1,5 @@
-import { LETTERS, matchAt, splitList } from './patterns';
+import { splitList } from '../text/wordSets';
+import { LETTERS, matchAt } from './patterns';
 import type { Unit, UnitKind, UnitMatch } from './types';
 import * as data from './unitData';
 

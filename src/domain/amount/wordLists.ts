@@ -1,16 +1,7 @@
+import { SMALL_NUMBER_WORDS } from '../text/numberWords';
+
 export const NUMBER_WORDS: Record<string, number> = {
-  one: 1,
-  two: 2,
-  three: 3,
-  four: 4,
-  five: 5,
-  six: 6,
-  seven: 7,
-  eight: 8,
-  nine: 9,
-  ten: 10,
-  eleven: 11,
-  twelve: 12,
+  ...Object.fromEntries(SMALL_NUMBER_WORDS),
   fifteen: 15,
   sixteen: 16,
   eighteen: 18,

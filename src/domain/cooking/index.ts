@@ -4,11 +4,10 @@ export { getLockScreenContent } from './lockScreen';
 export { getNextSteps, type NextStep } from './nextSteps';
 export {
   type ActionPreview,
-  type MovedStep,
   previewAction,
   type WaitingDish,
 } from './previewAction';
-export { getProjectedServeTime, type ServeProjection } from './projection';
+export { getProjectedServeTime } from './projection';
 export { restoreSnapshot } from './restoreSnapshot';
 export {
   getAllRunningSteps,

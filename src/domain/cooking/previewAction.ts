@@ -9,7 +9,7 @@ import { applyCookingAction } from './applyCookingAction';
 import { getStepStatus } from './status';
 import type { CookingAction } from './types';
 
-export interface MovedStep extends TimelineEntry {
+interface MovedStep extends TimelineEntry {
   oldStart: Timestamp;
   newStart: Timestamp;
 }

@@ -1,4 +1,5 @@
-import { createWordSet, type Unit } from '../amount';
+import { type Unit } from '../amount';
+import { createWordSet } from '../text/wordSets';
 import { AISLE_FOODS, HERBS } from './aisleData';
 
 export type Aisle = keyof typeof AISLE_FOODS | 'Other';

@@ -1,6 +1,4 @@
 import {
-  createAlternation,
-  createWordSet,
   DESCRIPTIVE_WORDS,
   getWordStems,
   hasFixedAmount,
@@ -9,6 +7,7 @@ import {
   PREPARATION_WORDS,
   getIngredientLine,
 } from '../amount';
+import { createAlternation, createWordSet } from '../text/wordSets';
 import { type Aisle, findAisle } from './aisles';
 import { type EntryQuantity, readQuantities } from './readQuantities';
 import { PRODUCT_QUALIFIERS, SYNONYM_KEYS } from './wordLists';
@@ -42,7 +41,10 @@ const QUALIFIER_PATTERN = new RegExp(
   'gi',
 );
 
-function removeLeadingWords(name: string, ...wordSets: Set<string>[]): string {
+function removeLeadingWords(
+  name: string,
+  ...wordSets: ReadonlySet<string>[]
+): string {
   const words = name.split(' ');
   const isRemovable = (word: string) =>
     word

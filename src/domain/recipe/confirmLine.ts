@@ -1,7 +1,7 @@
 import { getTimeCheckReason, setStepDuration } from '../step';
 import type { RecipeLine, Step } from './types';
 
-export function hasTimeCheck({ checkFlag, checkReason }: RecipeLine): boolean {
+function hasTimeCheck({ checkFlag, checkReason }: RecipeLine): boolean {
   return (
     checkFlag &&
     (checkReason === 'advancePrep' || checkReason === 'perWeightTime')

@@ -1,5 +1,6 @@
 import { mergeRegions } from '../import/text/mergeLines';
 import { setStepText } from '../step';
+import { splitTextLines } from '../text/plainText';
 import { clearCheck, hasTextCheck } from './confirmLine';
 import { updateStep } from './editSteps';
 import {
@@ -7,7 +8,6 @@ import {
   getHeading,
   spliceItems,
   spliceLines,
-  splitTextLines,
   type Line,
   type LineList,
   type LineReference,

@@ -7,7 +7,7 @@ import {
   MAX_TEXT_LENGTH,
   MAX_TITLE_LENGTH,
 } from '../limits';
-import { splitTextLines } from './lines';
+import { splitTextLines } from '../text/plainText';
 import type { TemperatureUnit } from './ovenTemperature';
 import type { Recipe } from './types';
 

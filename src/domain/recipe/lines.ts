@@ -2,6 +2,8 @@ import { parseStep } from '../step';
 import { raiseTimeCheck } from './confirmLine';
 import type { Ingredient, Recipe, Step } from './types';
 
+export { splitTextLines } from '../text/plainText';
+
 export type LineList = 'ingredients' | 'steps';
 
 /** The fields that an ingredient and a step share. */
@@ -70,12 +72,4 @@ export function spliceLines(
     ...recipe,
     [list]: spliceItems(recipe[list], index, deleteCount, insertedLines),
   };
-}
-
-/** The non-empty lines of `text`, trimmed. */
-export function splitTextLines(text: string): string[] {
-  return text
-    .split(/[\r\n]/)
-    .map(line => line.trim())
-    .filter(Boolean);
 }

@@ -18,7 +18,6 @@ export {
 } from './meal';
 export { isMealInPlanning } from './mealState';
 export {
-  getDishServeTime,
   getServeTime,
   getStartTime,
   isMealClosed,

@@ -5,7 +5,7 @@ export type ResourceKind = 'hands' | 'ovens';
 export const RESOURCE_KINDS: ResourceKind[] = ['hands', 'ovens'];
 
 /** Dishes share an oven when their temperatures differ by at most this. */
-export const OVEN_TOLERANCE_F = 25;
+const OVEN_TOLERANCE_F = 25;
 
 /** An oven step with no known temperature can share any oven. */
 export function usesResource(step: ScheduledStep, kind: ResourceKind): boolean {

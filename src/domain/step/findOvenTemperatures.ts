@@ -1,3 +1,4 @@
+import { convertToFahrenheit } from '../recipe/ovenTemperature';
 import type { Sentence } from './grammar/classifySentences';
 import { getText, type Token } from './grammar/tokenizeText';
 import {
@@ -32,8 +33,6 @@ const FAN_OFFSET_C = 20;
 /** Temperatures this many tokens apart or fewer describe one setting. */
 const MAX_SETTING_GAP = 7;
 
-const convertToFahrenheit = (celsius: number) => Math.round(celsius * 1.8 + 32);
-
 function readTemperature(
   tokens: readonly Token[],
   index: number,
@@ -60,11 +59,11 @@ function readTemperature(
       tokens[fanIndex + 1]?.type !== 'number');
   if (isFan && value < MIN_BARE_FAHRENHEIT)
     return {
-      temperatureF: convertToFahrenheit(value + FAN_OFFSET_C),
+      temperatureF: convertToFahrenheit(value + FAN_OFFSET_C, 'C'),
       scale: 'fan',
     };
   if (isCelsius)
-    return { temperatureF: convertToFahrenheit(value), scale: 'celsius' };
+    return { temperatureF: convertToFahrenheit(value, 'C'), scale: 'celsius' };
   const isBareSetting =
     (previous === 'to' || previous === 'at') &&
     !UNIT_SECONDS.has(unit) &&
@@ -75,7 +74,7 @@ function readTemperature(
   if (value < 120) return null;
   return {
     temperatureF:
-      value >= MIN_BARE_FAHRENHEIT ? value : convertToFahrenheit(value),
+      value >= MIN_BARE_FAHRENHEIT ? value : convertToFahrenheit(value, 'C'),
     scale: 'unstated',
   };
 }

@@ -10,10 +10,4 @@ export { findMissingPreheat } from './findMissingPreheat';
 export { findDurations } from './findDurations';
 export { isInstructionText } from './isInstructionText';
 export { parseStep, parseSteps } from './parseStep';
-export type {
-  DurationMatch,
-  ParsedStep,
-  StepKind,
-  StepTask,
-  StepTimer,
-} from './types';
+export type { StepKind, StepTask } from './types';

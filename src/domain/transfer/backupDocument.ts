@@ -2,6 +2,7 @@ import * as v from 'valibot';
 
 import type { GroceryItem } from '../grocery/types';
 import { isWebUrl } from '../import/link';
+import { isJsonObject } from '../json';
 import type { Recipe } from '../recipe/types';
 import type { Meal } from '../schedule/types';
 import {
@@ -11,7 +12,7 @@ import {
   settingsSchema,
 } from '../schemas';
 import type { Settings } from '../settings';
-import { isJsonObject, readField } from './fields';
+import { readField } from './fields';
 import { createSchemaRecipe } from './schemaExport';
 
 const BACKUP_VERSION = 1;

@@ -1,8 +1,8 @@
 import type { DraftEntry } from '../import/text';
+import { type JsonObject } from '../json';
 import { parseBoundedDraft } from './externalDraft';
 import { CROUTON_METRIC_UNITS, CROUTON_UNITS } from './croutonUnits';
 import {
-  type JsonObject,
   readBase64Images,
   readField,
   readList,

@@ -1,3 +1,4 @@
+import { hasLines } from '../recipe/lineCount';
 import type { RecipeDraft } from '../recipe/types';
 
 type RecipeContent = Pick<RecipeDraft, 'title' | 'ingredients' | 'steps'>;
@@ -13,10 +14,6 @@ function normalizeText(text: string): string {
 
 const splitNotes = (notes: string) =>
   normalizeText(notes).split('\n').filter(Boolean);
-
-export function hasLines({ ingredients, steps }: RecipeContent): boolean {
-  return ingredients.length + steps.length > 0;
-}
 
 /**
  * Equal for recipes that differ only in case, spacing, quotes or Unicode form.

@@ -1,6 +1,7 @@
 import { findSchemaRecipes } from '../import/page';
+import { isJsonObject } from '../json';
 import { isCroutonRecipe, readCroutonRecipe } from './crouton';
-import { isJsonObject, readList } from './fields';
+import { readList } from './fields';
 import { isMelaRecipe, readMelaRecipe } from './mela';
 import { isPaprikaRecipe, readPaprikaRecipe } from './paprika';
 import { readSchemaFileRecipe } from './schemaFile';

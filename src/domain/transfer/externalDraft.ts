@@ -1,6 +1,7 @@
 import { isWebUrl } from '../import/link';
 import { createDraft, type DraftSource } from '../import/text';
-import { MAX_RECIPE_LINE_COUNT, MAX_TEXT_LENGTH } from '../limits';
+import { MAX_TEXT_LENGTH } from '../limits';
+import { hasTooManyLines } from '../recipe/lineCount';
 import type { RecipeDraft } from '../recipe/types';
 import type { ExternalRecipe } from './types';
 
@@ -34,10 +35,7 @@ export function createExternalDraft(
   fallbackTitle: string,
 ): RecipeDraft | null {
   const draft = recipe.parseDraft();
-  if (
-    !draft ||
-    draft.ingredients.length + draft.steps.length > MAX_RECIPE_LINE_COUNT
-  ) {
+  if (!draft || hasTooManyLines(draft)) {
     return null;
   }
   const notes = [recipe.notes, draft.notes, formatDetails(recipe)]

@@ -1,7 +1,4 @@
-import { isJsonObject } from '../import/page/json';
-
-export { isJsonObject };
-export type { JsonObject } from '../import/page/json';
+import { isJsonObject } from '../json';
 
 /** A trimmed string or a non-zero number as text; otherwise empty. Exports use 0 for "unset". */
 export function readText(value: unknown): string {

@@ -2,7 +2,7 @@ export { formatBackupDocument, readBackupDocument } from './backupDocument';
 export type { BackupContent } from './backupDocument';
 export { createColorSequence } from './colorSequence';
 export { updateCrc32 } from './crc32';
-export { createContentIndex, getContentKey, hasLines } from './duplicates';
+export { createContentIndex, getContentKey } from './duplicates';
 export {
   getBaseName,
   getEntryKind,
@@ -14,7 +14,6 @@ export { createExternalDraft, getSourceUrl } from './externalDraft';
 export { readImageSize } from './imageSize';
 export { silenceExpiredTimers } from './restoredMeal';
 export type {
-  ExternalImage,
   ExternalRecipe,
   ImportFormat,
   LibraryData,

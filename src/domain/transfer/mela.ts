@@ -1,5 +1,5 @@
+import { type JsonObject } from '../json';
 import {
-  type JsonObject,
   readBase64Images,
   readEntries,
   readList,

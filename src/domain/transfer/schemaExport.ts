@@ -1,6 +1,6 @@
+import type { JsonObject } from '../json';
 import { listImageNames } from '../recipe/recipeImages';
 import type { Recipe, Step } from '../recipe/types';
-import type { JsonObject } from './fields';
 
 function createInstructions(steps: Step[]): JsonObject[] {
   const instructions: JsonObject[] = [];

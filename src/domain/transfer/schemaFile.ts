@@ -1,14 +1,8 @@
 import { readSchemaRecipe } from '../import/page';
+import { isJsonObject, type JsonObject } from '../json';
 import { MAX_TEXT_LENGTH } from '../limits';
 import { parseBoundedDraft } from './externalDraft';
-import {
-  isJsonObject,
-  type JsonObject,
-  readField,
-  readList,
-  readNames,
-  readText,
-} from './fields';
+import { readField, readList, readNames, readText } from './fields';
 import type { ExternalImage, ExternalRecipe } from './types';
 
 const DATA_URI_PREFIX = /^data:image\/[\w.+-]+;base64,/i;

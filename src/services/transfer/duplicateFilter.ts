@@ -1,10 +1,10 @@
+import { hasLines } from '../../domain/recipe/lineCount';
 import type { RecipeDraft } from '../../domain/recipe/types';
 import {
   createContentIndex,
   type ExternalRecipe,
   getContentKey,
   getSourceUrl,
-  hasLines,
   type LibraryRows,
 } from '../../domain/transfer';
 import type { Task } from './task';

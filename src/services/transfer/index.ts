@@ -6,7 +6,6 @@ export { previewImport } from './previewImport';
 export type {
   BackupResult,
   ImportPreview,
-  ImportRefusal,
   ImportResult,
   MissingImages,
   UnreadableEntry,

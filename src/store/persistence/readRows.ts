@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 
+import { parseJson } from '../../domain/json';
 import type { KeyValueStorage } from '../../services/storage';
 import type { CorruptRow } from '../types';
 import { getCorruptRowName } from './getCorruptRowName';
@@ -22,14 +23,6 @@ export interface StoredRow {
 
 export interface StoredCorruptRow extends CorruptRow {
   text: string;
-}
-
-function parseJson(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return undefined;
-  }
 }
 
 /** Android rejects a whole read when one row exceeds about 2 MB, so a failed read is bisected. */

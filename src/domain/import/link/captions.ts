@@ -1,5 +1,5 @@
+import { parseJson } from '../../json';
 import { findElements, type HtmlElement, parseHtml } from '../page/htmlTree';
-import { parseJson } from '../page/json';
 import { readMetadata } from '../page/metadata';
 import { getTextLines } from '../page/textLines';
 import { findEmbeddedObjects, findString } from './embeddedJson';

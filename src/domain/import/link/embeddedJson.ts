@@ -1,4 +1,4 @@
-import { isJsonObject, type JsonObject, parseJson } from '../page/json';
+import { isJsonObject, type JsonObject, parseJson } from '../../json';
 
 function findObjectEnd(text: string, startIndex: number): number {
   const delimiter = /\\.|["{}]/g;

@@ -1,5 +1,4 @@
 export { getCaptionUrls, readCaption } from './captions';
-export type { Caption } from './captions';
 export { findLink } from './findLink';
 export { findRecipeByLink } from './findRecipeByLink';
 export { findRecipeLink } from './findRecipeLink';

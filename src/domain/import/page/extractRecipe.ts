@@ -1,4 +1,5 @@
 import { MAX_TITLE_LENGTH } from '../../limits';
+import { hasLines } from '../../recipe/lineCount';
 import { createDraft } from '../text';
 import { parseDescription } from './description';
 import { type HtmlElement, parseHtml } from './htmlTree';
@@ -8,7 +9,6 @@ import { readMicrodata } from './microdata';
 import {
   exceedsLimits,
   hasAmounts,
-  hasLines,
   isComplete,
   mergeSources,
   type PageRecipe,

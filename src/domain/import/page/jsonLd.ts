@@ -6,13 +6,9 @@ import {
   isJsonObject,
   type JsonObject,
   parseJson,
-} from './json';
-import {
-  EMPTY_SOURCE,
-  hasLines,
-  isComplete,
-  type RecipeSource,
-} from './recipeSource';
+} from '../../json';
+import { hasLines } from '../../recipe/lineCount';
+import { EMPTY_SOURCE, isComplete, type RecipeSource } from './recipeSource';
 import { findSchemaRecipes, readSchemaSource } from './schemaRecipe';
 import { listValues, readUrl } from './schemaValues';
 

@@ -1,5 +1,6 @@
+import { hasLines } from '../../recipe/lineCount';
 import { findElements, type HtmlElement } from './htmlTree';
-import { EMPTY_SOURCE, hasLines, type RecipeSource } from './recipeSource';
+import { EMPTY_SOURCE, type RecipeSource } from './recipeSource';
 import { RECIPE_TYPE } from './schemaRecipe';
 import { removeRepetition, splitSections } from './sections';
 import { readText } from './schemaValues';

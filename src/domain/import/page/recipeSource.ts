@@ -31,9 +31,6 @@ export const EMPTY_SOURCE: RecipeSource = {
   photoUrl: '',
 };
 
-export const hasLines = (source: RecipeSource) =>
-  source.ingredients.length > 0 || source.steps.length > 0;
-
 export const isComplete = (source: RecipeSource) =>
   source.ingredients.length > 0 && source.steps.length > 0;
 

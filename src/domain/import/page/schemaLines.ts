@@ -1,5 +1,5 @@
+import { isJsonObject, type JsonObject } from '../../json';
 import { STEP_LABELS } from '../text/vocabulary';
-import { isJsonObject, type JsonObject } from './json';
 import type { SectionedLine } from './recipeSource';
 import { listValues, readText, readTextLines } from './schemaValues';
 

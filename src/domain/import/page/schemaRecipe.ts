@@ -1,7 +1,8 @@
+import { findJsonObjects, isJsonObject, type JsonObject } from '../../json';
+import { hasLines } from '../../recipe/lineCount';
 import { resolveHttpsUrl } from '../link/url';
 import { createDraft } from '../text';
-import { findJsonObjects, isJsonObject, type JsonObject } from './json';
-import { hasLines, type PageRecipe, type RecipeSource } from './recipeSource';
+import { type PageRecipe, type RecipeSource } from './recipeSource';
 import { readIngredients, readSteps } from './schemaLines';
 import {
   hasSchemaType,

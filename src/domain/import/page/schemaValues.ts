@@ -1,4 +1,4 @@
-import { isJsonObject, type JsonObject } from './json';
+import { isJsonObject, type JsonObject } from '../../json';
 import { splitMarkupLines } from './textLines';
 
 /** Every schema.org property holds one value or an array of values. */

@@ -1,4 +1,4 @@
-import { createWordSet } from '../../amount';
+import { createWordSet } from '../../text/wordSets';
 
 /** Elements that start a new line. */
 export const BLOCK_TAGS = createWordSet(

@@ -1,6 +1,7 @@
 import { decodeHTML } from 'entities/decode';
 
-import { collapseSpaces } from '../text/cleanText';
+import { collapseSpaces, splitTextLines } from '../../text/plainText';
+import { hasContent } from '../text/cleanText';
 import { findElements, type HtmlElement, parseHtml } from './htmlTree';
 import { BLOCK_TAGS, BOLD_TAGS, NON_TEXT_TAGS, PHRASE_TAGS } from './tags';
 
@@ -21,7 +22,6 @@ interface TextStyle extends Omit<TextLine, 'text'> {
 }
 
 const SCREEN_READER_CLASS = /sr-only|screen-reader|visually-?hidden/;
-const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u;
 /** The last character of one element and the first of the next. */
 const WORD_BOUNDARY = /^(?:[\p{L}\p{N})][\p{L}\p{N}(]|[.,:;!?][\p{L}(])/u;
 const LINE_TAG = /<(?:p|li|br|div)\b/i;
@@ -69,7 +69,7 @@ export function getTextLines(root: HtmlElement): TextLine[] {
     line.text += needsSpace ? ` ${text}` : text;
     lastCharacter = text.slice(-1);
     isAtBoundary = false;
-    if (LETTER_OR_DIGIT.test(text)) {
+    if (hasContent(text)) {
       line.isBold &&= style.isBold;
       line.isControl &&= style.isControl;
     }
@@ -102,7 +102,7 @@ export function getTextLines(root: HtmlElement): TextLine[] {
     isRow: false,
   });
   return lines
-    .filter(({ text }) => LETTER_OR_DIGIT.test(text))
+    .filter(({ text }) => hasContent(text))
     .map(textLine => ({ ...textLine, text: collapseSpaces(textLine.text) }));
 }
 
@@ -116,10 +116,7 @@ export function splitMarkupLines(markup: string): string[] {
   // Many publishers escape their text twice ("&amp;frac12;").
   const text = markup.includes('&') ? decodeHTML(decodeHTML(markup)) : markup;
   if (!HTML_TAG.test(text)) {
-    return text
-      .split(/[\r\n]/)
-      .map(line => line.trim())
-      .filter(Boolean);
+    return splitTextLines(text);
   }
   // With inline markup only, the string's own line breaks still separate its lines.
   const html = LINE_TAG.test(text) ? text : text.replaceAll('\n', '<br>');

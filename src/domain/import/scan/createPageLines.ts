@@ -1,4 +1,5 @@
 import type { SourceRegion } from '../../recipe/types';
+import { collapseSpaces } from '../../text/plainText';
 import type { RecognizedLine, RecognizedPage } from '../recognition';
 import { getMedian } from './getMedian';
 import type { PageLine } from './types';
@@ -62,7 +63,7 @@ export function createPageLines(
       .map(line => {
         const { left, top, width, height } = line.frame;
         return {
-          text: line.text.replace(/\s+/g, ' ').trim(),
+          text: collapseSpaces(line.text),
           confidence: line.confidence,
           sourceRegion: createRegion(line, page, imageIndex),
           left,

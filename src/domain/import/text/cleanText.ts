@@ -1,3 +1,5 @@
+import { collapseSpaces, removeAccents } from '../../text/plainText';
+
 const EMOJI_CHARACTERS =
   '\\u{1F000}-\\u{1FAFF}\\u2300-\\u23FF\\u2600-\\u27BF\\u2B00-\\u2BFF\\uFE0F\\u200D';
 export const EMOJI_PATTERN = `[${EMOJI_CHARACTERS}]`;
@@ -10,10 +12,6 @@ export function splitLines(text: string): string[] {
     .replace(/[\u00AD\u200B\u200E\u200F\u2060\uFEFF]/g, '')
     .split(/\r\n|[\n\r\v\f\u0085\u2028\u2029]/)
     .map(line => line.replace(/[\s\p{Cc}]/gu, ' ').trimEnd());
-}
-
-export function collapseSpaces(text: string): string {
-  return text.replace(/\s+/g, ' ').trim();
 }
 
 export function removeEmoji(text: string): string {
@@ -38,11 +36,7 @@ export function foldText(text: string): string {
   if (!/[^ -~]/.test(text)) {
     return collapseSpaces(text).toLowerCase();
   }
-  return removeEmoji(text)
-    .normalize('NFD')
-    .replace(/[\u0300-\u036F]/g, '')
-    .replace(/[‘’]/g, "'")
-    .toLowerCase();
+  return removeAccents(removeEmoji(text)).replace(/[‘’]/g, "'").toLowerCase();
 }
 
 export function countWords(text: string): number {

@@ -1,7 +1,8 @@
 import { MAX_TITLE_LENGTH } from '../../limits';
 import type { RecipeDraft } from '../../recipe/types';
+import { collapseSpaces } from '../../text/plainText';
 import { assembleDraft } from './assembleDraft';
-import { collapseSpaces, splitLines } from './cleanText';
+import { splitLines } from './cleanText';
 import { isPlainYield, isYieldStatement, parseServings } from './parseServings';
 import { readEntries } from './readEntries';
 import { splitIngredientList } from './splitIngredientList';

@@ -5,7 +5,6 @@ export {
   parseSourceLines,
 } from './parseRecipeText';
 export type { TextImportResult } from './parseRecipeText';
-export { parseServings } from './parseServings';
 export { formatRecipeText } from './sharedText';
 export type { DraftEntry, DraftSource, SourceLine } from './types';
 export { mergeRegions } from './mergeLines';

@@ -1,4 +1,5 @@
 import { MAX_RECIPE_LINE_COUNT, MAX_TEXT_LENGTH } from '../../limits';
+import { hasTooManyLines } from '../../recipe/lineCount';
 import type { RecipeDraft } from '../../recipe/types';
 import { assembleDraft } from './assembleDraft';
 import { createDraft } from './createDraft';
@@ -45,7 +46,7 @@ export function importRecipeText(text: string): TextImportResult {
   if (!draft) {
     return { status: 'noRecipe' };
   }
-  return draft.ingredients.length + draft.steps.length > MAX_RECIPE_LINE_COUNT
+  return hasTooManyLines(draft)
     ? { status: 'tooManyLines' }
     : { status: 'parsed', draft };
 }

@@ -1,8 +1,11 @@
 import { MAX_SERVINGS } from '../../limits';
+import {
+  SMALL_NUMBER_ALTERNATION,
+  SMALL_NUMBER_WORDS,
+} from '../../text/numberWords';
 import { foldText } from './cleanText';
 import {
   FOR_WORDS,
-  NUMBER_WORDS,
   SERVING_NOUNS,
   SERVING_PREFIXES,
   YIELD_MEASURES,
@@ -10,8 +13,7 @@ import {
 
 const MAX_YIELD_LENGTH = 200;
 const DOZEN = 12;
-const COUNT_WORDS = NUMBER_WORDS.split(' ');
-const COUNT_WORD = new RegExp(`\\b(?:${COUNT_WORDS.join('|')})\\b`, 'g');
+const COUNT_WORD = new RegExp(`\\b(?:${SMALL_NUMBER_ALTERNATION})\\b`, 'g');
 const RANGE_END = '(?: ?(?:[-–—/]|to|or|bis|a) ?\\d+)?';
 const COUNT = `(\\d+(?:[.,]\\d+)?)${RANGE_END}`;
 const APPROXIMATION =
@@ -32,7 +34,7 @@ const PLAIN_YIELD = new RegExp(
 
 function foldYield(text: string): string {
   return foldText(text.trim().slice(0, MAX_YIELD_LENGTH))
-    .replace(COUNT_WORD, word => String(COUNT_WORDS.indexOf(word) + 1))
+    .replace(COUNT_WORD, word => String(SMALL_NUMBER_WORDS.get(word)))
     .replace(/(\d) ?(?:½|1\/2)/g, '$1.5')
     .replace(/doz\b\.?/, 'dozen')
     .replace(/\b(?:a )?half(?: a)? dozen/, '6')

@@ -1,9 +1,5 @@
-import {
-  collapseSpaces,
-  hasContent,
-  removeMarkup,
-  splitLines,
-} from './cleanText';
+import { collapseSpaces } from '../../text/plainText';
+import { hasContent, removeMarkup, splitLines } from './cleanText';
 import { removeMessagePrefixes } from './messageText';
 import { readListMarker } from './readListMarker';
 import type { ListMarker, SourceLine, TextLine } from './types';

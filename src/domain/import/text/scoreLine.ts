@@ -1,10 +1,10 @@
+import { SMALL_NUMBER_ALTERNATION } from '../../text/numberWords';
 import type { DescribedLine } from './describeLines';
 import { startsWithAmount } from './lineKinds';
 import type { Zone } from './types';
-import { NUMBER_WORDS } from './vocabulary';
 
 const AMOUNT_WORD = new RegExp(
-  `^(?:an?|half|${NUMBER_WORDS.replaceAll(' ', '|')}) `,
+  `^(?:an?|half|${SMALL_NUMBER_ALTERNATION}) `,
   'i',
 );
 

@@ -1,4 +1,5 @@
 import { MAX_TITLE_LENGTH } from '../../limits';
+import { hasLines } from '../../recipe/lineCount';
 import type { DraftContent } from './assembleDraft';
 import { parseServings } from './parseServings';
 import type { DraftEntry } from './types';
@@ -92,8 +93,7 @@ export function readSharedText(text: string): DraftContent | null {
     steps: readList(stepText, getStepNumber),
     notes,
   };
-  const hasLines = content.ingredients.length + content.steps.length > 0;
-  return hasLines &&
+  return hasLines(content) &&
     title.length <= MAX_TITLE_LENGTH &&
     formatRecipeText(content) === text
     ? content

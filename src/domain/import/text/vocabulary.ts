@@ -42,9 +42,6 @@ export const YIELD_MEASURES =
   'g|grams?|kg|ml|cl|dl|l|lit(?:er|re)s?|oz|ounces?|lbs?|pounds?|cups?|pints?|quarts?|gallons?|tbsp|tablespoons?|' +
   'inch(?:es)?|cm|x|min(?:ute)?s?|hours?|k?cal(?:ories)?';
 
-export const NUMBER_WORDS =
-  'one two three four five six seven eight nine ten eleven twelve';
-
 export const STEP_LABELS =
   'step|schritt|[eé]tape|paso|passo|stap|steg|trin|krok';
 

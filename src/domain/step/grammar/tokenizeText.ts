@@ -1,4 +1,5 @@
-import type { PhraseSet } from '../words/createWordSet';
+import { removeAccents } from '../../text/plainText';
+import type { PhraseSet } from '../../text/wordSets';
 
 export interface Token {
   /** Lower case, without diacritics; dashes, quotes and slashes are in their ASCII forms. */
@@ -18,7 +19,6 @@ export interface TokenRange {
 const TOKEN_PATTERN =
   /[a-zA-Z\u00c0-\u024f\u0300-\u1fff\u3040-\ud7ff]+|\d+(?:[.,]\d+)?|[^\s\u200b\u00ad]/g;
 const NON_ASCII_LETTER_PATTERN = /[\u00c0-\u024f\u0300-\u1fff\u3040-\ud7ff]/;
-const DIACRITIC_PATTERN = /[\u0300-\u036f]/g;
 const ASCII_SYMBOLS = new Map([
   ['–', '-'],
   ['—', '-'],
@@ -54,11 +54,7 @@ export function tokenizeText(source: string): Token[] {
     const type = getType(match, hasNonAsciiLetter);
     let text = match;
     if (type === 'symbol') text = ASCII_SYMBOLS.get(match) ?? match;
-    else if (hasNonAsciiLetter)
-      text = match
-        .toLowerCase()
-        .normalize('NFD')
-        .replace(DIACRITIC_PATTERN, '');
+    else if (hasNonAsciiLetter) text = removeAccents(match.toLowerCase());
     return { text, type, startIndex, endIndex };
   });
 }

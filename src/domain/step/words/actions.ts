@@ -1,4 +1,4 @@
-import { createWordSet } from './createWordSet';
+import { createWordSet } from '../../text/wordSets';
 
 /**
  * `oven` and `stove` put food on the heat, `wait` leaves it alone, `work` is handwork that can be

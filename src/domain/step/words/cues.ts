@@ -1,5 +1,5 @@
 // Words beside a verb that show its length, its heat or its need for attention.
-import { createPhraseSet, createWordSet } from './createWordSet';
+import { createPhraseSet, createWordSet } from '../../text/wordSets';
 
 export const UNATTENDED_WORDS = createWordSet(
   'cover covered lid simmer slow pressure crockpot package packet',

@@ -1,4 +1,4 @@
-import { createPhraseSet, createWordSet } from './createWordSet';
+import { createPhraseSet, createWordSet } from '../../text/wordSets';
 
 /** What a dish is made around; a later "Bake" or "Rest" with no object refers to it. Singular forms. */
 export const MAIN_FOODS =

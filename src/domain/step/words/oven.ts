@@ -1,4 +1,4 @@
-import { createWordSet } from './createWordSet';
+import { createWordSet } from '../../text/wordSets';
 
 export const OVEN_WORDS = createWordSet(
   'oven broiler backofen ofen forno horno ugnen ovnen',

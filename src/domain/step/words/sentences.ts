@@ -1,4 +1,4 @@
-import { createPhraseSet, createWordSet } from './createWordSet';
+import { createPhraseSet, createWordSet } from '../../text/wordSets';
 
 /** Open a sentence that describes instead of instructing: "It will help the dough to rise". */
 export const DESCRIPTION_OPENERS = createWordSet(

@@ -1,4 +1,5 @@
-import { createPhraseSet, createWordSet } from './createWordSet';
+import { SMALL_NUMBER_WORDS } from '../../text/numberWords';
+import { createPhraseSet, createWordSet, splitList } from '../../text/wordSets';
 
 export const MINUTE_SEC = 60;
 export const HOUR_SEC = 60 * MINUTE_SEC;
@@ -41,13 +42,13 @@ export const SUFFIX_UNIT_SECONDS = new Map([
 ]);
 
 export const NUMBER_WORDS = new Map<string, number>([
-  ...[
-    ...createWordSet(`one two three four five six seven eight nine ten eleven twelve thirteen
-    fourteen fifteen sixteen seventeen eighteen nineteen`),
-  ].map((word, index) => [word, index + 1] as const),
-  ...[
-    ...createWordSet('twenty thirty forty fifty sixty seventy eighty ninety'),
-  ].map((word, index) => [word, 20 + 10 * index] as const),
+  ...SMALL_NUMBER_WORDS,
+  ...splitList(
+    'thirteen fourteen fifteen sixteen seventeen eighteen nineteen',
+  ).map((word, index) => [word, 13 + index] as const),
+  ...splitList('twenty thirty forty fifty sixty seventy eighty ninety').map(
+    (word, index) => [word, 20 + 10 * index] as const,
+  ),
   ['couple', 2],
 ]);
 

@@ -1,5 +1,5 @@
 // How verbs are recognized, and the groups that behave alike.
-import { createPhraseSet, createWordSet } from './createWordSet';
+import { createPhraseSet, createWordSet } from '../../text/wordSets';
 
 /** First words of the two-word verbs in `ACTIONS`. */
 export const COMPOUND_VERB_HEADS = createWordSet(
