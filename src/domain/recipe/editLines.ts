@@ -41,7 +41,9 @@ export function setLineText(
   const { list, id } = reference;
   const index = findLineIndex(recipe, reference);
   const line = recipe[list][index];
-  if (!line || text.trim() === line.text.trim()) return recipe;
+  if (!line || text.trim() === line.text.trim()) {
+    return recipe;
+  }
   const texts = splitTextLines(text);
   if (list === 'steps' && texts.length === 1) {
     return updateStep(recipe, id, step => setStepText(step, text.trim()));
@@ -64,13 +66,17 @@ export function setHeading(
   heading: string,
 ): Recipe {
   const lines: Line[] = recipe[list];
-  if (heading === getHeading(lines, index)) return recipe;
+  if (heading === getHeading(lines, index)) {
+    return recipe;
+  }
   const section = heading || lines[index - 1]?.section;
   let isInSection = true;
   return {
     ...recipe,
     [list]: lines.map((line, lineIndex) => {
-      if (lineIndex < index) return line;
+      if (lineIndex < index) {
+        return line;
+      }
       isInSection &&= line.section === lines[index]?.section;
       return isInSection ? { ...line, section } : line;
     }),
@@ -94,7 +100,9 @@ export function mergeWithNextLine(
   const index = findLineIndex(recipe, reference);
   const first = recipe[reference.list][index];
   const second = recipe[reference.list][index + 1];
-  if (!first || !second) return recipe;
+  if (!first || !second) {
+    return recipe;
+  }
   const flaggedLine = [first, second].find(hasTextCheck);
   return spliceLines(recipe, reference.list, index, 2, [
     {

@@ -10,14 +10,20 @@ export function updateStep(
 ): Recipe {
   const index = recipe.steps.findIndex(step => step.id === id);
   const previous = recipe.steps[index];
-  if (!previous) return recipe;
+  if (!previous) {
+    return recipe;
+  }
   const updated = update(previous);
   const { ovenTemperatureF } = updated;
   let isInherited =
     ovenTemperatureF !== null && ovenTemperatureF !== previous.ovenTemperatureF;
   const steps = recipe.steps.map((step, stepIndex) => {
-    if (stepIndex === index) return updated;
-    if (stepIndex < index || !usesOven(step)) return step;
+    if (stepIndex === index) {
+      return updated;
+    }
+    if (stepIndex < index || !usesOven(step)) {
+      return step;
+    }
     isInherited &&=
       step.ovenTemperatureF === previous.ovenTemperatureF &&
       parseStep(step.text).ovenTemperatureF === null;
@@ -63,7 +69,9 @@ export function canOverlapPreviousStep(
 
 export function addMissingPreheat(recipe: Recipe, id: string): Recipe {
   const preheat = findMissingPreheat(recipe.steps);
-  if (!preheat) return recipe;
+  if (!preheat) {
+    return recipe;
+  }
   const { index, text } = preheat;
   const section = recipe.steps[index]?.section;
   return spliceLines(recipe, 'steps', index, 0, [

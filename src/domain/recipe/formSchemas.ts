@@ -19,7 +19,9 @@ export const LINE_LIMIT_MESSAGE = `A recipe holds up to ${MAX_RECIPE_LINE_COUNT}
 /** Null for an empty field, and NaN for anything but digits. */
 export function parseWholeNumber(text: string): number | null {
   const digits = text.trim();
-  if (digits === '') return null;
+  if (digits === '') {
+    return null;
+  }
   return /^\d+$/.test(digits) ? Number(digits) : NaN;
 }
 

@@ -17,7 +17,9 @@ export function reorderLine(
   const fromIndex = findLineIndex(recipe, reference);
   const line = lines[fromIndex];
   const target = lines[toIndex];
-  if (!line || !target || line === target) return recipe;
+  if (!line || !target || line === target) {
+    return recipe;
+  }
   return {
     ...recipe,
     [reference.list]: spliceItems(
@@ -37,7 +39,9 @@ export function transferLine(
   createId: () => string,
 ): Recipe {
   const line = recipe[reference.list][findLineIndex(recipe, reference)];
-  if (!line) return recipe;
+  if (!line) {
+    return recipe;
+  }
   const remainder = deleteLine(recipe, reference);
   return destination === 'notes'
     ? { ...remainder, notes: `${recipe.notes.trimEnd()}\n${line.text}`.trim() }
@@ -53,7 +57,9 @@ export function transferNoteLine(
 ): Recipe {
   const noteLines = recipe.notes.split(/\r\n?|\n/);
   const index = noteLines.findIndex(line => line.trim() === text);
-  if (index < 0) return recipe;
+  if (index < 0) {
+    return recipe;
+  }
   const notes = spliceItems(noteLines, index, 1).join('\n').trim();
   return addLines({ ...recipe, notes }, list, text, createId);
 }

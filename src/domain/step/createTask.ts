@@ -41,10 +41,11 @@ function getKind(
   parts: readonly TaskPart[],
 ): StepKind {
   let handsOffBalanceSec = 0;
-  for (const { activity, durationSec } of parts)
+  for (const { activity, durationSec } of parts) {
     handsOffBalanceSec += isHandsOff(tokens, activity, durationSec)
       ? durationSec
       : -durationSec;
+  }
   return handsOffBalanceSec > 0 ? 'handsOff' : 'active';
 }
 

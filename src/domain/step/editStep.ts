@@ -6,7 +6,9 @@ import { MINUTE_SEC } from './words/times';
 
 /** Why the step's time needs a Check; undefined when it does not. */
 export function getTimeCheckReason(step: ParsedStep): CheckReason | undefined {
-  if (step.requiresDuration) return 'perWeightTime';
+  if (step.requiresDuration) {
+    return 'perWeightTime';
+  }
   return step.requiresAdvancePrep ? 'advancePrep' : undefined;
 }
 
@@ -23,8 +25,9 @@ function resolveTimeCheck(step: Step): Step {
   if (
     !reason ||
     (step.checkFlag && step.checkReason && step.checkReason !== reason)
-  )
+  ) {
     return step;
+  }
   return canConfirmStep(step)
     ? { ...step, checkFlag: false, checkReason: undefined }
     : { ...step, checkFlag: true, checkReason: reason, timeConfirmed: false };
@@ -107,7 +110,9 @@ function serializeStatedTimes(step: ParsedStep): string {
  * confirmation stay; otherwise the step is unconfirmed. Editing resolves a recognizer's Check.
  */
 export function setStepText(step: Step, text: string): Step {
-  if (text === step.text) return step;
+  if (text === step.text) {
+    return step;
+  }
   const previous = parseStep(step.text);
   const parsed = parseStep(text);
   const checkReason = getTimeCheckReason(parsed);
@@ -129,8 +134,9 @@ export function setStepText(step: Step, text: string): Step {
         ? step.overlapsPreviousStep
         : parsed.overlapsPreviousStep,
   };
-  if (serializeStatedTimes(parsed) !== serializeStatedTimes(previous))
+  if (serializeStatedTimes(parsed) !== serializeStatedTimes(previous)) {
     return reparsed;
+  }
   const isCheckResolved = !step.checkFlag || step.durationMin !== null;
   return {
     ...(step.durationSource === 'user'

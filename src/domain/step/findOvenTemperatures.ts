@@ -48,8 +48,9 @@ function readTemperature(
   const hasDegrees = DEGREE_WORDS.has(getText(tokens, index + 1));
   const unitIndex = index + (hasDegrees ? 2 : 1);
   const unit = getText(tokens, unitIndex);
-  if (FAHRENHEIT_WORDS.has(unit))
+  if (FAHRENHEIT_WORDS.has(unit)) {
     return { temperatureF: value, scale: 'fahrenheit' };
+  }
   const isCelsius = CELSIUS_WORDS.has(unit);
   const fanIndex = unitIndex + (isCelsius ? 1 : 0);
   // In "200C fan 180C" the word belongs to the second number.
@@ -57,21 +58,27 @@ function readTemperature(
     FAN_WORDS.has(previous) ||
     (FAN_WORDS.has(getText(tokens, fanIndex)) &&
       tokens[fanIndex + 1]?.type !== 'number');
-  if (isFan && value < MIN_BARE_FAHRENHEIT)
+  if (isFan && value < MIN_BARE_FAHRENHEIT) {
     return {
       temperatureF: convertToFahrenheit(value + FAN_OFFSET_C, 'C'),
       scale: 'fan',
     };
-  if (isCelsius)
+  }
+  if (isCelsius) {
     return { temperatureF: convertToFahrenheit(value, 'C'), scale: 'celsius' };
+  }
   const isBareSetting =
     (previous === 'to' || previous === 'at') &&
     !UNIT_SECONDS.has(unit) &&
     (tokens[unitIndex]?.type !== 'word' ||
       ['for', 'and', 'until', 'with'].includes(unit));
-  if (!hasDegrees && !isBareSetting) return null;
+  if (!hasDegrees && !isBareSetting) {
+    return null;
+  }
   // A bare 90 or 100 is an angle or a proofing temperature.
-  if (value < 120) return null;
+  if (value < 120) {
+    return null;
+  }
   return {
     temperatureF:
       value >= MIN_BARE_FAHRENHEIT ? value : convertToFahrenheit(value, 'C'),
@@ -91,13 +98,14 @@ export function findOvenTemperatures(
       let isProbe = action?.category === 'stove' && action.verb !== 'cook';
       for (let index = start; index < end; index += 1) {
         const text = getText(tokens, index);
-        if (PROBE_WORDS.has(text))
+        if (PROBE_WORDS.has(text)) {
           isProbe = getText(tokens, index - 1) !== 'oven';
-        else if (
+        } else if (
           OVEN_WORDS.has(text) ||
           OVEN_WORDS.has(getText(tokens, index + 3))
-        )
+        ) {
           isProbe = false;
+        }
         const temperature =
           !isProbe && tokens[index]?.type === 'number'
             ? readTemperature(tokens, index)
@@ -108,13 +116,17 @@ export function findOvenTemperatures(
             temperature.temperatureF >= MIN_OVEN_F &&
             temperature.temperatureF <= MAX_OVEN_F
           )
-        )
+        ) {
           continue;
+        }
         const last = settings[settings.length - 1];
-        if (!last || index - lastIndex > MAX_SETTING_GAP)
+        if (!last || index - lastIndex > MAX_SETTING_GAP) {
           settings.push({ ...temperature, tokenIndex: index });
-        else if (SCALES.indexOf(temperature.scale) < SCALES.indexOf(last.scale))
+        } else if (
+          SCALES.indexOf(temperature.scale) < SCALES.indexOf(last.scale)
+        ) {
           Object.assign(last, temperature);
+        }
         lastIndex = index;
       }
     }

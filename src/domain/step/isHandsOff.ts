@@ -23,13 +23,17 @@ export function isHandsOff(
       activity.clause.start + 2 * CONTEXT_LENGTH,
     ),
   };
-  if (action?.isHandsOff)
+  if (action?.isHandsOff) {
     return (
       action.category !== 'stove' || !hasWord(tokens, clause, CONSTANT_WORDS)
     );
-  if (action?.verb !== 'cook' && isTimeable(activity)) return false;
-  if (action?.verb === 'stir' || hasWord(tokens, clause, CONSTANT_WORDS))
+  }
+  if (action?.verb !== 'cook' && isTimeable(activity)) {
     return false;
+  }
+  if (action?.verb === 'stir' || hasWord(tokens, clause, CONSTANT_WORDS)) {
+    return false;
+  }
   const context = {
     start: Math.max(sentence.start, clause.start - CONTEXT_LENGTH),
     end: clause.end,

@@ -15,11 +15,15 @@ const MIN_AMBIGUOUS_TOKEN_COUNT = 5;
 export function isInstructionText(text: string): boolean {
   const tokens = tokenizeText(text.slice(0, OPENING_LENGTH));
   const start = tokens.findIndex(token => token.type !== 'symbol');
-  if (tokens[start]?.type !== 'word') return false;
+  if (tokens[start]?.type !== 'word') {
+    return false;
+  }
   const words = tokens.slice(start);
   const sentence = splitSentences(words)[0];
   const clause = sentence?.clauses.find(({ action }) => action);
-  if (!sentence || !clause?.action) return false;
+  if (!sentence || !clause?.action) {
+    return false;
+  }
   const { firstWord } = sentence;
   if (clause.start > 0) {
     // "For serving" and "To garnish" head ingredients.
@@ -30,15 +34,18 @@ export function isInstructionText(text: string): boolean {
       (INTRODUCTORY_WORDS.has(firstWord) || firstWord.endsWith('ly'))
     );
   }
-  if (!AMBIGUOUS_VERBS.has(firstWord)) return true;
+  if (!AMBIGUOUS_VERBS.has(firstWord)) {
+    return true;
+  }
   const next = getText(words, 1);
-  if (clause.action.category === 'minor')
+  if (clause.action.category === 'minor') {
     return (
       ['the', 'a', 'an', 'your', 'each'].includes(next) ||
       ((firstWord === 'taste' || sentence.clauses.length > 1) &&
         words.length > MIN_AMBIGUOUS_TOKEN_COUNT &&
         getText(words, sentence.end - 1) === '.')
     );
+  }
   return (
     firstWord === 'heat' ||
     (next !== 'of' &&

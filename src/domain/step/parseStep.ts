@@ -37,8 +37,9 @@ function createWorkStep(
   const checkFlag = requiresDuration || requiresAdvancePrep;
   let suggestedDurationMin =
     times.length === 0 ? estimateMinutes(content, context) : null;
-  if (requiresAdvancePrep && !isOverLimit)
+  if (requiresAdvancePrep && !isOverLimit) {
     suggestedDurationMin = task.durationMin;
+  }
   return {
     ...task,
     durationMin: checkFlag ? null : task.durationMin,
@@ -58,7 +59,9 @@ function createPreheatStep(
   context: EstimateContext,
 ): StepTiming | null {
   const preheats = analysis.activities.filter(isPreheat);
-  if (preheats.length === 0) return null;
+  if (preheats.length === 0) {
+    return null;
+  }
   const preheatClauses = new Set(preheats.map(activity => activity.clause));
   const preheat = createWorkStep(
     {
@@ -78,7 +81,9 @@ function createPreheatStep(
   const work = hasOtherWork
     ? createWorkStep({ ...analysis, activities, times }, context)
     : null;
-  if (preheat.checkFlag || work?.checkFlag) return null;
+  if (preheat.checkFlag || work?.checkFlag) {
+    return null;
+  }
   const isHot =
     preheat.usesOven && (analysis.ovenTemperatureF ?? 0) >= HOT_OVEN_F;
   return {

@@ -20,8 +20,9 @@ const recipeText = fc
 const anyText = fc.oneof(recipeText, fc.string({ unit: 'binary' }));
 
 function expectValidTask({ label, timers, durationMin }: StepTask) {
-  for (const text of [label, ...timers.map(timer => timer.label)])
+  for (const text of [label, ...timers.map(timer => timer.label)]) {
     expect(text).toMatch(/^.{1,24}$/s);
+  }
   const totalSec = timers.reduce(
     (total, timer) => total + timer.durationSec,
     0,
@@ -88,7 +89,9 @@ test('every text gives valid tasks', () => {
     fc.property(fc.array(anyText, { maxLength: 4 }), texts => {
       for (const step of parseSteps(texts)) {
         expectValidTask(step);
-        if (step.additionalTask) expectValidTask(step.additionalTask);
+        if (step.additionalTask) {
+          expectValidTask(step.additionalTask);
+        }
         expect(step.additionalTask?.durationMin).not.toBeNull();
         expect(Number.isInteger(step.suggestedDurationMin ?? 0)).toBe(true);
       }

@@ -19,8 +19,9 @@ function findTimedCategories(
   const categories = new Set<ActionCategory>();
   for (const { times } of steps) {
     for (const { clause, durationSec } of times) {
-      if (clause.action && durationSec >= MINUTE_SEC)
+      if (clause.action && durationSec >= MINUTE_SEC) {
         categories.add(clause.action.category);
+      }
     }
   }
   return categories;
@@ -87,11 +88,12 @@ export function createEstimateContexts(
     const waitContext = { timedCategories, isFinal: index >= finalIndex };
     // The time that a preheat step states may leave its other work untimed.
     if (times.length === 0 || activities.some(activity => activity.appliance)) {
-      for (const activity of activities)
+      for (const activity of activities) {
         activityMinutes.set(
           activity,
           estimateActivity(tokens, activity, waitContext),
         );
+      }
     }
     return {
       isHeading: headingFlags[index] === true,
@@ -99,7 +101,9 @@ export function createEstimateContexts(
       workScale: 1,
     };
   });
-  if (!isRecipe) return contexts;
+  if (!isRecipe) {
+    return contexts;
+  }
   const workScale = getWorkScale(steps, contexts);
   return contexts.map(({ isHeading, activityMinutes }) => ({
     isHeading,

@@ -45,21 +45,35 @@ export function estimateActivity(
   { action, clause, isAside }: Activity,
   { timedCategories, isFinal }: WaitContext,
 ): number {
-  if (!action || isAside) return 0;
+  if (!action || isAside) {
+    return 0;
+  }
   const { verb, category, estimateMin } = action;
-  if (isHandwork(action)) return estimateMin;
+  if (isHandwork(action)) {
+    return estimateMin;
+  }
   const vagueMinutes = findVagueMinutes(tokens, clause);
-  if (vagueMinutes !== null) return vagueMinutes;
-  if (verb === 'cook' && hasWord(tokens, clause, PACKAGE_WORDS))
+  if (vagueMinutes !== null) {
+    return vagueMinutes;
+  }
+  if (verb === 'cook' && hasWord(tokens, clause, PACKAGE_WORDS)) {
     return PACKAGE_MIN;
-  if (!action.isHandsOff) return estimateMin;
+  }
+  if (!action.isHandsOff) {
+    return estimateMin;
+  }
   if (verb === 'cool') {
     // The last cooling lasts until the cook is ready to eat.
-    if (isFinal) return 0;
+    if (isFinal) {
+      return 0;
+    }
     // "Set aside to cool" happens beside the next steps.
-    if (getText(tokens, clause.start - 2) === 'aside') return NOMINAL_WAIT_MIN;
-    if (hasWord(tokens, clause, COMPLETE_WORDS))
+    if (getText(tokens, clause.start - 2) === 'aside') {
+      return NOMINAL_WAIT_MIN;
+    }
+    if (hasWord(tokens, clause, COMPLETE_WORDS)) {
       return timedCategories.has(category) ? estimateMin : FULL_COOLING_MIN;
+    }
   }
   // "Put it in the oven" only starts the baking that another step times. The stove has several pans.
   const isTimedElsewhere =

@@ -50,10 +50,14 @@ export function getWorkload(
   for (const activity of activities) {
     const { action, clause } = activity;
     const minutes = activityMinutes.get(activity);
-    if (!action || !minutes) continue;
+    if (!action || !minutes) {
+      continue;
+    }
     const { category } = action;
     actionCount += 1;
-    if (isHandwork(action)) handworkMin += minutes;
+    if (isHandwork(action)) {
+      handworkMin += minutes;
+    }
     longest[category] = Math.max(longest[category], minutes);
     minimum[category] = Math.max(
       minimum[category],
@@ -62,8 +66,9 @@ export function getWorkload(
     if (
       actionCount >= MIN_SUSTAINED_ACTION_COUNT ||
       (category === 'minor' && hasWord(tokens, clause, UNTIL_WORDS))
-    )
+    ) {
       minimum.minor = SUSTAINED_WORK_MIN;
+    }
   }
   return {
     workMin: longest.stove + handworkMin,
@@ -78,7 +83,9 @@ export function estimateMinutes(
   context: EstimateContext,
 ): number | null {
   const { tokens, activities } = content;
-  if (context.isHeading) return null;
+  if (context.isHeading) {
+    return null;
+  }
   if (!activities.some(activity => activity.action)) {
     return hasWord(tokens, { start: 0, end: tokens.length }, ENGLISH_WORDS)
       ? null
@@ -86,7 +93,9 @@ export function estimateMinutes(
   }
   const { workMin, minimumMin, fixedMin } = getWorkload(content, context);
   const totalMin = fixedMin + Math.max(minimumMin, workMin * context.workScale);
-  if (totalMin === 0) return null;
+  if (totalMin === 0) {
+    return null;
+  }
   // Rounded as a cook would say it: 7, 10, 15, 25.
   const roundedMin =
     totalMin < 10 ? Math.round(totalMin) : 5 * Math.round(totalMin / 5);

@@ -47,9 +47,13 @@ function isRestatedBy(
   step: StepContent,
   next: StepContent | undefined,
 ): boolean {
-  if (!next || !hasTitleLength(step, next)) return false;
+  if (!next || !hasTitleLength(step, next)) {
+    return false;
+  }
   const activity = step.activities.find(({ action }) => action);
-  if (!activity) return false;
+  if (!activity) {
+    return false;
+  }
   const name = step.objects.get(activity)?.name ?? '';
   const isGeneric = step.tokens.length === 1 || name.endsWith('ingredients');
   return next.activities.some(

@@ -17,13 +17,15 @@ export function findVagueMinutes(
     if (
       !VAGUE_COUNTS.has(tokens[index]?.text ?? '') ||
       getText(tokens, index - 1) === 'every'
-    )
+    ) {
       continue;
+    }
     const unitSec = UNIT_SECONDS.get(
       getText(tokens, index + (getText(tokens, index + 1) === 'more' ? 2 : 1)),
     );
-    if (unitSec && unitSec <= HOUR_SEC)
+    if (unitSec && unitSec <= HOUR_SEC) {
       return Math.ceil((VAGUE_COUNT * unitSec) / MINUTE_SEC);
+    }
   }
   return null;
 }

@@ -60,13 +60,15 @@ function hasMethodLabel(
   if (
     sentence.clauses[0]?.action &&
     !METHOD_WORDS.has(getText(tokens, sentence.start))
-  )
+  ) {
     return false;
+  }
   const { start, end } = getOpening(sentence, OPENING_LENGTH);
   const delimiter = getText(tokens, start) === '(' ? ')' : ':';
   for (let index = start; index < end; index += 1) {
-    if (tokens[index]?.text === delimiter)
+    if (tokens[index]?.text === delimiter) {
       return hasWord(tokens, { start, end: index }, METHOD_WORDS);
+    }
   }
   return false;
 }
@@ -77,21 +79,26 @@ function getRoleFromOpening(
   words: TokenRange,
 ): SentenceRole {
   const firstWord = getText(tokens, words.start);
-  if (ADVICE_OPENERS.has(firstWord)) return 'advice';
+  if (ADVICE_OPENERS.has(firstWord)) {
+    return 'advice';
+  }
   if (
     OPTION_OPENERS.has(firstWord) ||
     (firstWord === 'if' &&
       hasWord(tokens, getOpening(words, OPENING_LENGTH), OPTION_CONDITIONS))
-  )
+  ) {
     return 'option';
-  if (firstWord !== 'if' && hasWord(tokens, getOpening(words, 3), NEXT_WORDS))
+  }
+  if (firstWord !== 'if' && hasWord(tokens, getOpening(words, 3), NEXT_WORDS)) {
     return 'instruction';
+  }
   if (
     getText(tokens, words.start - 1) === '(' ||
     VARIANT_OPENERS.has(firstWord) ||
     hasPair(tokens, getOpening(words, 2), VARIANT_PHRASES)
-  )
+  ) {
     return 'variant';
+  }
   return DESCRIPTION_OPENERS.has(firstWord) &&
     !hasWord(tokens, getOpening(words, 3), DAY_WORDS)
     ? 'description'
@@ -108,11 +115,14 @@ export function classifySentences(
   return sentences.map(sentence => {
     const { start, end, clauses } = sentence;
     let wordIndex = start;
-    while (wordIndex < end && tokens[wordIndex]?.type !== 'word')
+    while (wordIndex < end && tokens[wordIndex]?.type !== 'word') {
       wordIndex += 1;
+    }
     const words = { start: wordIndex, end };
     const verb = (clauses[0]?.action ?? clauses[1]?.action)?.verb ?? '';
-    if (hasMethodLabel(tokens, sentence)) methodCount += 1;
+    if (hasMethodLabel(tokens, sentence)) {
+      methodCount += 1;
+    }
     followsAdviceHeading ||= hasPair(
       tokens,
       getOpening(words, 3),

@@ -49,9 +49,13 @@ function readPreheat(
   text: string,
 ): ActionMatch | null {
   const isSplit = text === 'pre' && getPair(tokens, index) === 'pre_heat';
-  if (!isSplit && !PREHEAT_WORDS.has(text)) return null;
+  if (!isSplit && !PREHEAT_WORDS.has(text)) {
+    return null;
+  }
   // "The preheat oven" is a misspelling of "preheated".
-  if (DETERMINERS.has(getText(tokens, index - 1))) return null;
+  if (DETERMINERS.has(getText(tokens, index - 1))) {
+    return null;
+  }
   return createMatch(
     'preheat',
     isSplit ? getPairEnd(tokens, index) : index + 1,
@@ -63,8 +67,9 @@ function hasOvenObject(tokens: readonly Token[], verbIndex: number): boolean {
   while (
     index < verbIndex + 3 &&
     OVEN_OBJECT_MODIFIERS.has(getText(tokens, index))
-  )
+  ) {
     index += 1;
+  }
   const next = getText(tokens, index + 1);
   return (
     OVEN_WORDS.has(getText(tokens, index)) &&
@@ -85,8 +90,9 @@ function readGerund(
     !text.endsWith('ing') ||
     (getText(tokens, index - 1) === 'on' &&
       getText(tokens, index - 2) !== 'carry')
-  )
+  ) {
     return null;
+  }
   const stem = text.slice(0, -'ing'.length);
   return (
     createMatch(stem, index + 1) ??
@@ -108,12 +114,16 @@ export function readAction(
       : null;
   }
   const preheat = readPreheat(tokens, index, text);
-  if (preheat) return preheat;
+  if (preheat) {
+    return preheat;
+  }
   const match =
     (COMPOUND_VERB_HEADS.has(text)
       ? createMatch(getPair(tokens, index), getPairEnd(tokens, index))
       : null) ?? createMatch(text, index + 1);
-  if (!match) return null;
+  if (!match) {
+    return null;
+  }
   const previous = getText(tokens, index - 1);
   if (
     (text === 'boil' || text === 'simmer') &&
@@ -126,10 +136,12 @@ export function readAction(
   if (
     !isVerbPosition(tokens, index, match.action, context) ||
     isPairAt(tokens, index, NAME_PHRASES)
-  )
+  ) {
     return null;
-  if (OVEN_START_VERBS.has(text) && hasOvenObject(tokens, index))
+  }
+  if (OVEN_START_VERBS.has(text) && hasOvenObject(tokens, index)) {
     return createMatch('preheat', index + 1);
+  }
   const isNoun =
     AMBIGUOUS_VERBS.has(text) &&
     !context.isSentenceStart &&

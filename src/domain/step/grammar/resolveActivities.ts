@@ -37,7 +37,9 @@ function mentionsOven(
   { start, end }: Clause,
 ): boolean {
   for (let index = start; index < end; index += 1) {
-    if (!OVEN_WORDS.has(tokens[index]?.text ?? '')) continue;
+    if (!OVEN_WORDS.has(tokens[index]?.text ?? '')) {
+      continue;
+    }
     const prefix = getText(
       tokens,
       index - (getText(tokens, index - 1) === 'the' ? 2 : 1),
@@ -49,8 +51,9 @@ function mentionsOven(
       !isOtherObject &&
       !REMOVAL_WORDS.has(prefix) &&
       getText(tokens, index + 1) !== 'off'
-    )
+    ) {
       return true;
+    }
   }
   return false;
 }
@@ -75,8 +78,9 @@ function findImpliedAction(
   for (let index = objectStart; index < end; index += 1) {
     const verb = VERB_CUES.get(tokens[index]?.text ?? '');
     // "A mixing bowl" is no instruction.
-    if (verb && !getText(tokens, index + 1).startsWith('bowl'))
+    if (verb && !getText(tokens, index + 1).startsWith('bowl')) {
       return ACTIONS.get(verb);
+    }
   }
   return undefined;
 }
@@ -96,17 +100,23 @@ function resolveAction(
     action?.category === 'preheat' &&
     isOvenHot &&
     getText(tokens, clause.start) === 'turn'
-  )
+  ) {
     return ACTIONS.get('adjust') ?? action;
-  if (!action || action.category === 'preheat') return action;
+  }
+  if (!action || action.category === 'preheat') {
+    return action;
+  }
   const isPlacement =
     PLACEMENT_VERBS.has(action.verb) || action.verb === 'cook';
-  if (isPlacement && isInOven) return ACTIONS.get('bake') ?? action;
+  if (isPlacement && isInOven) {
+    return ACTIONS.get('bake') ?? action;
+  }
   if (
     (isPlacement || RESTING_VERBS.has(action.verb)) &&
     hasWord(tokens, clause, COLD_STORAGE_WORDS)
-  )
+  ) {
     return ACTIONS.get('chill') ?? action;
+  }
   const isQuick = action.category === 'minor' || action.estimateMin === 0;
   return (isQuick && !isInOven && findImpliedAction(tokens, clause)) || action;
 }
@@ -117,10 +127,13 @@ function findAppliance(
 ): string {
   for (let index = objectStart; index < end; index += 1) {
     const text = getText(tokens, index);
-    if (OVEN_WORDS.has(text))
+    if (OVEN_WORDS.has(text)) {
       return getText(tokens, index - 1) === 'dutch' ? 'pot' : 'oven';
+    }
     const name = APPLIANCE_NAMES.get(text);
-    if (name) return name;
+    if (name) {
+      return name;
+    }
   }
   return hasWord(tokens, { start: start - 6, end: start }, OUTDOOR_APPLIANCES)
     ? 'grill'
@@ -181,7 +194,8 @@ export function isOnHeat(
   tokens: readonly Token[],
   { action, clause, usesOven }: Activity,
 ): boolean {
-  if (usesOven || action?.category === 'stove' || action?.category === 'oven')
+  if (usesOven || action?.category === 'stove' || action?.category === 'oven') {
     return true;
+  }
   return action?.verb !== 'remove' && hasPair(tokens, clause, HEAT_PHRASES);
 }

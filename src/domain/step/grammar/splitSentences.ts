@@ -25,9 +25,13 @@ const createVerbContext = () => ({
 
 function isSentenceEnd(tokens: readonly Token[], index: number): boolean {
   const text = getText(tokens, index);
-  if (text !== '.') return text === '!' || text === '?';
+  if (text !== '.') {
+    return text === '!' || text === '?';
+  }
   const previous = getText(tokens, index - 1);
-  if (!UNIT_ABBREVIATIONS.has(previous)) return !ABBREVIATIONS.has(previous);
+  if (!UNIT_ABBREVIATIONS.has(previous)) {
+    return !ABBREVIATIONS.has(previous);
+  }
   // Case is not consulted, so that text in capitals reads the same.
   const next = getText(tokens, index + 1);
   return (
@@ -62,8 +66,11 @@ export function splitSentences(tokens: readonly Token[]): Sentence[] {
       context.hasVerb = true;
       context.followsCausative = CAUSATIVE_VERBS.has(match.action.verb);
     }
-    if (isWord) context.isSentenceStart = false;
-    else if (token?.text === ':') context.isSentenceStart = true;
+    if (isWord) {
+      context.isSentenceStart = false;
+    } else if (token?.text === ':') {
+      context.isSentenceStart = true;
+    }
     if (end >= tokens.length || (!isWord && isSentenceEnd(tokens, index))) {
       sentences.push({ start, end, clauses });
       clauses = [];

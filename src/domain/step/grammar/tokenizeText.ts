@@ -36,8 +36,12 @@ const ASCII_SYMBOLS = new Map([
 
 function getType(text: string, hasNonAsciiLetter: boolean): Token['type'] {
   const code = text.charCodeAt(0);
-  if ((code >= 97 && code <= 122) || (code >= 65 && code <= 90)) return 'word';
-  if (code >= 48 && code <= 57) return 'number';
+  if ((code >= 97 && code <= 122) || (code >= 65 && code <= 90)) {
+    return 'word';
+  }
+  if (code >= 48 && code <= 57) {
+    return 'number';
+  }
   return hasNonAsciiLetter && NON_ASCII_LETTER_PATTERN.test(text)
     ? 'word'
     : 'symbol';
@@ -53,8 +57,11 @@ export function tokenizeText(source: string): Token[] {
     endIndex = startIndex + match.length;
     const type = getType(match, hasNonAsciiLetter);
     let text = match;
-    if (type === 'symbol') text = ASCII_SYMBOLS.get(match) ?? match;
-    else if (hasNonAsciiLetter) text = removeAccents(match.toLowerCase());
+    if (type === 'symbol') {
+      text = ASCII_SYMBOLS.get(match) ?? match;
+    } else if (hasNonAsciiLetter) {
+      text = removeAccents(match.toLowerCase());
+    }
     return { text, type, startIndex, endIndex };
   });
 }
@@ -83,7 +90,9 @@ export function hasWord(
   words: ReadonlySet<string>,
 ): boolean {
   for (let index = start; index < end; index += 1) {
-    if (words.has(tokens[index]?.text ?? '')) return true;
+    if (words.has(tokens[index]?.text ?? '')) {
+      return true;
+    }
   }
   return false;
 }
@@ -95,7 +104,9 @@ export function isPairAt(
   phrases: PhraseSet,
 ): boolean {
   const secondWords = phrases.get(tokens[index]?.text ?? '');
-  if (!secondWords) return false;
+  if (!secondWords) {
+    return false;
+  }
   const next = getText(tokens, index + 1);
   return secondWords.has(next === '-' ? getText(tokens, index + 2) : next);
 }
@@ -109,8 +120,9 @@ export function hasPair(
     if (
       phrases.has(tokens[index]?.text ?? '') &&
       isPairAt(tokens, index, phrases)
-    )
+    ) {
       return true;
+    }
   }
   return false;
 }

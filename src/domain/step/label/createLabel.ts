@@ -39,8 +39,12 @@ const BARE_VERB_NAMES = new Map([
 ]);
 
 function joinPhrase(verb: string, name: string, object: string): string {
-  if (verb === 'rise') return `let ${object} rise`;
-  if (verb === 'bring_to_boil') return `bring ${object} to a boil`;
+  if (verb === 'rise') {
+    return `let ${object} rise`;
+  }
+  if (verb === 'bring_to_boil') {
+    return `bring ${object} to a boil`;
+  }
   return verb === 'set_aside' ? `set ${object} aside` : `${name} ${object}`;
 }
 
@@ -54,7 +58,9 @@ export function createLabel(verb: string, object?: VerbObject): string {
       verb === 'bring_to_boil' ? `boil ${object.name}` : '',
     ];
     const label = labels.find(text => text && text.length <= MAX_LABEL_LENGTH);
-    if (label) return capitalizeText(label);
+    if (label) {
+      return capitalizeText(label);
+    }
   }
   return capitalizeText(BARE_VERB_NAMES.get(name) ?? name);
 }
@@ -69,7 +75,9 @@ export function createFallbackLabel(
   let completeCount = 0;
   for (const { type, text, startIndex, endIndex } of tokens) {
     if (type !== 'word') {
-      if (completeCount > 0) break;
+      if (completeCount > 0) {
+        break;
+      }
       continue;
     }
     const word = source
@@ -77,10 +85,13 @@ export function createFallbackLabel(
       .normalize('NFC')
       .toLowerCase();
     length += word.length + 1;
-    if (length > MAX_LABEL_LENGTH) break;
+    if (length > MAX_LABEL_LENGTH) {
+      break;
+    }
     words.push(word);
-    if (text.length > 2 && !TRAILING_WORDS.has(text))
+    if (text.length > 2 && !TRAILING_WORDS.has(text)) {
       completeCount = words.length;
+    }
   }
   return (
     capitalizeText(words.slice(0, completeCount).join(' ')).slice(

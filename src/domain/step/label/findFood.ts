@@ -40,7 +40,9 @@ for (const [role, names] of [
 ] as const) {
   for (const name of names) {
     ROLES.set(name, role).set(`${name}s`, role);
-    if (name.endsWith('o') || name.endsWith('h')) ROLES.set(`${name}es`, role);
+    if (name.endsWith('o') || name.endsWith('h')) {
+      ROLES.set(`${name}es`, role);
+    }
   }
 }
 
@@ -53,20 +55,25 @@ function createFood(
   const text = getText(tokens, index);
   const previous = getText(tokens, index - 1);
   const next = getText(tokens, index + 1);
-  if (TOOL_WORDS.has(next)) return null;
-  if (COMPOUND_HEADS.has(next))
+  if (TOOL_WORDS.has(next)) {
+    return null;
+  }
+  if (COMPOUND_HEADS.has(next)) {
     return { name: `${text} ${next}`, role: 'staple' };
-  if (role === 'vessel' && PAN_CONTENTS.has(previous))
+  }
+  if (role === 'vessel' && PAN_CONTENTS.has(previous)) {
     return {
       name: `${previous} ${text}`,
       role,
       content: PAN_CONTENTS.get(previous),
     };
-  if (text === 'ingredients')
+  }
+  if (text === 'ingredients') {
     return {
       name: INGREDIENT_GROUPS.has(previous) ? `${previous} ${text}` : text,
       role: 'staple',
     };
+  }
   return { name: text, role };
 }
 
@@ -79,8 +86,9 @@ function readUnlistedNoun(
     end <= start ||
     end - start > MAX_UNLISTED_LENGTH ||
     noun?.type !== 'word'
-  )
+  ) {
     return null;
+  }
   const isNoun =
     noun.text.length > 2 &&
     !GENERIC_NOUNS.has(noun.text) &&
@@ -104,15 +112,19 @@ export function readFood(
   for (; index < limit; index += 1) {
     const text = tokens[index]?.text ?? '';
     // The "by" of "8-by-8-inch" ends nothing.
-    if (OBJECT_TERMINATORS.has(text) && getText(tokens, index - 1) !== '-')
+    if (OBJECT_TERMINATORS.has(text) && getText(tokens, index - 1) !== '-') {
       break;
-    if (isPairAt(tokens, index, COMPOUND_FOODS))
+    }
+    if (isPairAt(tokens, index, COMPOUND_FOODS)) {
       return { name: `${text} ${getText(tokens, index + 1)}`, role: 'staple' };
+    }
     const role = ROLES.get(text);
     if (role && !(foodRole && CUT_NAMES.has(text))) {
       foodIndex = index;
       foodRole = role;
-    } else if (foodRole) break;
+    } else if (foodRole) {
+      break;
+    }
   }
   return foodRole
     ? createFood(tokens, foodIndex, foodRole)
@@ -125,7 +137,9 @@ export function findTestedFood(
   { start, end }: TokenRange,
 ): Food | null {
   for (let index = start; index < end; index += 1) {
-    if (tokens[index]?.text !== 'until') continue;
+    if (tokens[index]?.text !== 'until') {
+      continue;
+    }
     const food = readFood(tokens, {
       start: index + 1,
       end: Math.min(end, index + 4),
@@ -159,8 +173,9 @@ export function findListedFood(
       food &&
       (food.role === 'main' || food.role === 'other') &&
       !isSeasoning(food)
-    )
+    ) {
       return food;
+    }
   }
   return null;
 }

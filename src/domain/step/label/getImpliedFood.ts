@@ -37,15 +37,17 @@ function getStoveFood(
     previous.recentFood?.role === 'other'
       ? getFoodName(previous.recentFood)
       : null;
-  if (recentFood?.role === 'other')
+  if (recentFood?.role === 'other') {
     return recentName ?? mainFood ?? previousName;
+  }
   // "Add the stock and simmer" simmers what the stock was added to; flour is cooked itself.
   if (
     recentFood?.role === 'staple' &&
     recentName !== 'flour' &&
     previous.recentFood?.role === 'main'
-  )
+  ) {
     return mainFood ?? previousName;
+  }
   return mainFood ?? recentName ?? previousName;
 }
 
@@ -56,19 +58,28 @@ export function getImpliedFood(
   previous: FoodContext,
 ): string | null {
   const { category, verb } = action;
-  if (RISING_VERBS.has(verb)) return 'dough';
-  if (ADDITION_VERBS.has(verb)) return null;
+  if (RISING_VERBS.has(verb)) {
+    return 'dough';
+  }
+  if (ADDITION_VERBS.has(verb)) {
+    return null;
+  }
   const recent = step.recentFood ?? previous.recentFood;
-  if (verb === 'heat') return recent?.name ?? null;
-  if (verb === 'melt')
+  if (verb === 'heat') {
+    return recent?.name ?? null;
+  }
+  if (verb === 'melt') {
     return recent?.role === 'main' ? null : recent?.name ?? null;
-  if (category === 'work')
+  }
+  if (category === 'work') {
     return recent?.name === 'salt' ? step.mainFood : recent?.name ?? null;
+  }
   // "Add the oil and turn to coat" turns what the oil was added to.
-  if (category === 'minor')
+  if (category === 'minor') {
     return step.recentFood?.role === 'other' || recent?.role === 'main'
       ? getFoodName(recent)
       : step.mainFood;
+  }
   const mainFood = step.mainFood ?? previous.mainFood;
   if (category === 'stove') {
     const name = getStoveFood(step, previous);
@@ -76,10 +87,11 @@ export function getImpliedFood(
       ? step.mainFood
       : name;
   }
-  if (category === 'oven')
+  if (category === 'oven') {
     return mainFood && !UNBAKED_FOODS.has(mainFood)
       ? mainFood
       : step.panFood ?? previous.panFood;
+  }
   const panFood = verb === 'cool' ? previous.panFood : null;
   return (
     mainFood ??

@@ -15,7 +15,9 @@ function readObject(
   tokens: readonly Token[],
   { clause, action }: Activity,
 ): StatedObject | null {
-  if (!action || action.category === 'preheat') return null;
+  if (!action || action.category === 'preheat') {
+    return null;
+  }
   const { verb } = action;
   const word = getText(tokens, clause.objectStart);
   const hasParticle =
@@ -30,13 +32,15 @@ function readObject(
   if (
     !food ||
     (food.role === 'vessel' && (hasParticle || !VESSEL_VERBS.has(verb)))
-  )
+  ) {
     return null;
-  if (verb === 'add')
+  }
+  if (verb === 'add') {
     return {
       particle: null,
       food: (isSeasoning(food) && findListedFood(tokens, range)) || food,
     };
+  }
   // "Put the fennel on a baking sheet" makes it what a later "roast" refers to.
   const isMain =
     food.role === 'other' &&
@@ -63,14 +67,16 @@ export function readObjects(
       next.particle ||
       !action ||
       !isHandwork(action)
-    )
+    ) {
       continue;
+    }
     const word = getText(tokens, clause.objectStart);
     if (
       clause.end - clause.objectStart <= 2 &&
       (word === 'and' || word === ',')
-    )
+    ) {
       objects[index] = next;
+    }
   }
   return objects;
 }

@@ -35,9 +35,14 @@ function readFallbackObject(
 }
 
 function recordFood(context: FoodContext, food: Food): void {
-  if (food.role === 'vessel') context.panFood = food.content ?? context.panFood;
-  else if (!context.recentFood || !isSeasoning(food)) context.recentFood = food;
-  if (food.role === 'main') context.mainFood = food.name;
+  if (food.role === 'vessel') {
+    context.panFood = food.content ?? context.panFood;
+  } else if (!context.recentFood || !isSeasoning(food)) {
+    context.recentFood = food;
+  }
+  if (food.role === 'main') {
+    context.mainFood = food.name;
+  }
 }
 
 /** What each of `activities` is done to, and the context for the next step. */
@@ -54,9 +59,12 @@ export function resolveObjects(
   let subject: Food | null = null;
   activities.forEach((activity, index) => {
     const { action, appliance, clause, isAside } = activity;
-    if (appliance)
+    if (appliance) {
       objects.set(activity, { particle: null, name: appliance, isFood: false });
-    if (!action || appliance) return;
+    }
+    if (!action || appliance) {
+      return;
+    }
     const stated = statedObjects[index];
     const food: Food | null =
       stated?.food ??
@@ -69,7 +77,9 @@ export function resolveObjects(
         name: food.name,
         isFood: food.role !== 'vessel',
       });
-      if (!isAside) recordFood(step, food);
+      if (!isAside) {
+        recordFood(step, food);
+      }
     } else {
       // "Mix the following" has an object of its own, although not one that can be named.
       const hasOwnObject =
@@ -92,7 +102,9 @@ export function resolveObjects(
       const object =
         (action.category === 'minor' && readFallbackObject(tokens, clause)) ||
         (name && { particle: isMixedIn ? 'in' : null, name, isFood: true });
-      if (object) objects.set(activity, object);
+      if (object) {
+        objects.set(activity, object);
+      }
     }
     if (
       action.category === 'oven' &&

@@ -12,10 +12,16 @@ export function createTimedLabel(
   { usesHeat, usesOven }: Pick<StepTask, 'usesHeat' | 'usesOven'>,
 ): string | null {
   const verb = activity.action?.verb;
-  if (!verb) return null;
+  if (!verb) {
+    return null;
+  }
   const object = objects.get(activity);
-  if (!MOMENTARY_VERBS.has(verb)) return createLabel(verb, object);
-  if (!usesHeat) return createLabel('wait');
+  if (!MOMENTARY_VERBS.has(verb)) {
+    return createLabel(verb, object);
+  }
+  if (!usesHeat) {
+    return createLabel('wait');
+  }
   return createLabel(
     usesOven ? 'bake' : 'cook',
     object?.isFood ? { ...object, particle: null } : undefined,
@@ -52,14 +58,21 @@ export function createUntimedLabel(
 ): string {
   const selected = findHighestRanked(activities, activity => {
     const { action, isAside, sentence } = activity;
-    if (!action || sentence.role === 'description') return -Infinity;
-    if (isAside) return ASIDE_RANK;
+    if (!action || sentence.role === 'description') {
+      return -Infinity;
+    }
+    if (isAside) {
+      return ASIDE_RANK;
+    }
     const object = objects.get(activity);
     const objectRank = object ? OBJECT_RANK : 0;
-    if (WEAK_VERBS.has(action.verb)) return WEAK_VERB_RANK + objectRank;
+    if (WEAK_VERBS.has(action.verb)) {
+      return WEAK_VERB_RANK + objectRank;
+    }
     // "Add the rice and stir" is about the adding.
-    if (action.verb === 'stir' && !object?.particle)
+    if (action.verb === 'stir' && !object?.particle) {
       return VERB_RANK + objectRank;
+    }
     return (
       (activityMinutes.get(activity) ?? action.estimateMin) +
       VERB_RANK +

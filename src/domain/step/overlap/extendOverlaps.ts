@@ -14,8 +14,9 @@ export function extendOverlaps(
   for (let index = steps.length - 2; index >= 0; index -= 1) {
     const step = steps[index]!;
     const { tokens } = analyses[index]!;
-    if (!extended[index + 1]?.overlapsPreviousStep || step.kind !== 'active')
+    if (!extended[index + 1]?.overlapsPreviousStep || step.kind !== 'active') {
       continue;
+    }
     if (contexts[index]?.isHeading) {
       // A heading must not separate a "meanwhile" step from the hands-off step before it.
       extended[index] = { ...step, overlapsPreviousStep: index > 0 };

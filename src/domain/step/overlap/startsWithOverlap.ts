@@ -27,10 +27,13 @@ export function isOverlapSentence(
     if (
       OVERLAP_WORDS.has(text) ||
       (isIntroduction && isPairAt(tokens, index, OVERLAP_PHRASES))
-    )
+    ) {
       return true;
+    }
     const isWhile = text === 'while' || text === 'whilst';
-    if (!isWhile && !(text === 'as' && index === sentence.start)) continue;
+    if (!isWhile && !(text === 'as' && index === sentence.start)) {
+      continue;
+    }
     const subjectRange = {
       start: index + 1,
       end: Math.min(isIntroduction ? introductionEnd : sentence.end, index + 7),
@@ -46,8 +49,9 @@ export function isOverlapSentence(
         !sentence.clauses.some(clause => clause.action?.isHandsOff)
       );
     }
-    if (isWhile && isIntroduction && getText(tokens, index - 1) !== 'a')
+    if (isWhile && isIntroduction && getText(tokens, index - 1) !== 'a') {
       return !hasWord(tokens, subjectRange, MANNER_WORDS);
+    }
   }
   return false;
 }

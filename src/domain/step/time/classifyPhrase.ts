@@ -35,8 +35,9 @@ export function findPrefixIndex(
     if (
       getText(tokens, index) === '.' &&
       getText(tokens, index - 1) !== 'approx'
-    )
+    ) {
       break;
+    }
     index -= 1;
   }
   return index;
@@ -54,23 +55,32 @@ export function isOffsetOrName(
   if (
     prefix === 'first' &&
     OFFSET_PREFIXES.has(getText(tokens, prefixIndex - 2))
-  )
+  ) {
     return true;
+  }
   const isMinimum =
     prefix === 'than' && getText(tokens, prefixIndex - 1) !== 'longer';
   if (
     !isMinimum &&
     (OFFSET_PREFIXES.has(prefix) ||
       OFFSET_PREFIXES.has(getPair(tokens, prefixIndex - 1)))
-  )
+  ) {
     return true;
-  if (OFFSET_SUFFIXES.has(suffix)) return true;
-  if (NEED_VERBS.has(prefix)) return false;
+  }
+  if (OFFSET_SUFFIXES.has(suffix)) {
+    return true;
+  }
+  if (NEED_VERBS.has(prefix)) {
+    return false;
+  }
   // "Rest 10 minutes before the glaze goes on" has "for" or a verb that waits; an offset has neither.
   const isSpent = prefix === 'for' || clause.action?.isHandsOff === true;
-  if (OFFSET_SUFFIXES.has(getPair(tokens, phrase.end)))
+  if (OFFSET_SUFFIXES.has(getPair(tokens, phrase.end))) {
     return suffix !== 'before' || !isSpent;
-  if (suffix === 'before' && !clause.action && !isSpent) return true;
+  }
+  if (suffix === 'before' && !clause.action && !isSpent) {
+    return true;
+  }
   const isSingular = !getText(tokens, phrase.end - 1).endsWith('s');
   const isHyphenated =
     getText(tokens, phrase.end - 2) === '-' &&
@@ -96,8 +106,9 @@ export function isPerWeight(
   { end }: TimePhrase,
 ): boolean {
   let index = getText(tokens, end) === '.' ? end + 1 : end;
-  if (getText(tokens, index) === 'for' || getText(tokens, index) === 'to')
+  if (getText(tokens, index) === 'for' || getText(tokens, index) === 'to') {
     index += 1;
+  }
   const rateWord = getText(tokens, index);
   return (
     (RATE_WORDS.has(rateWord) || rateWord === 'the') &&
@@ -117,23 +128,31 @@ export function isPerSide(
     index < Math.min(clause.end, phrase.end + CONTEXT_LENGTH);
     index += 1
   ) {
-    if (tokens[index]?.type === 'number' || getText(tokens, index) === 'until')
+    if (
+      tokens[index]?.type === 'number' ||
+      getText(tokens, index) === 'until'
+    ) {
       break;
+    }
     if (
       isPairAt(tokens, index, PER_SIDE_PHRASES) ||
       (index === phrase.end &&
         getText(tokens, index) === 'on' &&
         getPair(tokens, index + 1) === 'both_sides')
-    )
+    ) {
       return true;
+    }
   }
-  if (getText(tokens, phrase.end) === 'total') return false;
+  if (getText(tokens, phrase.end) === 'total') {
+    return false;
+  }
   // "On both sides for 2 minutes each."
   if (
     getText(tokens, phrase.end) === 'each' &&
     getText(tokens, findPrefixIndex(tokens, phrase) - 1) === 'sides'
-  )
+  ) {
     return true;
+  }
   return (
     lowerLimit <= clause.start &&
     hasPair(

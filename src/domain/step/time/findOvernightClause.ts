@@ -11,11 +11,12 @@ import { OVERNIGHT_HEADS, OVERNIGHT_PHRASES } from '../words/times';
 
 /** "Overnight" or "until the next day"; not "the overnight version" or "overnight oats". */
 function isOvernight(tokens: readonly Token[], index: number): boolean {
-  if (getText(tokens, index) === 'overnight')
+  if (getText(tokens, index) === 'overnight') {
     return (
       getText(tokens, index - 1) !== 'the' &&
       getText(tokens, index + 1) !== 'oats'
     );
+  }
   return (
     isPairAt(tokens, index, OVERNIGHT_PHRASES) ||
     (getPair(tokens, index) === 'until_the' &&
@@ -32,8 +33,9 @@ export function findOvernightClause(
     if (
       OVERNIGHT_HEADS.has(tokens[index]?.text ?? '') &&
       isOvernight(tokens, index)
-    )
+    ) {
       return sentence.clauses.find(clause => index < clause.end);
+    }
   }
   return undefined;
 }

@@ -48,7 +48,9 @@ function isChoice(
   clause: Clause,
   { clauses }: Sentence,
 ): boolean {
-  if (getText(tokens, clause.start - 1) !== 'or') return false;
+  if (getText(tokens, clause.start - 1) !== 'or') {
+    return false;
+  }
   return (
     SERVING_VERBS.has(clauses[0]?.action?.verb ?? '') ||
     (getText(tokens, clause.start - 2) === ',' &&
@@ -102,7 +104,9 @@ export function findSentenceTimes(
   phrases: readonly TimePhrase[],
 ): StatedTime[] {
   const overnightClause = findOvernightClause(tokens, sentence);
-  if (phrases.length === 0 && !overnightClause) return [];
+  if (phrases.length === 0 && !overnightClause) {
+    return [];
+  }
   const allowsLongTime =
     !hasWord(tokens, sentence, LONG_STORAGE_WORDS) &&
     !hasPair(tokens, sentence, STORAGE_PHRASES);
@@ -112,21 +116,28 @@ export function findSentenceTimes(
   let scannedIndex = sentence.start;
   let isStorage = false;
   for (const phrase of phrases) {
-    while ((sentence.clauses[clauseIndex]?.end ?? Infinity) <= phrase.start)
+    while ((sentence.clauses[clauseIndex]?.end ?? Infinity) <= phrase.start) {
       clauseIndex += 1;
+    }
     const clause = sentence.clauses[clauseIndex];
-    if (!clause) break;
+    if (!clause) {
+      break;
+    }
     const lowerLimit = scannedIndex;
     scannedIndex = phrase.end;
     isStorage ||=
       phrase.durationSec >= MONTH_SEC ||
       startsStorageAdvice(tokens, phrase, clause, lowerLimit);
-    if (isStorage || isShelfLife(tokens, phrase, allowsLongTime)) continue;
+    if (isStorage || isShelfLife(tokens, phrase, allowsLongTime)) {
+      continue;
+    }
     const lastTime = times[times.length - 1];
     const isSameClause = lastTime?.clause === clause;
     if (isPerWeight(tokens, phrase)) {
       // "60 minutes (20 minutes per 450 g)" already states the total.
-      if (!isSameClause) times.push(createTime(phrase, 'perWeight', clause));
+      if (!isSameClause) {
+        times.push(createTime(phrase, 'perWeight', clause));
+      }
       continue;
     }
     if (
@@ -145,14 +156,17 @@ export function findSentenceTimes(
     if (
       isUpperLimit &&
       (isSameClause || phrase.durationSec > MAX_UPPER_LIMIT_SEC)
-    )
+    ) {
       continue;
+    }
     // "15 minutes per pound, about 3 hours" goes on to state the total.
     const isTotal =
       isSameClause &&
       lastTime.type === 'perWeight' &&
       ['(', ','].includes(getText(tokens, findPrefixIndex(tokens, phrase)));
-    if (isTotal) times.pop();
+    if (isTotal) {
+      times.pop();
+    }
     if (!previous || !isAlternative(tokens, phrase, previous, clause)) {
       times.push(
         createTime(

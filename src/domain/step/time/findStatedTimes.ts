@@ -26,8 +26,9 @@ function isVariant(
   if (
     role === 'variant' &&
     (firstWord === 'if' || getText(tokens, start) === '(')
-  )
+  ) {
     return true;
+  }
   // "For a silky sauce, add the cream and simmer 10 minutes" times new work, not a variant.
   const followsNewWork =
     getText(tokens, time.clause.start - 1) === 'and' ||
@@ -35,8 +36,9 @@ function isVariant(
       ({ action, end }) =>
         end <= time.clause.start && action && !CAUSATIVE_VERBS.has(action.verb),
     );
-  if (role === 'variant' || getPair(tokens, start) === 'for_a')
+  if (role === 'variant' || getPair(tokens, start) === 'for_a') {
     return !followsNewWork;
+  }
   // "For the sauce, simmer" starts another component; "For minis, bake" repeats the verb.
   return (
     PURPOSE_OPENERS.has(firstWord) &&
@@ -51,7 +53,9 @@ export function findStatedTimes(
   sentences: readonly Sentence[],
 ): StatedTime[] {
   // Most steps state no time, and this test is cheaper than reading their numbers.
-  if (!hasWord(tokens, { start: 0, end: tokens.length }, TIME_WORDS)) return [];
+  if (!hasWord(tokens, { start: 0, end: tokens.length }, TIME_WORDS)) {
+    return [];
+  }
   const phrases = findTimePhrases(tokens);
   const times: StatedTime[] = [];
   let phraseIndex = 0;
@@ -60,8 +64,12 @@ export function findStatedTimes(
   for (const sentence of sentences) {
     const { role, clauses, end } = sentence;
     const firstIndex = phraseIndex;
-    while ((phrases[phraseIndex]?.start ?? Infinity) < end) phraseIndex += 1;
-    if (role === 'advice' || (role === 'option' && hasInstruction)) continue;
+    while ((phrases[phraseIndex]?.start ?? Infinity) < end) {
+      phraseIndex += 1;
+    }
+    if (role === 'advice' || (role === 'option' && hasInstruction)) {
+      continue;
+    }
     const hasAction = clauses.length > 1 || Boolean(clauses[0]?.action);
     hasInstruction ||= hasAction;
     hasNewAction ||= hasAction;
@@ -71,7 +79,9 @@ export function findStatedTimes(
       phrases.slice(firstIndex, phraseIndex),
     );
     const [firstTime] = sentenceTimes;
-    if (!firstTime) continue;
+    if (!firstTime) {
+      continue;
+    }
     const lastTime = times[times.length - 1];
     if (lastTime) {
       const isConcurrent =
@@ -87,8 +97,9 @@ export function findStatedTimes(
         isConcurrent ||
         isRestatement ||
         isVariant(tokens, sentence, firstTime, lastTime)
-      )
+      ) {
         continue;
+      }
     }
     sentenceTimes.forEach(time => times.push(time));
     hasNewAction =

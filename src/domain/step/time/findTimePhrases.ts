@@ -57,7 +57,9 @@ function readUnitRange(
   start: number,
 ): TimePhrase | null {
   const lower = readDuration(tokens, start);
-  if (!lower) return null;
+  if (!lower) {
+    return null;
+  }
   const upperIndex = findUpperBoundIndex(tokens, start, lower.end);
   if (upperIndex !== null) {
     const connector = getText(tokens, lower.end);
@@ -95,8 +97,9 @@ function readNumberRange(
   const lower = readNumber(tokens, start);
   const upperIndex = lower && findUpperBoundIndex(tokens, start, lower.end);
   const upper = upperIndex ? readDuration(tokens, upperIndex) : null;
-  if (!lower || !upper || lower.value * upper.unitSec >= upper.durationSec)
+  if (!lower || !upper || lower.value * upper.unitSec >= upper.durationSec) {
     return null;
+  }
   return createPhrase(
     start,
     upper.end,
@@ -136,13 +139,16 @@ export function findTimePhrases(tokens: readonly Token[]): TimePhrase[] {
 
   for (let index = 0; index < tokens.length; index += 1) {
     const token = tokens[index];
-    if (token?.type !== 'number' && !NUMERAL_WORDS.has(token?.text ?? ''))
+    if (token?.type !== 'number' && !NUMERAL_WORDS.has(token?.text ?? '')) {
       continue;
+    }
     const phrase =
       readUnitRange(tokens, index) ??
       readNumberRange(tokens, index) ??
       (phrases.length > 0 ? readUnitlessMinutes(tokens, index) : null);
-    if (!phrase) continue;
+    if (!phrase) {
+      continue;
+    }
     phrases.push(phrase);
     index = phrase.end - 1;
   }

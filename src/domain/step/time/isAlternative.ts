@@ -19,16 +19,23 @@ export function isAlternative(
   if (
     previous.durationSec === phrase.durationSec &&
     getText(tokens, previous.start - 2) === 'timer'
-  )
+  ) {
     return true;
+  }
   let isOpen = false;
   let isInParentheses = false;
   for (let index = previous.end; index < phrase.start; index += 1) {
     const text = getText(tokens, index);
-    if (text === 'then' || text === ';') isOpen = false;
-    else if (text === '(' || text === ')') isInParentheses = text === '(';
-    else if (text === 'halfway' || text === 'if') isOpen = true;
-    else if (text === 'or' && !OR_QUALIFIERS.has(getText(tokens, index + 1))) {
+    if (text === 'then' || text === ';') {
+      isOpen = false;
+    } else if (text === '(' || text === ')') {
+      isInParentheses = text === '(';
+    } else if (text === 'halfway' || text === 'if') {
+      isOpen = true;
+    } else if (
+      text === 'or' &&
+      !OR_QUALIFIERS.has(getText(tokens, index + 1))
+    ) {
       const followsTime =
         index - previous.end <= 3 &&
         getText(tokens, previous.end) !== ',' &&
@@ -40,22 +47,27 @@ export function isAlternative(
         phrase.start - index <= 2;
     }
   }
-  if (isOpen) return true;
+  if (isOpen) {
+    return true;
+  }
   // "Boil 10 minutes; meanwhile, fry the garlic for 2 minutes."
   if (
     phrase.durationSec <= previous.durationSec &&
     hasWord(tokens, { start: previous.end, end: phrase.start }, OVERLAP_WORDS)
-  )
+  ) {
     return true;
+  }
 
   const isTotal =
     getText(tokens, phrase.end) === 'total' ||
     getPair(tokens, phrase.end) === 'in_total' ||
     getPair(tokens, phrase.start - 2) === 'total_of';
-  if (isTotal || getText(tokens, findPrefixIndex(tokens, phrase)) === 'first')
+  if (isTotal || getText(tokens, findPrefixIndex(tokens, phrase)) === 'first') {
     return true;
-  if (previous.start < clause.start)
+  }
+  if (previous.start < clause.start) {
     return isInParentheses && getText(tokens, clause.start - 1) === '(';
+  }
   const isContinuation =
     hasWord(tokens, { start: previous.end, end: phrase.end }, SEQUENCE_WORDS) ||
     ['more', 'longer'].includes(getText(tokens, phrase.end));

@@ -17,7 +17,9 @@ export function mapTimedActivities(
   const timedActivities = new Map<Clause, Activity>();
   let lastTimeable: Activity | null = null;
   for (const activity of activities) {
-    if (isTimeable(activity)) lastTimeable = activity;
+    if (isTimeable(activity)) {
+      lastTimeable = activity;
+    }
     const isCooking =
       lastTimeable?.action?.category === 'stove' ||
       lastTimeable?.action?.category === 'oven';

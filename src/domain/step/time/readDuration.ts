@@ -29,17 +29,24 @@ export function readQuantity(
   const number = isImplicit
     ? { value: 1, end: start + 1 }
     : readNumber(tokens, start);
-  if (!number || !(number.value > 0 && number.value <= MAX_VALUE)) return null;
+  if (!number || !(number.value > 0 && number.value <= MAX_VALUE)) {
+    return null;
+  }
   let index = number.end;
   while (
     index < number.end + MAX_MODIFIER_COUNT &&
     UNIT_MODIFIERS.has(getText(tokens, index))
   ) {
-    if (getText(tokens, index) === 'or' && getText(tokens, index + 1) !== 'so')
+    if (
+      getText(tokens, index) === 'or' &&
+      getText(tokens, index + 1) !== 'so'
+    ) {
       break;
+    }
     // In "add 2 a minute later" the article starts a phrase of its own.
-    if (number.value >= 1 && IMPLICIT_ONE_WORDS.has(getText(tokens, index)))
+    if (number.value >= 1 && IMPLICIT_ONE_WORDS.has(getText(tokens, index))) {
       break;
+    }
     index += 1;
   }
   const unit = getText(tokens, index);
@@ -51,7 +58,9 @@ export function readQuantity(
     UNIT_SECONDS.get(unit) ??
     (allowsSuffix ? SUFFIX_UNIT_SECONDS.get(unit) : undefined);
   // "A second bowl" is an ordinal.
-  if (!unitSec || (isImplicit && unitSec === 1)) return null;
+  if (!unitSec || (isImplicit && unitSec === 1)) {
+    return null;
+  }
   return { durationSec: number.value * unitSec, unitSec, end: index + 1 };
 }
 
@@ -61,10 +70,13 @@ function readRemainder(
   { unitSec, end }: Duration,
 ): Duration | null {
   let index = end;
-  if (getText(tokens, index) === '.' && getText(tokens, end - 1).length <= 3)
+  if (getText(tokens, index) === '.' && getText(tokens, end - 1).length <= 3) {
     index += 1;
+  }
   const connector = getText(tokens, index);
-  if (connector === 'and' || connector === ',' || connector === '&') index += 1;
+  if (connector === 'and' || connector === ',' || connector === '&') {
+    index += 1;
+  }
   const quantity = readQuantity(tokens, index);
   if (quantity) {
     const isSmaller =

@@ -13,8 +13,12 @@ function readFraction(
 ): NumberMatch | null {
   const text = getText(tokens, index);
   const value = FRACTION_WORDS.get(text);
-  if (value) return { value, end: index + 1 };
-  if (getText(tokens, index + 1) !== '/') return null;
+  if (value) {
+    return { value, end: index + 1 };
+  }
+  if (getText(tokens, index + 1) !== '/') {
+    return null;
+  }
   const denominator = Number(getText(tokens, index + 2));
   // "10/15 minutes" is a range, not a fraction.
   return Number(text) < denominator && denominator <= 4
@@ -28,12 +32,21 @@ export function readFractionSuffix(
   start: number,
 ): NumberMatch | null {
   let index = start;
-  if (getText(tokens, index) === '-') index += 1;
-  if (getText(tokens, index) === 'and' || getText(tokens, index) === '&')
+  if (getText(tokens, index) === '-') {
     index += 1;
-  if (getText(tokens, index) === '-') index += 1;
-  if (getText(tokens, index) === 'a') index += 1;
-  if (getText(tokens, index) === '-') index += 1;
+  }
+  if (getText(tokens, index) === 'and' || getText(tokens, index) === '&') {
+    index += 1;
+  }
+  if (getText(tokens, index) === '-') {
+    index += 1;
+  }
+  if (getText(tokens, index) === 'a') {
+    index += 1;
+  }
+  if (getText(tokens, index) === '-') {
+    index += 1;
+  }
   return readFraction(tokens, index);
 }
 
@@ -53,7 +66,9 @@ function readWholeNumber(
     };
   }
   const value = NUMBER_WORDS.get(text);
-  if (!value) return null;
+  if (!value) {
+    return null;
+  }
   const onesIndex = index + (getText(tokens, index + 1) === '-' ? 2 : 1);
   const ones = NUMBER_WORDS.get(getText(tokens, onesIndex)) ?? 0;
   return value >= 20 && ones > 0 && ones < 10
@@ -67,12 +82,17 @@ export function readNumber(
   index: number,
 ): NumberMatch | null {
   const fraction = readFraction(tokens, index);
-  if (fraction) return fraction;
+  if (fraction) {
+    return fraction;
+  }
   const whole = readWholeNumber(tokens, index);
-  if (!whole) return null;
+  if (!whole) {
+    return null;
+  }
   const nextIndex = whole.end + (getText(tokens, whole.end) === '-' ? 1 : 0);
-  if (getText(tokens, nextIndex) === 'quarters')
+  if (getText(tokens, nextIndex) === 'quarters') {
     return { value: whole.value / 4, end: nextIndex + 1 };
+  }
   const suffix = readFractionSuffix(tokens, whole.end);
   return suffix
     ? { value: whole.value + suffix.value, end: suffix.end }
