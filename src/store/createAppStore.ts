@@ -45,7 +45,7 @@ export function createAppStore(services: Services): AppStore {
   return store;
 }
 
-/** Stops every effect and timer. A write that is already queued still lands. */
+/** Stops every effect and timer. A write that is already queued still runs. */
 export function disposeAppStore(store: AppStore): void {
   const { tasks, stopEffects } = store.get(runtimeAtom);
   tasks.stopTasks();

@@ -14,8 +14,12 @@ const SIZED_NOUN_SUFFIX_PATTERN = new RegExp(
     `${SIZED_NOUN}(?![\\w-]|\\s(?:juices?|drippings?|sauce|liquid)\\b)`,
   'i',
 );
+/** "A scoop (about 2 tbsp)". */
 const UTENSIL_PREFIX_PATTERN =
-  /\b(?:scoop|ladle|ramekins?|cooker|dish)\s\((?:about\s)?$|\b(?:(?:balls|patties|pieces|portions)\s(?:of|weighing)|holds|capacity\sof|(?:serving|portion)\s(?:size:?|(?:size\s)?is))\s(?:about\s|at\sleast\s)?$/i;
+  /\b(?:scoop|ladle|ramekins?|cooker|dish)\s\((?:about\s)?$/i;
+/** "Balls of 50 g", "holds at least 2 cups", "serving size: 1 cup". */
+const SIZE_PREFIX_PATTERN =
+  /\b(?:(?:balls|patties|pieces|portions)\s(?:of|weighing)|holds|capacity\sof|(?:serving|portion)\s(?:size:?|(?:size\s)?is))\s(?:about\s|at\sleast\s)?$/i;
 /** "A large pot (6 quarts)". A smaller measure there is what goes into the pot. */
 const VESSEL_PREFIX_PATTERN = new RegExp(
   `${SIZED_NOUN}\\s(?:\\(|of\\sat\\sleast\\s)(?:about\\s|at\\sleast\\s)?$`,
@@ -42,6 +46,7 @@ export const isUtensilOrPortionSize = (text: string, amount: Amount) =>
   (isMeasuredUnit(amount.unitMatch?.unit) || amount.quantity === null) &&
   (SIZED_NOUN_SUFFIX_PATTERN.test(getFollowingText(text, amount)) ||
     UTENSIL_PREFIX_PATTERN.test(getPrecedingText(text, amount)) ||
+    SIZE_PREFIX_PATTERN.test(getPrecedingText(text, amount)) ||
     isVesselCapacity(text, amount));
 
 /** "Cut into 8 wedges": the result of a cut, not an amount to buy. */

@@ -10,12 +10,25 @@ import type { Amount } from './types';
 import { isFoodUnit, isMeasuredUnit } from './units';
 import { PORTION_NOUNS } from './wordLists';
 
-const PER_PIECE_SUFFIX_PATTERN =
-  /^\.?(?:\s?[/(]?\s?[\d¼-¾⅐-⅞][^\s,()]*(?:\s?(?:g|oz|lb|ml|kg)\b)?\)?){0,3}\s*(?:in weight\s)?(?:(?:each|apiece|a piece|ea)\b(?!\s(?:of\s)?[a-z]{4})|(?:per|to (?:a|the))\b|\/\s?(?:person|serving|lb|pound))/i;
+/** Up to three equivalents of an amount: "/6 oz", " (170 g)". */
+const EQUIVALENTS =
+  /(?:\s?[/(]?\s?[\d¼-¾⅐-⅞][^\s,()]*(?:\s?(?:g|oz|lb|ml|kg)\b)?\)?){0,3}/
+    .source;
+/** "6 oz each", but not "1 tsp each salt and pepper". */
+const EACH = /(?:each|apiece|a piece|ea)\b(?!\s(?:of\s)?[a-z]{4})/.source;
+/** "Per person", "to the pound", "/serving". */
+const RATE = /(?:per|to (?:a|the))\b|\/\s?(?:person|serving|lb|pound)/.source;
+const PER_PIECE_SUFFIX_PATTERN = new RegExp(
+  `^\\.?${EQUIVALENTS}\\s*(?:in weight\\s)?(?:${EACH}|${RATE})`,
+  'i',
+);
+/** "Each weighing about 200 g", "a ratio of 2 cups". */
 const PER_PIECE_PREFIX_PATTERN =
   /\b(?:each|per|every)\s(?:\w+\s)?(?:about\s|weighing\s|approx\w*\.?\s){0,2}$|\b(?:to the|ratio of)\s$/i;
+/** Precedes a number with no unit that counts food: "(about 3)", "or 2 small". */
 const COUNT_PREFIX_PATTERN =
   /(?:[(+]|\b(?:about|approx\.?|approximately|around|roughly|or|plus|and|from|of|with|use))\s*$/i;
+/** Follows a dimension, a name or a yield: "9 x 13", "5-spice", "4 servings". */
 const NON_COUNT_SUFFIX_PATTERN =
   /^(?:[-/+]|\s?(?:[x×]|by)[\s\d]|[a-z]|\s(?:of|spice|servings?|people|persons?|portions?)\b)/i;
 const HALF_AND_HALF_PREFIX_PATTERN = /\s(?:1\/2|½)\s(?:and|&)\s$/i;

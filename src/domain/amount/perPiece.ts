@@ -9,6 +9,7 @@ const ABBREVIATION_PERIOD_PATTERN = /^\.(?!\s[A-Z][a-z])/;
 const OWN_INCREMENT_PATTERN =
   /(?<!\bor)\s(?:one|two|an?|[\d¼-¾][\d/]*)(?:\s(?:little|bit|few|\w*spoon\w*|cup\w*|tbsp|tsp|ladle\w*|handful))?\sat a time/i;
 const PER_PIECE_PREFIX_PATTERN = /\b(?:per|every|for each)\s$/i;
+/** A verb that takes one portion: "scoop out about". */
 const PORTIONING_PREFIX_PATTERN =
   /\b(?:scoop|take|place|put|spoon|pour|ladle|drop|roll|shape|pinch)\s(?:(?:out|off|in|about|roughly|around|approximately)\s|~\s?){0,2}$/i;
 /** "Scoop 1 tbsp and roll into a ball" describes the first of many. */

@@ -24,6 +24,7 @@ const NUMBER_WORD_PATTERN = new RegExp(
     `|(${CARDINAL})|an?)(?![${LETTERS}'’])`,
   'iy',
 );
+/** "2-3", "2 to 3", "2- or 3", and the "and" of "between 2 and 3". */
 export const RANGE_SEPARATOR_PATTERN =
   /\s{0,8}(?:-?\s{0,8}(?:to|or)[\s-]|[-‐‑–—~]|and\s(?<=between\s{1,8}\S{1,6}\s{1,8}and\s))\s{0,8}/iy;
 /** "Half-and-half" and "half-fat" are foods. */

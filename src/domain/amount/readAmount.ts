@@ -5,6 +5,7 @@ import { readMeasure, readModifiedUnit } from './readMeasure';
 import type { Amount, Measure, Quantity, UnitMatch } from './types';
 import { isMeasuredUnit } from './units';
 
+/** Between a count and a size: "2 x 400 g", "2 (about 14 oz)". */
 const SIZE_PREFIX_PATTERN =
   /\s{0,8}(?:[x×*–-]\s{0,8})?(?:[([]\s{0,8}(?:(?:about|approx\.?)\s{1,8})?)?/iy;
 const CLOSING_BRACKET_PATTERN = /[^()]{0,60}[)\]]/y;

@@ -32,6 +32,7 @@ const VAGUE_PATTERN = new RegExp(
   `\\s+(?:\\w+\\s+)?${createAlternation(VAGUE_WORDS)}\\b`,
   'iy',
 );
+/** "Juice of 1 lemon", "zest from about 2 limes". */
 const SOURCE_PREFIX_PATTERN =
   /\b(?:juice|zest|rind|peel|skin|seeds|leaves|kernels|pulp|flesh|yolks?|whites?|segments)\s+(?:(?:of|from)\s+)?(?:about\s+)?$/i;
 /** "Leaves from 2 sprigs", "Leaves of 1 bunch". */
@@ -41,6 +42,7 @@ const MULTIPLIER_PREFIX_PATTERN = /\s[x×]\s{0,8}$/i;
 const LINE_END_PATTERN = /\)?\s*$/y;
 const NOTE_PREFIX_PATTERN = /\b(?:into|in|or|per|every)\s+(?:about\s+)?$/i;
 const COUNT_SUFFIX_PATTERN = /\s*(?:$|[,(;]|large|medium|small)/iy;
+/** Follows a number that counts nothing: "80/20", "9x13", "5-spice", "2nd". */
 const NON_COUNT_PATTERN =
   /\/\d|\s{0,8}(?:[x×]\s{0,8}\d|(?:spice|up)\b)|-[a-z]|(?:st|nd|rd|th)\b/iy;
 const NAME_ABSENT_PATTERN = /\s*(?:$|,|\([^()]{0,80}\)\s*$)/y;

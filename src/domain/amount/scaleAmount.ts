@@ -16,7 +16,7 @@ export interface ScalableAmount {
 const sliceSpan = (text: string, span: TextSpan) =>
   text.slice(span.startIndex, span.endIndex);
 
-function formatCount(text: string, amount: Amount, factor: number) {
+function formatScaledCount(text: string, amount: Amount, factor: number) {
   const { quantity, unitMatch, size } = amount;
   const count = formatRange(
     (quantity?.value ?? 1) * factor,
@@ -56,7 +56,7 @@ function scaleInnerEquivalent(
   const ratio =
     (size.quantity.value * size.unitMatch.unit.baseValue) /
     (quantity.value * unitMatch.unit.baseValue);
-  const equivalent = formatCount(text, { ...size, size: null }, factor);
+  const equivalent = formatScaledCount(text, { ...size, size: null }, factor);
   return Math.abs(ratio - 1) < EQUIVALENT_TOLERANCE
     ? suffix.replace(sliceSpan(text, size.quantity), equivalent.text)
     : suffix;
@@ -72,7 +72,7 @@ function scaleAmount(
     const source = sliceSpan(text, amount);
     return [{ text: source, kind: 'amount', startIndex, endIndex }];
   }
-  const count = formatCount(text, amount, factor);
+  const count = formatScaledCount(text, amount, factor);
   const isPlural = count.value > 1;
   let suffix = text.slice(quantity?.endIndex ?? startIndex, endIndex);
   if (unitMatch) {

@@ -13,8 +13,14 @@ import { applyTextEdits, joinSegments } from './textEdits';
 import type { TextSegment } from './types';
 import { isMeasuredUnit } from './units';
 
-const UNSCALED_AMOUNT_PATTERN =
-  /^[^\w¼-¾]{0,8}(?:[1-9¼-¾⅐-⅞](?!\d?[\s-]{0,8}(?:%|spice|up\b))|[lI]\/\d)|[\s(][1-9]\)?$|\b(?:few|couple|several|dozen)\b/i;
+/** Signs of an amount in a line from which none was read. */
+const UNREAD_AMOUNT_PATTERNS = [
+  // A leading number, other than that of "2% milk", "5-spice" or "7Up"; or a misread "l/2".
+  /^[^\w¼-¾]{0,8}(?:[1-9¼-¾⅐-⅞](?!\d?[\s-]{0,8}(?:%|spice|up\b))|[lI]\/\d)/i,
+  /[\s(][1-9]\)?$/,
+  /\b(?:few|couple|several|dozen)\b/i,
+];
+/** "1 egg per person", but not "per package directions". */
 const PER_PIECE_PATTERN =
   /,?\s{1,8}\(?(?:per|for\s{1,8}(?:each|every))\s{1,8}(?!\s|package|recipe|instruction|direction|taste|the|your)/iy;
 /** "11/2" is probably 1 1/2 with its space lost. */
@@ -51,7 +57,7 @@ function findScalableAmounts(text: string, line: IngredientLine) {
   const amounts: ScalableAmount[] = [{ amount, name: line.name }];
   let previous = { amount, isScalable: false };
   for (const note of findAmounts(text, amount.endIndex)) {
-    // In "(170 g/6 oz each)" the two amounts stand or fall together.
+    // In "(170 g/6 oz each)" both amounts scale, or neither does.
     const isScalable: boolean =
       previous.amount !== amount &&
       isMeasuredUnit(previous.amount.unitMatch?.unit) &&
@@ -81,7 +87,8 @@ export function segmentIngredientText(
     isUnscaled:
       factor !== 1 &&
       amounts.length === 0 &&
-      (line.amount !== null || UNSCALED_AMOUNT_PATTERN.test(text)),
+      (line.amount !== null ||
+        UNREAD_AMOUNT_PATTERNS.some(pattern => pattern.test(text))),
   };
 }
 

@@ -18,6 +18,7 @@ import type { Amount, TextSpan } from './types';
 import { isFoodUnit, isMeasuredUnit } from './units';
 import { FUNCTION_WORDS } from './wordLists';
 
+/** Precedes a number that identifies or sets something: "step 2", "gas mark 4". */
 const LABEL_PREFIX_PATTERN =
   /\b(?:step|mark|gas|speed|level|number|no\.?|note|page|setting|position|serves?|every|by)\s?$/i;
 /** "Place 1 tortilla in the pan" handles one of several. */

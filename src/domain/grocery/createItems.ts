@@ -1,6 +1,8 @@
 import { getWordStems, parseIngredient } from '../amount';
+import { createAlternation } from '../text/wordSets';
 import type { Timestamp } from '../time';
 import type { GroceryItem } from './types';
+import { WATER_MODIFIERS } from './wordLists';
 
 export interface RecipeItemSource {
   recipeId: string;
@@ -15,8 +17,9 @@ interface CreationContext {
   createId: () => string;
 }
 
-const PLAIN_WATER_PATTERN =
-  /^(?:(?:very|just|freshly|cold|cool|ice|iced|warm|lukewarm|tepid|hot|boiling|boiled|filtered|tap|plain|fresh|salted|room|temperature|reserved|pasta|cooking|more|extra|additional|some|or) )*water$/;
+const PLAIN_WATER_PATTERN = new RegExp(
+  `^(?:${createAlternation(WATER_MODIFIERS)} )*water$`,
+);
 const HEADING_PATTERN = /:$|^(?:for the|to make the)\s[^:,]*$/i;
 
 function isPurchasable(text: string): boolean {

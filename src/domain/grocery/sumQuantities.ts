@@ -38,7 +38,7 @@ function sumInUnit(
   quantities: EntryQuantity[],
   unit: Unit | undefined,
 ): EntryQuantity {
-  // Rounding removes the floating-point noise that would make the sum depend on order.
+  // Rounding removes the floating-point error that would make the sum depend on order.
   const sumValues = (bound: 'minValue' | 'maxValue') => {
     const total = quantities.reduce(
       (sum, quantity) => sum + quantity[bound] * getBaseValue(quantity),
@@ -85,21 +85,21 @@ function splitTotal(
   ) {
     return null;
   }
-  const withValue = (value: number) => ({
+  const createTotal = (value: number) => ({
     ...total,
     minValue: value,
     maxValue: value,
   });
   const mainValue = Math.floor(minValue * 4) / 4;
   const remainders = remainderUnits.map(name =>
-    sumInUnit([withValue(minValue - mainValue)], findUnit(name)),
+    sumInUnit([createTotal(minValue - mainValue)], findUnit(name)),
   );
   const remainder = remainders.filter(
     (candidate, index) =>
       isMeasurable(candidate) || index === remainders.length - 1,
   );
   return [
-    ...(mainValue > 0 ? [withValue(mainValue)] : []),
+    ...(mainValue > 0 ? [createTotal(mainValue)] : []),
     ...remainder.slice(0, 1),
   ];
 }

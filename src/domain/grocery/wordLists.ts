@@ -15,3 +15,7 @@ export const SYNONYM_KEYS = new Map([
   ['wholeclove', 'clove'],
   ['yoghurt', 'yogurt'],
 ]);
+
+/** Water with only these words before it comes from the tap. */
+export const WATER_MODIFIERS = `very just freshly cold cool ice iced warm lukewarm tepid hot boiling boiled filtered tap plain
+  fresh salted room temperature reserved pasta cooking more extra additional some or`;

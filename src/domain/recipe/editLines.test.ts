@@ -116,7 +116,7 @@ describe('sections', () => {
     expect(setHeading(recipe, 'ingredients', 2, '')).toEqual(plain);
   });
 
-  test('a reordered line joins the section that it lands in', () => {
+  test('a reordered line joins the section at its new index', () => {
     const reference = getReference(recipe, 'ingredients', 0);
     expect(reorderLine(recipe, reference, 3).ingredients[3]).toMatchObject({
       text: 'flour',

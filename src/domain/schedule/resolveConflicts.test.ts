@@ -103,7 +103,7 @@ test('a dish at two temperatures at once reserves two ovens', () => {
   expect(findConflicts(resolveConflicts(meal, 0))).toEqual([]);
 });
 
-test('a pending step makes way for a running step', () => {
+test('a pending step moves to avoid a running step', () => {
   const meal = buildCookingMealFromSteps(
     [buildSimmerStep(30), buildPrepStep(5)],
     [buildFryStep(5)],

@@ -20,7 +20,7 @@ function createTable(size: number, bitCount: number): Int32Array {
 }
 
 /**
- * Continues `crc` (0 initially) over `bytes`. An interpreter pays per operation,
+ * Continues `crc` (0 initially) over `bytes`. Interpreted time grows with the operation count,
  * so this consumes a little-endian word per iteration through two 16-bit tables.
  */
 export function updateCrc32(crc: number, bytes: Uint8Array): number {

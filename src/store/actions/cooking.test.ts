@@ -180,7 +180,7 @@ test.each<[string, boolean, (meal: Meal) => Meal]>([
   },
 );
 
-test('undoing the start of cooking takes up a recipe edit made meanwhile', async () => {
+test('undoing the start of cooking applies a recipe edit made meanwhile', async () => {
   const app = await launchApp();
   const { meal, recipe, getMeal, dispatchAction } = planMeal(app.store);
   dispatchAction({ type: 'startCooking' });

@@ -59,7 +59,7 @@ export const dispatchCookingActionAtom = atom(
   },
 );
 
-/** A cooking meal ignores recipe edits, so it takes them up when Undo returns it to planning. */
+/** A cooking meal ignores recipe edits, so it applies them when Undo returns it to planning. */
 function refreshEditedDishes(get: Getter, meal: Meal, since: Timestamp): Meal {
   return meal.dishes
     .flatMap(dish => get(recipesAtom).get(dish.recipeId) ?? [])

@@ -17,7 +17,7 @@ export const retrySaveAtom = atom(null, get =>
   get(runtimeAtom).writeQueue.flushRows(),
 );
 
-/** Hides the notice for good. The rows stay in storage. */
+/** Hides the notice permanently. The rows stay in storage. */
 export const dismissCorruptRowsAtom = atom(null, (get, set) => {
   set(
     commitChangesAtom,

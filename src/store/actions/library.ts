@@ -16,7 +16,7 @@ import {
 
 /**
  * Adds the rows in one atomic write, replacing any with the same id.
- * Resolves to true when the write has landed. After false, the rows stay in memory and are retried.
+ * Resolves to true when the write has succeeded. After false, the rows stay in memory and are retried.
  */
 export const addLibraryDataAtom = atom(
   null,

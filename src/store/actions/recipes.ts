@@ -35,7 +35,7 @@ function getMealsWithRecipe(get: Getter, recipeId: string): Meal[] {
   );
 }
 
-function removeDraftOf(get: Getter, recipeId: string): RowChange[] {
+function getDraftDeletion(get: Getter, recipeId: string): RowChange[] {
   return get(editorDraftAtom)?.recipe.id === recipeId
     ? [deleteRow('editorDraft', SINGLETON_ID)]
     : [];
@@ -60,7 +60,7 @@ export const saveRecipeAtom = atom(null, (get, set, edited: Recipe): Meal[] => {
           .map(meal => refreshDish(meal, recipe));
   set(commitChangesAtom, [
     putRow('recipe', recipe.id, recipe),
-    ...removeDraftOf(get, recipe.id),
+    ...getDraftDeletion(get, recipe.id),
     ...rebuiltMeals.flatMap(meal => getMealEditChanges(get, meal)),
   ]);
   return rebuiltMeals;
@@ -85,7 +85,7 @@ export const deleteRecipeAtom = atom(
     const previousItems = get(groceryItemsAtom);
     set(commitChangesAtom, [
       deleteRow('recipe', recipeId),
-      ...removeDraftOf(get, recipeId),
+      ...getDraftDeletion(get, recipeId),
       ...mealEdits.flatMap(({ next }) => getMealEditChanges(get, next)),
     ]);
     const remainingIds = new Set(get(groceryItemsAtom).map(({ id }) => id));
@@ -135,7 +135,7 @@ export const undoRecipeDeletionAtom = atom(
     const meals = mealEdits.flatMap(edit =>
       restoreDish(get(mealsAtom).get(edit.next.id), recipe, edit),
     );
-    // Both commits are synchronous, so they land in one write.
+    // Both commits are synchronous, so they share one write.
     set(commitChangesAtom, [
       putRow('recipe', recipeId, recipe),
       ...putRows(

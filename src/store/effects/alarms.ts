@@ -32,7 +32,7 @@ export function createAlarmReconciler(store: AppStore) {
     const permissions = store.get(alarmPermissionsAtom);
     const errors: unknown[] = [];
 
-    async function ensureScheduled({ id, at, ...content }: Alarm) {
+    async function ensureAlarmScheduled({ id, at, ...content }: Alarm) {
       const signature = JSON.stringify([sound, permissions, content]);
       // The system removes an answered alarm before JavaScript receives the response. An expired
       // timer that this process or the previous one scheduled must therefore not be scheduled again.
@@ -57,7 +57,7 @@ export function createAlarmReconciler(store: AppStore) {
     }
     // Timers come first: one action can move every reminder, and the app may be closed at any moment.
     for (const timer of timers) {
-      await ensureScheduled(timer);
+      await ensureAlarmScheduled(timer);
     }
     for (const id of scheduledIds) {
       if (!retainedIds.has(id)) {
@@ -65,7 +65,7 @@ export function createAlarmReconciler(store: AppStore) {
       }
     }
     for (const reminder of reminders) {
-      await ensureScheduled(reminder);
+      await ensureAlarmScheduled(reminder);
     }
     isFirstRun = false;
     if (errors.length > 0) {

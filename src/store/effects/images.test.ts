@@ -94,7 +94,7 @@ test('a recipe that storage cannot return keeps its images after its notice is d
   expect(listImages(app)).toHaveLength(4);
 });
 
-test('deleting all data removes the images only after the write has landed', async () => {
+test('deleting all data removes the images only after the write has succeeded', async () => {
   const app = await launchWithImages();
   app.services.storage.failsWrites = true;
   await app.store.set(deleteAllDataAtom);

@@ -61,7 +61,7 @@ function getUnreferencedNames(get: Getter): string[] {
 export function startImagePurge(store: AppStore) {
   const { services, tasks, writeQueue } = store.get(runtimeAtom);
   const purgeTask = tasks.createSerialTask(async () => {
-    // Until every change has landed, storage can reference images that memory does not.
+    // Until every change is written, storage can reference images that memory does not.
     while (store.get(canPurgeAtom) && writeQueue.hasUnsavedRows()) {
       if (tasks.isStopped()) {
         return;

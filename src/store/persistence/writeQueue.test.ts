@@ -46,7 +46,7 @@ test.each<[string, (app: TestApp) => unknown]>([
   },
 );
 
-test('keystrokes during a slow write share the next write, which lands after it', async () => {
+test('keystrokes during a slow write share the next write, which starts after it', async () => {
   const app = await launchApp();
   const { storage } = app.services;
   const { setMany } = storage;

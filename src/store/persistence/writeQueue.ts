@@ -49,13 +49,13 @@ export function createWriteQueue(
   const writeTask = tasks.createSerialTask(writeUnsavedRows);
 
   return {
-    /** Rows enqueued in one synchronous block land together. A null `row` deletes `key`. */
+    /** Rows enqueued in one synchronous block are written together. A null `row` deletes `key`. */
     enqueueRow(key: string, row: unknown) {
       unsavedRows.set(key, row);
       modifiedKeys.add(key);
       void writeTask.run();
     },
-    /** Resolves to true when the rows enqueued so far have landed. */
+    /** Resolves to true when the rows enqueued so far are in storage. */
     async flushRows(): Promise<boolean> {
       await writeTask.run();
       return !hasFailed;

@@ -26,7 +26,7 @@ function createRegion(
   };
 }
 
-/** Frames are upright, so on a slanted page a frame's height grows with its width. */
+/** Frames are upright, so on a skewed page a frame's height grows with its width. */
 function estimateSlopeMagnitude(lines: readonly RecognizedLine[]): number {
   const frames = lines
     .map(line => line.frame)
@@ -44,7 +44,7 @@ function estimateSlopeMagnitude(lines: readonly RecognizedLine[]): number {
     : 0;
 }
 
-/** Lines overlap least when the slant was removed in the right direction. */
+/** Lines overlap least when the skew was removed in the right direction. */
 function measureOverlap(lines: readonly PageLine[]): number {
   return lines.reduce((total, line, index) => {
     const distance = line.centerY - (lines[index - 1]?.centerY ?? -Infinity);
@@ -58,7 +58,7 @@ export function createPageLines(
   imageIndex: number,
 ): PageLine[] {
   const lines = page.lines.filter(line => /[\p{L}\p{N}]/u.test(line.text));
-  const removeSlant = (slope: number) =>
+  const removeSkew = (slope: number) =>
     lines
       .map(line => {
         const { left, top, width, height } = line.frame;
@@ -74,8 +74,8 @@ export function createPageLines(
       })
       .sort((first, second) => first.centerY - second.centerY);
   const magnitude = estimateSlopeMagnitude(lines);
-  const descendingLines = removeSlant(magnitude);
-  const ascendingLines = removeSlant(-magnitude);
+  const descendingLines = removeSkew(magnitude);
+  const ascendingLines = removeSkew(-magnitude);
   return measureOverlap(ascendingLines) < measureOverlap(descendingLines)
     ? ascendingLines
     : descendingLines;

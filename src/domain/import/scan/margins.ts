@@ -10,6 +10,7 @@ const POSITION_TOLERANCE = 0.005;
 const MIN_HEADER_GAP_IN_LINES = 3;
 const MAX_STATUS_ITEM_LENGTH = 40;
 const CLOCK = /^\W{0,2}\d{1,2}[:.]\d\d(?!\d| ?(?:lb|kg|g|oz|cup))/;
+/** A battery level or a network type, among short words that are misread icons. */
 const SIGNAL =
   /^(?:\S{0,4} ){0,3}(?:\d{1,3} ?%|[345]G|LTE|Wi-?Fi)(?: \S{1,4}){0,3}$/i;
 

@@ -1,6 +1,6 @@
 import type { SourceRegion } from '../../recipe/types';
 
-/** A recognized line, in pixels, with the slant of its page removed. */
+/** A recognized line, in pixels, with the skew of its page removed. */
 export interface PageLine {
   text: string;
   confidence: number;

@@ -18,7 +18,7 @@ function formatSection(section: string): string {
   return /^(?:•|\d+\.) /.test(section) ? ` ${section}:` : `${section}:`;
 }
 
-function formatList(
+function formatEntries(
   heading: string,
   entries: readonly DraftEntry[],
   getMarker: GetMarker,
@@ -40,8 +40,8 @@ export function formatRecipeText(recipe: DraftContent): string {
   const { title, listedServings, ingredients, steps, notes } = recipe;
   return [
     listedServings === null ? title : `${title}\nServes ${listedServings}`,
-    formatList(INGREDIENTS_HEADING, ingredients, getBullet),
-    formatList(STEPS_HEADING, steps, getStepNumber),
+    formatEntries(INGREDIENTS_HEADING, ingredients, getBullet),
+    formatEntries(STEPS_HEADING, steps, getStepNumber),
     notes && `${NOTES_HEADING}\n${notes}`,
   ]
     .filter(Boolean)

@@ -5,20 +5,13 @@ import {
   VERB_CUES,
   OPTION_WORDS,
 } from '../words/cues';
-import {
-  NON_OVEN_PHRASES,
-  OVEN_FITTINGS,
-  OVEN_SUBSTITUTES,
-  OVEN_WORDS,
-  REMOVAL_WORDS,
-  APPLIANCE_NAMES,
-  OUTDOOR_APPLIANCES,
-} from '../words/oven';
+import { OVEN_SUBSTITUTES } from '../words/oven';
 import { STORAGE_WORDS } from '../words/times';
 import { PLACEMENT_VERBS, RESTING_VERBS } from '../words/verbs';
 import type { Sentence } from './classifySentences';
+import { findAppliance, putsFoodInOven } from './ovenUse';
 import type { Clause } from './splitSentences';
-import { getPair, getText, hasPair, hasWord, type Token } from './tokenizeText';
+import { getText, hasPair, hasWord, type Token } from './tokenizeText';
 
 /** What a clause has the cook do, with the gaps in its wording filled from its context. */
 export interface Activity {
@@ -30,45 +23,6 @@ export interface Activity {
   usesOven: boolean;
   /** In a description, a variant, a tip or storage advice. */
   isAside: boolean;
-}
-
-function mentionsOven(
-  tokens: readonly Token[],
-  { start, end }: Clause,
-): boolean {
-  for (let index = start; index < end; index += 1) {
-    if (!OVEN_WORDS.has(tokens[index]?.text ?? '')) {
-      continue;
-    }
-    const prefix = getText(
-      tokens,
-      index - (getText(tokens, index - 1) === 'the' ? 2 : 1),
-    );
-    const isOtherObject =
-      NON_OVEN_PHRASES.has(getPair(tokens, index - 1)) ||
-      NON_OVEN_PHRASES.has(getPair(tokens, index));
-    if (
-      !isOtherObject &&
-      !REMOVAL_WORDS.has(prefix) &&
-      getText(tokens, index + 1) !== 'off'
-    ) {
-      return true;
-    }
-  }
-  return false;
-}
-
-/** False for "place a rack in the oven". */
-function putsFoodInOven(tokens: readonly Token[], clause: Clause): boolean {
-  const { action, start } = clause;
-  return (
-    action !== null &&
-    mentionsOven(tokens, clause) &&
-    !(
-      action.category === 'minor' &&
-      hasWord(tokens, { start, end: start + 5 }, OVEN_FITTINGS)
-    )
-  );
 }
 
 function findImpliedAction(
@@ -119,25 +73,6 @@ function resolveAction(
   }
   const isQuick = action.category === 'minor' || action.estimateMin === 0;
   return (isQuick && !isInOven && findImpliedAction(tokens, clause)) || action;
-}
-
-function findAppliance(
-  tokens: readonly Token[],
-  { start, objectStart, end }: Clause,
-): string {
-  for (let index = objectStart; index < end; index += 1) {
-    const text = getText(tokens, index);
-    if (OVEN_WORDS.has(text)) {
-      return getText(tokens, index - 1) === 'dutch' ? 'pot' : 'oven';
-    }
-    const name = APPLIANCE_NAMES.get(text);
-    if (name) {
-      return name;
-    }
-  }
-  return hasWord(tokens, { start: start - 6, end: start }, OUTDOOR_APPLIANCES)
-    ? 'grill'
-    : 'oven';
 }
 
 /** "…, or chill it", "it can rest", "store it", "it will keep". */

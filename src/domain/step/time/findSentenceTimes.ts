@@ -9,7 +9,6 @@ import {
 } from '../grammar/tokenizeText';
 import { SERVING_VERBS } from '../words/sentences';
 import {
-  DAY_SEC,
   HOUR_SEC,
   LONG_STORAGE_WORDS,
   MONTH_SEC,
@@ -27,6 +26,7 @@ import {
 import { findOvernightClause } from './findOvernightClause';
 import type { TimePhrase } from './findTimePhrases';
 import { isAlternative } from './isAlternative';
+import { isShelfLife, startsStorageAdvice } from './storageTimes';
 
 /** A time that the cook spends on the step. */
 export interface StatedTime {
@@ -41,6 +41,7 @@ const OVERNIGHT_SEC = 8 * HOUR_SEC;
 const MAX_UPPER_LIMIT_SEC = 3 * HOUR_SEC;
 /** "2 hours to 2 days" is a minimum with a storage limit. */
 const MIN_STORAGE_BOUND_SEC = 12 * HOUR_SEC;
+const MIN_STORAGE_BOUND_RATIO = 6;
 
 /** "Serve warm, or chill for an hour" offers a choice. */
 function isChoice(
@@ -66,35 +67,9 @@ function createTime(
   const { durationSec, lowerBoundSec } = phrase;
   return lowerBoundSec !== null &&
     durationSec >= MIN_STORAGE_BOUND_SEC &&
-    durationSec >= 6 * lowerBoundSec
+    durationSec >= MIN_STORAGE_BOUND_RATIO * lowerBoundSec
     ? { type, clause, durationSec: lowerBoundSec, lowerBoundSec: null }
     : { type, clause, durationSec, lowerBoundSec };
-}
-
-/** True for "store for 3 days"; false for "fry the leftover rice for 5 minutes". */
-function startsStorageAdvice(
-  tokens: readonly Token[],
-  phrase: TimePhrase,
-  { action }: Clause,
-  lowerLimit: number,
-): boolean {
-  const isCookingTime =
-    phrase.durationSec < HOUR_SEC && action !== null && action.verb !== 'store';
-  return (
-    !isCookingTime &&
-    hasWord(tokens, { start: lowerLimit, end: phrase.start }, STORAGE_WORDS)
-  );
-}
-
-/** Days in a sentence about keeping: "it can wait 2 days", "eat it in 2 days". */
-function isShelfLife(
-  tokens: readonly Token[],
-  phrase: TimePhrase,
-  allowsLongTime: boolean,
-): boolean {
-  const prefix = getText(tokens, phrase.start - 1);
-  const isLong = (phrase.lowerBoundSec ?? phrase.durationSec) >= DAY_SEC;
-  return isLong && (!allowsLongTime || prefix === 'in' || prefix === 'up');
 }
 
 /** The times of one sentence that the cook spends on the step. `phrases` are those inside it. */
