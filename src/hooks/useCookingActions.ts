@@ -47,7 +47,7 @@ export function useCookingActions(mealId: string) {
       if (meal) {
         store.set(saveMealAtom, cancelMeal(meal));
         showToast({
-          message: `Cancelled ${meal.title}`,
+          message: 'Meal cancelled',
           action: {
             label: 'Undo',
             onPress: () => store.set(saveMealAtom, meal),

@@ -1,5 +1,5 @@
 import { useSetAtom, useStore } from 'jotai';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 
 import { getDefaultServeAt } from '../domain/calendar';
 import { MAX_DISH_COUNTS } from '../domain/limits';
@@ -42,8 +42,11 @@ export function usePlanner(mealId: string, day?: Timestamp) {
   const saveMeal = useSetAtom(saveMealAtom);
   const deleteMeal = useSetAtom(deleteMealAtom);
   const storedMeal = useStoredMeal(mealId);
-  const [unsavedMeal] = useState(() =>
-    createMeal({ id: mealId, serveAt: getDefaultServeAt(day ?? now, now) }),
+  const [serveAt] = useState(() => getDefaultServeAt(day ?? now, now));
+  // A double tap on "Plan a dinner" changes `mealId` after the mount.
+  const unsavedMeal = useMemo(
+    () => createMeal({ id: mealId, serveAt }),
+    [mealId, serveAt],
   );
   const meal = storedMeal ?? unsavedMeal;
 
@@ -74,7 +77,7 @@ export function usePlanner(mealId: string, day?: Timestamp) {
         .filter(item => item.mealId === mealId);
       deleteMeal(mealId);
       showToast({
-        message: `Deleted ${meal.title}`,
+        message: 'Meal deleted',
         action: {
           label: 'Undo',
           onPress: () =>

@@ -39,7 +39,7 @@ export function useRecipeActions(recipe: Recipe) {
   };
 }
 
-export function useRecipeDeletion({ id, title }: Recipe) {
+export function useRecipeDeletion({ id }: Recipe) {
   const showToast = useShowToast();
   const deleteRecipe = useSetAtom(deleteRecipeAtom);
   const undoDeletion = useSetAtom(undoRecipeDeletionAtom);
@@ -52,7 +52,7 @@ export function useRecipeDeletion({ id, title }: Recipe) {
     deleteRecipe() {
       if (deleteRecipe(id) === 'deleted') {
         showToast({
-          message: `Deleted ${title}`,
+          message: 'Recipe deleted',
           action: { label: 'Undo', onPress: () => undoDeletion(id) },
         });
       }

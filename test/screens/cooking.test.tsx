@@ -261,3 +261,27 @@ test('the last Done displays the finished dinner, and Undo returns to cooking', 
     screen.getByRole('button', { name: 'Pause, Simmer sauce' }),
   ).toBeOnTheScreen();
 });
+
+test('tapping a reminder closes the sheet of another screen first', async () => {
+  const meal = buildMeal();
+  const { store } = await renderApp({ meals: [meal], now: getTimeAt(-10) });
+  await openTab('Recipes');
+  await pressControl('Add');
+
+  await act(() =>
+    handleAlarmResponse(store, {
+      action: 'open',
+      mealId: meal.id,
+      stepId: meal.steps[0]!.id,
+      at: getTimeAt(-10),
+    }),
+  );
+  await finishAnimations();
+
+  expect(
+    screen.queryByText('Add a recipe', { includeHiddenElements: true }),
+  ).toBeNull();
+  expect(
+    screen.getByRole('button', { name: 'Skip this step' }),
+  ).toBeOnTheScreen();
+});

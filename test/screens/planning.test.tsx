@@ -287,3 +287,16 @@ describe('a recipe', () => {
     expect(screen.getByText('This recipe is cooking')).toBeOnTheScreen();
   });
 });
+
+test('the planner displays edits after a second tap on Plan a dinner', async () => {
+  await renderApp();
+  const button = screen.getByRole('button', { name: 'Plan a dinner' });
+  fireEvent.press(button);
+  // A phone delivers a queued tap although the covered screen no longer accepts touches.
+  act(() => button.props.onClick({ currentTarget: button, target: button }));
+  await finishAnimations();
+
+  await pressControl(/^Holiday/, 'radio');
+
+  expect(screen.getByRole('radio', { name: /^Holiday/ })).toBeChecked();
+});

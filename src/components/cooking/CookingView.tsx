@@ -3,7 +3,7 @@ import { useCallback, useDeferredValue } from 'react';
 import { getProgress, getRunningSteps } from '../../domain/cooking';
 import { formatList } from '../../domain/format';
 import type { Meal } from '../../domain/schedule';
-import { useScrollToAlarm } from '../../hooks/useScrollToAlarm';
+import { useScrollToTop } from '../../hooks/useScrollToTop';
 import { IllustratedMessage } from '../feedback';
 import { PrepTip } from '../meal/PrepTip';
 import { TimelineLayout } from '../meal/TimelineLayout';
@@ -18,7 +18,7 @@ interface CookingViewProps {
 }
 
 export function CookingView({ meal, onOpenSheet }: CookingViewProps) {
-  const { listRef, paneRef } = useScrollToAlarm(meal.id);
+  const { listRef, paneRef } = useScrollToTop(meal);
   const openStep = useCallback(
     (stepId: string) => onOpenSheet({ name: 'step', stepId }),
     [onOpenSheet],

@@ -29,7 +29,9 @@ export function RingingAlarms({ excludedMealId, onOpen }: RingingAlarmsProps) {
       pointerEvents="box-none"
       style={[styles.layer, { paddingTop: insets.top + spacing.sm }]}>
       <View style={styles.panel}>
-        <ScrollView contentContainerStyle={styles.content}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}>
           {entries.map(({ meal, dish, step }) => (
             <View key={`${meal.id}:${step.id}`}>
               <ListRow

@@ -42,7 +42,6 @@ export function TimerLine() {
       onPress={() => navigate('Cooking', { mealId: meal.id })}
       style={[styles.line, status === 'awaitingCheck' && styles.expired]}>
       <View role="img" aria-label="Open Cooking">
-        {' '}
         <Icon
           name={status === 'paused' ? 'pause-circle-outline' : 'timer-outline'}
           size={20}

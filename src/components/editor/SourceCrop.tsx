@@ -19,21 +19,23 @@ export function SourceCrop({ image, region, onPress }: SourceCropProps) {
   const { left, top, width, height } = getCropRegion(region, image);
   const aspectRatio = (width * image.width) / (height * image.height);
   const crop = (
-    <View style={[styles.frame, { aspectRatio }]}>
-      <Image
-        aria-hidden
-        source={{ uri: imageStore.getUri(image.name) }}
-        resizeMode="stretch"
-        style={[
-          styles.image,
-          {
-            left: `${(-100 * left) / width}%`,
-            top: `${(-100 * top) / height}%`,
-            width: `${100 / width}%`,
-            height: `${100 / height}%`,
-          },
-        ]}
-      />
+    <View style={styles.bounds}>
+      <View style={[styles.frame, { aspectRatio }]}>
+        <Image
+          aria-hidden
+          source={{ uri: imageStore.getUri(image.name) }}
+          resizeMode="stretch"
+          style={[
+            styles.image,
+            {
+              left: `${(-100 * left) / width}%`,
+              top: `${(-100 * top) / height}%`,
+              width: `${100 / width}%`,
+              height: `${100 / height}%`,
+            },
+          ]}
+        />
+      </View>
     </View>
   );
   return onPress ? (
@@ -50,9 +52,10 @@ export function SourceCrop({ image, region, onPress }: SourceCropProps) {
 
 const useStyles = createStylesHook(colors => ({
   button: { justifyContent: 'center', minHeight: TOUCH_TARGET_SIZE },
+  // Yoga applies `aspectRatio` before `maxWidth`, so they cannot share a view.
+  bounds: { width: '100%', maxWidth: 420 },
   frame: {
     width: '100%',
-    maxWidth: 420,
     overflow: 'hidden',
     borderWidth: 1,
     borderRadius: radii.control,

@@ -15,7 +15,7 @@ interface IllustratedMessageProps {
   children?: ReactNode;
 }
 
-const MIN_ARTWORK_WINDOW_HEIGHT = 480;
+const MIN_ARTWORK_WINDOW_HEIGHT = 600;
 
 /** An empty, finished or failed state, centered in the available space. */
 export function IllustratedMessage({

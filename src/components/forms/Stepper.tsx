@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 
 import { useServices } from '../../hooks/useServices';
 import { createStylesHook, radii } from '../../theme';
@@ -30,7 +30,10 @@ export function Stepper({
 
   function changeBy(difference: number) {
     device.playHaptic('selection');
-    onChange(Math.min(max, Math.max(min, value + difference)));
+    const nextValue = Math.min(max, Math.max(min, value + difference));
+    onChange(nextValue);
+    // iOS has no live regions.
+    AccessibilityInfo.announceForAccessibility(formatValue(nextValue));
   }
 
   return (
@@ -41,12 +44,7 @@ export function Stepper({
         isDisabled={value <= min}
         onPress={() => changeBy(-step)}
       />
-      <AppText
-        aria-live="polite"
-        variant="detail"
-        weight="semibold"
-        isTabular
-        isCentered>
+      <AppText variant="detail" weight="semibold" isTabular isCentered>
         {formatValue(value)}
       </AppText>
       <IconButton

@@ -7,6 +7,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import {
   createStylesHook,
   FONT_FAMILIES,
@@ -25,6 +26,8 @@ export interface TextFieldProps extends TextInputProps {
   error?: string;
   icon?: IconName;
   trailing?: ReactNode;
+  /** Takes the remaining height. The text scrolls inside, so that its error stays in view. */
+  fills?: boolean;
   containerStyle?: StyleProp<ViewStyle>;
   ref?: Ref<TextInput>;
 }
@@ -35,6 +38,7 @@ export function TextField({
   error,
   icon,
   trailing,
+  fills,
   containerStyle,
   style,
   onFocus,
@@ -44,8 +48,10 @@ export function TextField({
   const styles = useStyles();
   const { colors, isDark } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  // Neither platform announces `role="alert"`.
+  useAnnouncement(error ?? null);
   return (
-    <View style={[styles.field, containerStyle]}>
+    <View style={[styles.field, fills && styles.growingField, containerStyle]}>
       {!isLabelHidden && (
         <AppText
           aria-hidden
@@ -58,6 +64,7 @@ export function TextField({
       <View
         style={[
           styles.box,
+          fills && styles.growingBox,
           isFocused && styles.focused,
           Boolean(error) && styles.invalid,
         ]}>
@@ -102,6 +109,9 @@ const useStyles = createStylesHook(colors => ({
     borderColor: colors.inputBorder,
     backgroundColor: colors.surface,
   },
+  growingField: { flexGrow: 1 },
+  // In a scroll view Yoga ignores `flexBasis` and measures the whole text, unless `height` is set.
+  growingBox: { height: 160 },
   focused: { borderColor: colors.text },
   invalid: { borderColor: colors.primary },
   icon: { marginLeft: 12, marginRight: -spacing.xs },

@@ -1,9 +1,7 @@
-import { isSameDay } from 'date-fns/isSameDay';
 import { StyleSheet } from 'react-native';
 
 import type { ActionPreview } from '../../domain/cooking';
 import { formatCount } from '../../domain/format';
-import type { Timestamp } from '../../domain/time';
 import { useDateFormats } from '../../hooks/useDateFormats';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { Column, Row } from '../layout';
@@ -16,7 +14,7 @@ interface PlanChangePreviewProps {
 }
 
 export function PlanChangePreview({ preview }: PlanChangePreviewProps) {
-  const { formatClock, formatTime, formatTimeWithDay } = useDateFormats();
+  const { formatShortTime, formatTime, formatTimeWithDay } = useDateFormats();
   const { isStacked } = useWindowLayout();
   const {
     oldServeTime,
@@ -25,10 +23,6 @@ export function PlanChangePreview({ preview }: PlanChangePreviewProps) {
     waitingDishes,
     runningTimerCount,
   } = preview;
-  const formatStart = (time: Timestamp) =>
-    isSameDay(time, oldServeTime)
-      ? formatClock(time)
-      : formatTimeWithDay(time, oldServeTime);
   return (
     <>
       <Card tone="primary" style={styles.serveCard}>
@@ -47,7 +41,7 @@ export function PlanChangePreview({ preview }: PlanChangePreviewProps) {
             wraps>
             <AppText weight="semibold">Dinner</AppText>
             <TimeChange
-              oldLabel={formatClock(oldServeTime)}
+              oldLabel={formatShortTime(oldServeTime, newServeTime)}
               newLabel={formatTimeWithDay(newServeTime, oldServeTime)}
               isEmphasized
             />
@@ -72,8 +66,8 @@ export function PlanChangePreview({ preview }: PlanChangePreviewProps) {
             </AppText>
           </Column>
           <TimeChange
-            oldLabel={formatStart(oldStart)}
-            newLabel={formatStart(newStart)}
+            oldLabel={formatShortTime(oldStart, oldServeTime)}
+            newLabel={formatShortTime(newStart, oldServeTime)}
           />
         </Row>
       ))}

@@ -1,5 +1,4 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { isSameDay } from 'date-fns/isSameDay';
 import { useMemo, type ReactNode, type Ref } from 'react';
 
 import { getStepStatus } from '../../domain/cooking';
@@ -9,7 +8,6 @@ import {
   type Meal,
   type TimelineEntry,
 } from '../../domain/schedule';
-import type { Timestamp } from '../../domain/time';
 import { useDateFormats } from '../../hooks/useDateFormats';
 import { useStatusTime } from '../../hooks/useTime';
 import { Column, PaneList, SectionTitle } from '../layout';
@@ -36,13 +34,9 @@ export function TimelineList({
   onPressStep,
 }: TimelineListProps) {
   const now = useStatusTime();
-  const { formatClock, formatTimeWithDay } = useDateFormats();
+  const { formatShortTime } = useDateFormats();
   const entries = useMemo(() => getTimeline(meal), [meal]);
   const serveTime = getServeTime(meal);
-  const formatStart = (time: Timestamp) =>
-    isSameDay(time, serveTime)
-      ? formatClock(time)
-      : formatTimeWithDay(time, serveTime);
   return (
     <PaneList
       ref={ref}
@@ -58,7 +52,7 @@ export function TimelineList({
       renderItem={({ item }) => (
         <TimelineRow
           {...item}
-          startLabel={formatStart(item.step.plannedStart)}
+          startLabel={formatShortTime(item.step.plannedStart, serveTime)}
           status={showsProgress ? getStepStatus(item.step, now) : undefined}
           onPress={onPressStep}
         />

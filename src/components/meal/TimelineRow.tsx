@@ -109,7 +109,7 @@ const useStyles = createStylesHook(colors => ({
   },
   stacked: { flexDirection: 'column', gap: 4 },
   timeFirst: { flexDirection: 'row-reverse' },
-  time: { minWidth: 44, paddingTop: 6 },
+  time: { width: 48, paddingTop: 6 },
   content: { gap: 3 },
   finishedNumber: { transform: [{ scale: 0.75 }] },
   finishedText: { textDecorationLine: 'line-through' },

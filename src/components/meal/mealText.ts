@@ -16,7 +16,7 @@ export const KIND_LABELS: Record<StepKind, string> = {
 
 export const STATUS_LABELS: Record<StepStatus, string> = {
   pending: 'Not started',
-  due: 'Start now',
+  due: 'Due',
   running: 'Running',
   paused: 'Paused',
   awaitingCheck: 'Check the food',

@@ -1,5 +1,12 @@
-import type { ReactNode } from 'react';
-import { Animated, KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useRef, type ReactNode } from 'react';
+import {
+  Animated,
+  KeyboardAvoidingView,
+  Platform,
+  Pressable,
+  ScrollView,
+  View,
+} from 'react-native';
 import {
   GestureDetector,
   GestureHandlerRootView,
@@ -9,6 +16,8 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useDragToClose } from '../../hooks/useDragToClose';
+import { useDismissOnStepRequest } from '../../hooks/useOpenStepRequest';
+import { useRevealFocusedInput } from '../../hooks/useRevealFocusedInput';
 import type { SheetController } from '../../hooks/useSheet';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { createStylesHook, radii, spacing } from '../../theme';
@@ -43,8 +52,16 @@ export function Sheet({
   const { width, height, fold } = useWindowLayout();
   const reducesMotion = useReducedMotion();
   const { gesture, translateY } = useDragToClose(onDismiss);
+  useDismissOnStepRequest(onDismiss);
+  const scrollRef = useRef<ScrollView>(null);
+  const handleScroll = useRevealFocusedInput(scrollRef);
   // On a foldable the sheet stays on the right of the fold.
   const marginLeft = fold ? fold.left + fold.width : 0;
+  // `onModalHide` precedes the dismissal of the iOS view controller; `onDismiss` follows it.
+  const hiddenHandler =
+    Platform.OS === 'ios'
+      ? { onDismiss: controller.handleHidden }
+      : { onModalHide: controller.handleHidden };
 
   return (
     <Modal
@@ -55,14 +72,22 @@ export function Sheet({
       animationInTiming={240}
       animationOutTiming={160}
       backdropTransitionOutTiming={160}
-      backdropOpacity={0.55}
+      backdropOpacity={1}
       deviceWidth={width}
       deviceHeight={height}
       useNativeDriver
       statusBarTranslucent
-      onBackdropPress={onDismiss}
+      // The library's backdrop is an unlabelled element that a screen reader focuses first.
+      customBackdrop={
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={onDismiss}
+          style={styles.backdrop}
+        />
+      }
       onBackButtonPress={onDismiss}
-      onModalHide={controller.handleHidden}
+      {...hiddenHandler}
       style={[styles.modal, { marginLeft }]}>
       <KeyboardAvoidingView
         behavior="padding"
@@ -101,6 +126,9 @@ export function Sheet({
             <View style={[styles.fill, styles.content]}>{children}</View>
           ) : (
             <ScrollView
+              ref={scrollRef}
+              onScroll={handleScroll}
+              scrollEventThrottle={32}
               tabIndex={0}
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={styles.content}>
@@ -118,6 +146,7 @@ export function Sheet({
 
 const useStyles = createStylesHook(colors => ({
   modal: { margin: 0 },
+  backdrop: { flex: 1, backgroundColor: colors.scrim },
   frame: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
   fill: { flex: 1 },
   sheet: {

@@ -35,7 +35,7 @@ export function TopBar({
         role="heading"
         variant="heading"
         numberOfLines={2}
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={1.25}
         isCentered>
         {title}
       </AppText>

@@ -8,6 +8,7 @@ import { addDish, removeDish } from '../../domain/schedule';
 import { describeAddDishError, type Planner } from '../../hooks/usePlanner';
 import { useRecipeLibrary } from '../../hooks/useRecipeLibrary';
 import { useSheet } from '../../hooks/useSheet';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { Banner } from '../feedback';
 import { AppButton, CheckMark, SearchField } from '../forms';
 import { Sheet } from '../modals';
@@ -34,6 +35,8 @@ export function RecipeChoiceSheet({
   const sheet = useSheet(onClose);
   const { isLoaded, isEmpty, query, setQuery, matches } = useRecipeLibrary();
   const [error, setError] = useState<string | null>(null);
+  // With large text, the message would otherwise leave no room for the list.
+  const isCramped = useWindowLayout().isStacked && error !== null;
   const isInMeal = ({ id }: Recipe) =>
     meal.dishes.some(dish => dish.recipeId === id);
 
@@ -76,7 +79,7 @@ export function RecipeChoiceSheet({
               icon="alert-outline"
               message={error}
               action={
-                meal.mode === 'dinner'
+                meal.mode === 'dinner' && !isCramped
                   ? { label: 'Switch', onPress: switchToHoliday }
                   : undefined
               }
@@ -85,11 +88,13 @@ export function RecipeChoiceSheet({
           <AppButton label="Done" onPress={sheet.close} />
         </>
       }>
-      <SearchField
-        label="Search recipes"
-        value={query}
-        onChangeText={setQuery}
-      />
+      {!isCramped && (
+        <SearchField
+          label="Search recipes"
+          value={query}
+          onChangeText={setQuery}
+        />
+      )}
       <FlashList
         data={matches}
         keyExtractor={recipe => recipe.id}

@@ -1,4 +1,10 @@
-import { StyleSheet, Text, type TextProps } from 'react-native';
+import {
+  PixelRatio,
+  Platform,
+  StyleSheet,
+  Text,
+  type TextProps,
+} from 'react-native';
 
 import {
   FONT_FAMILIES,
@@ -35,17 +41,23 @@ export function AppText({
   isTabular,
   isCentered,
   fills,
+  maxFontSizeMultiplier = MAX_FONT_SCALES[variant],
   style,
   ...textProps
 }: AppTextProps) {
   const { colors } = useTheme();
+  // Android applies `maxFontSizeMultiplier` to `fontSize` but not to `lineHeight`.
+  const usesFontLineHeight =
+    Platform.OS === 'android' &&
+    PixelRatio.getFontScale() > (maxFontSizeMultiplier ?? Infinity);
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       {...textProps}
       style={[
         styles.base,
         variant !== 'inherit' && styles[variant],
+        usesFontLineHeight && { lineHeight: undefined },
         weight && { fontFamily: FONT_FAMILIES[weight] },
         color && { color: colors[color] },
         isTabular && styles.tabular,

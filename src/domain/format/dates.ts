@@ -39,7 +39,22 @@ export function createDateFormats(locale: string, uses24HourClock: boolean) {
     day: 'numeric',
   });
 
+  /** "Wed 10:00 PM" when `time` is not on the day of `referenceTime`. */
+  const formatTimeWithDay = (time: Timestamp, referenceTime: Timestamp) =>
+    differenceInCalendarDays(time, referenceTime) === 0
+      ? formatTime(time)
+      : `${formatWeekday(time)} ${formatTime(time)}`;
+
+  /** "6:30", with the day and day period only where they differ from those of `referenceTime`. */
+  const formatShortTime = (time: Timestamp, referenceTime: Timestamp) =>
+    differenceInCalendarDays(time, referenceTime) === 0 &&
+    formatDayPeriod(time) === formatDayPeriod(referenceTime)
+      ? formatClock(time)
+      : formatTimeWithDay(time, referenceTime);
+
   return {
+    formatTimeWithDay,
+    formatShortTime,
     formatClock,
     formatDayPeriod,
     formatTime,
@@ -50,11 +65,6 @@ export function createDateFormats(locale: string, uses24HourClock: boolean) {
     formatDay: (time: Timestamp, now: Timestamp) =>
       RELATIVE_DAY_NAMES.get(differenceInCalendarDays(time, now)) ??
       formatShortDate(time),
-    /** "Wed 10:00 PM" when `time` is not on the day of `referenceTime`. */
-    formatTimeWithDay: (time: Timestamp, referenceTime: Timestamp) =>
-      differenceInCalendarDays(time, referenceTime) === 0
-        ? formatTime(time)
-        : `${formatWeekday(time)} ${formatTime(time)}`,
   };
 }
 

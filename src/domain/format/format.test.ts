@@ -54,6 +54,15 @@ describe('date formats', () => {
     expect(formats.formatTimeWithDay(wednesday, thursday)).toBe('Wed 10:00 PM');
   });
 
+  test.each([
+    [19, '7:00'],
+    [7, '7:00 AM'],
+  ])('hour %i beside an evening reference is "%s"', (hour, expected) => {
+    expect(
+      formats.formatShortTime(new Date(2027, 0, 20, hour).getTime(), wednesday),
+    ).toBe(expected);
+  });
+
   test('the next calendar day is "Tomorrow"', () => {
     expect(formats.formatDay(thursday, wednesday)).toBe('Tomorrow');
   });

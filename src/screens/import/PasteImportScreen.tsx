@@ -1,5 +1,3 @@
-import { StyleSheet } from 'react-native';
-
 import { Banner } from '../../components/feedback';
 import { AppButton, TextField } from '../../components/forms';
 import { Column, Screen } from '../../components/layout';
@@ -42,7 +40,7 @@ export function PasteImportScreen({
         value={paste.text}
         onChangeText={paste.changeText}
         error={paste.failure ? FAILURE_MESSAGES[paste.failure] : undefined}
-        containerStyle={styles.field}
+        fills
       />
       {paste.importLink && (
         <Banner
@@ -77,8 +75,3 @@ export function PasteImportScreen({
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  // The text scrolls inside the field, so that its error stays in view.
-  field: { flex: 1, minHeight: 200 },
-});

@@ -2,18 +2,19 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef } from 'react';
 import type { ScrollView } from 'react-native';
 
-import type { TimelineEntry } from '../domain/schedule';
+import type { Meal, TimelineEntry } from '../domain/schedule';
 import { useRingingSteps } from './useTimers';
 
-/** Scrolls Cooking to the top, where expired timers are listed, whenever one more rings. */
-export function useScrollToAlarm(mealId: string) {
+/** Scrolls Cooking to the top, where expired timers are listed, whenever one more rings or the meal finishes. */
+export function useScrollToTop({ id, state }: Meal) {
   const listRef = useRef<FlashListRef<TimelineEntry>>(null);
   const paneRef = useRef<ScrollView>(null);
   const ringingCount = useRingingSteps().filter(
-    ({ meal }) => meal.id === mealId,
+    ({ meal }) => meal.id === id,
   ).length;
+  const isFinished = state === 'finished';
   useEffect(() => {
-    if (ringingCount > 0) {
+    if (ringingCount > 0 || isFinished) {
       listRef.current?.scrollToOffset({
         offset: 0,
         animated: false,
@@ -21,6 +22,6 @@ export function useScrollToAlarm(mealId: string) {
       });
       paneRef.current?.scrollTo({ y: 0, animated: false });
     }
-  }, [ringingCount]);
+  }, [ringingCount, isFinished]);
   return { listRef, paneRef };
 }
