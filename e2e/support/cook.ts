@@ -31,9 +31,11 @@ export async function readProgress(page: Page): Promise<string> {
 
 /** Checks the food of the first expired timer, and starts its next timer or completes its step. */
 async function answerTimer(page: Page) {
+  // Each card in Running has one timer and one Done button.
+  const countdowns = await page.getByRole('timer').allInnerTexts();
   await page
     .getByRole('button', { name: /^Done, / })
-    .first()
+    .nth(countdowns.indexOf('0:00'))
     .click();
   await page.getByText('Check the food — is it ready?').waitFor();
   const hasNextTimer = await page
@@ -54,7 +56,12 @@ export async function followPlan(
     (await page.getByText(text, { exact: true }).count()) > 0;
   let elapsedMin = 0;
   while (elapsedMin < durationMin && !(await isVisible('Dinner is served'))) {
-    if (await page.getByRole('button', { name: /^Stop, / }).count()) {
+    if (
+      await page
+        .getByRole('timer')
+        .filter({ hasText: /^0:00$/ })
+        .count()
+    ) {
       await answerTimer(page);
     } else if (await isVisible('now')) {
       await page

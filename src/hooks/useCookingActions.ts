@@ -25,7 +25,11 @@ export function useCookingActions(mealId: string) {
 
   function dispatchAction(action: CookingAction) {
     // A reminder opens Cooking for a meal that has not been started.
-    if ('stepId' in action && getMeal()?.state === 'scheduled') {
+    const changesSteps =
+      'stepId' in action ||
+      action.type === 'skipDish' ||
+      action.type === 'finishMeal';
+    if (changesSteps && getMeal()?.state === 'scheduled') {
       dispatch({ type: 'startCooking' });
     }
     dispatch(action);

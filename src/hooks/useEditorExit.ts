@@ -1,9 +1,7 @@
 import { useStore } from 'jotai';
 
-import { formatList } from '../domain/format';
-import { splitTextLines } from '../domain/recipe/lines';
 import type { Recipe } from '../domain/recipe/types';
-import type { Meal } from '../domain/schedule';
+import { splitTextLines } from '../domain/text/plainText';
 import {
   editorDraftAtom,
   mealsAtom,
@@ -11,10 +9,11 @@ import {
   releaseImagesAtom,
   saveRecipeAtom,
 } from '../store';
+import { describeRecipeSave } from './describeRecipeSave';
 import { useLeaveGuard } from './useLeaveGuard';
 import { useRootNavigation } from './useRootNavigation';
 import { useServices } from './useServices';
-import { useShowToast, type ToastContent } from './useToast';
+import { useShowToast } from './useToast';
 
 function isBlank(recipe: Recipe): boolean {
   const { title, notes, photoName, ingredients, steps } = recipe;
@@ -23,31 +22,6 @@ function isBlank(recipe: Recipe): boolean {
     !photoName &&
     ingredients.length + steps.length === 0
   );
-}
-
-function describeSave(
-  rebuiltMeals: Meal[],
-  previousMeals: ReadonlyMap<string, Meal>,
-): ToastContent {
-  if (rebuiltMeals.length === 0) {
-    return { message: 'Recipe saved' };
-  }
-  const listTitles = (meals: Meal[]) =>
-    formatList(meals.map(meal => meal.title));
-  const message = `Saved. Rebuilt the plan for ${listTitles(rebuiltMeals)}.`;
-  const unscheduledMeals = rebuiltMeals.filter(
-    ({ id, state }) =>
-      state === 'draft' && previousMeals.get(id)?.state === 'scheduled',
-  );
-  if (unscheduledMeals.length === 0) {
-    return { message };
-  }
-  return {
-    tone: 'warning',
-    message: `${message} Back to draft until every time is confirmed: ${listTitles(
-      unscheduledMeals,
-    )}.`,
-  };
 }
 
 /** The two ways out of the editor: saving the draft and discarding it. */
@@ -104,7 +78,7 @@ export function useEditorExit() {
       store.set(releaseImagesAtom, previousRecipe);
     }
     device.playHaptic('success');
-    showToast(describeSave(rebuiltMeals, previousMeals));
+    showToast(describeRecipeSave(recipe.id, rebuiltMeals, previousMeals));
     if (isNew) {
       openNewRecipe(recipe.id);
     } else {

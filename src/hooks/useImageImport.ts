@@ -1,11 +1,8 @@
 import { useState } from 'react';
 
 import type { RecipeDraft } from '../domain/recipe/types';
-import {
-  copySourceImages,
-  deleteImages,
-  recognizeRecipe,
-} from '../services/imageImport';
+import { deleteImages } from '../services/deleteImages';
+import { copySourceImages, recognizeRecipe } from '../services/imageImport';
 import type { CapturedImage } from '../services/images';
 import { useReviewDraft } from './useReviewDraft';
 import { useScreenTask } from './useScreenTask';

@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import { findRecipeByLink } from '../domain/import/link';
 import type { Recipe } from '../domain/recipe/types';
-import { deleteImages } from '../services/imageImport';
+import { deleteImages } from '../services/deleteImages';
 import { importLink, type LinkImportResult } from '../services/linkImport';
 import { isLibraryLoadedAtom, sortedRecipesAtom, waitForAtom } from '../store';
 import { useReviewDraft } from './useReviewDraft';

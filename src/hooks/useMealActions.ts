@@ -7,7 +7,13 @@ import {
   type Meal,
 } from '../domain/schedule';
 import type { Timestamp } from '../domain/time';
-import { createId, recipesAtom, saveMealAtom } from '../store';
+import {
+  createId,
+  isLibraryLoadedAtom,
+  recipesAtom,
+  saveMealAtom,
+  waitForAtom,
+} from '../store';
 import { useDateFormats } from './useDateFormats';
 import { useSystemActions } from './useSystemActions';
 
@@ -24,7 +30,8 @@ export function useMealActions(meal: Meal) {
         ),
       ),
     /** Returns the id of the copy. */
-    copyMealTo(serveAt: Timestamp): string {
+    async copyMealTo(serveAt: Timestamp): Promise<string> {
+      await waitForAtom(store, isLibraryLoadedAtom);
       const recipes = meal.dishes.flatMap(
         dish => store.get(recipesAtom).get(dish.recipeId) ?? [],
       );

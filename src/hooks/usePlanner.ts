@@ -5,6 +5,7 @@ import { getDefaultServeAt } from '../domain/calendar';
 import { MAX_DISH_COUNTS } from '../domain/limits';
 import {
   createMeal,
+  hasMovedSteps,
   setMealMode,
   type AddDishError,
   type Meal,
@@ -39,7 +40,7 @@ export function usePlanner(mealId: string, day?: Timestamp) {
   const now = useStatusTime();
   const showToast = useShowToast();
   const openEditor = useOpenEditor();
-  const saveMeal = useSetAtom(saveMealAtom);
+
   const deleteMeal = useSetAtom(deleteMealAtom);
   const storedMeal = useStoredMeal(mealId);
   const [serveAt] = useState(() => getDefaultServeAt(day ?? now, now));
@@ -49,6 +50,13 @@ export function usePlanner(mealId: string, day?: Timestamp) {
     [mealId, serveAt],
   );
   const meal = storedMeal ?? unsavedMeal;
+
+  function saveMeal(editedMeal: Meal) {
+    store.set(saveMealAtom, editedMeal);
+    if (hasMovedSteps(meal) && !hasMovedSteps(editedMeal)) {
+      showToast({ tone: 'warning', message: 'This change reset “Fix it”.' });
+    }
+  }
 
   return {
     meal,

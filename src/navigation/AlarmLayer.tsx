@@ -1,7 +1,7 @@
 import { CommonActions, type NavigationAction } from '@react-navigation/native';
 
 import { RingingAlarms } from '../components/cooking/RingingAlarms';
-import type { StepReference } from '../domain/cooking';
+import { ADVANCE_PREP_STEP_ID, type StepReference } from '../domain/cooking';
 import { useOpenStepRequest } from '../hooks/useOpenStepRequest';
 import { useStepAnnouncements } from '../hooks/useStepAnnouncements';
 import type { RootRoutes } from './routes';
@@ -15,7 +15,15 @@ interface AlarmLayerProps {
 /** Handles alarms above every screen: displays them, announces them and opens their step. */
 export function AlarmLayer({ route, navigation }: AlarmLayerProps) {
   function openStep(step: StepReference) {
-    navigation.dispatch(CommonActions.navigate('Cooking', step, { pop: true }));
+    navigation.dispatch(
+      step.stepId === ADVANCE_PREP_STEP_ID
+        ? CommonActions.navigate(
+            'MealPlanner',
+            { mealId: step.mealId },
+            { pop: true },
+          )
+        : CommonActions.navigate('Cooking', step, { pop: true }),
+    );
   }
 
   useStepAnnouncements();

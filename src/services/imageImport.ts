@@ -5,8 +5,6 @@ import type { RecipeDraft, SourceImage } from '../domain/recipe/types';
 import { deleteImages } from './deleteImages';
 import type { CapturedImage, ImageStore, RecognizeText } from './images';
 
-export { deleteImages };
-
 export type RecognitionResult =
   | { status: 'recognized'; draft: RecipeDraft; skippedIndexes: number[] }
   | { status: 'noText' | 'tooManyLines' | 'cancelled' };

@@ -85,6 +85,7 @@ export const actionSeedArbitrary = fc.record({
     'startNextTimer',
     'completeStep',
     'skipStep',
+    'skipDish',
     'dismissAlarm',
     'applyDelay',
     'serveAtEarliestTime',
@@ -116,8 +117,14 @@ export function runActions(
   let after = applyCookingAction(meal, { type: 'startCooking' }, now);
   return seeds.map(({ type, stepIndex, amount, elapsedSec }) => {
     const before = after;
-    const stepId = meal.steps[stepIndex % meal.steps.length]!.id;
-    const action = { type, stepId, durationSec: amount * 60, delayMin: amount };
+    const { id: stepId, recipeId } = meal.steps[stepIndex % meal.steps.length]!;
+    const action = {
+      type,
+      stepId,
+      recipeId,
+      durationSec: amount * 60,
+      delayMin: amount,
+    };
     now += elapsedSec * SECOND_MS;
     after = applyCookingAction(before, action, now);
     return { before, action, now, after };

@@ -285,3 +285,20 @@ test('tapping a reminder closes the sheet of another screen first', async () => 
     screen.getByRole('button', { name: 'Skip this step' }),
   ).toBeOnTheScreen();
 });
+
+test('"Finish meal" ends a meal with steps left and cancels its alarms', async () => {
+  const { services } = await startFirstStep();
+
+  await pressControl('More');
+  await pressControl('Finish meal');
+  await pressControl('Finish meal');
+
+  expect(screen.getByText('Dinner is served')).toBeOnTheScreen();
+  expect(services.scheduler.alarms.size).toBe(0);
+});
+
+test('Undo names the action and its step', async () => {
+  await startFirstStep();
+  await pressControl('Undo');
+  expect(screen.getByText('Undid “Start” for Simmer sauce')).toBeOnTheScreen();
+});

@@ -125,6 +125,21 @@ describe('the planner', () => {
     expect(screen.queryByText(/Two jobs/)).toBeNull();
   });
 
+  test('an edit that resets "Fix it" says so', async () => {
+    await openPlanner([
+      buildActiveRecipe('Roast', 'Carve roast'),
+      buildActiveRecipe('Beans', 'Fry beans'),
+    ]);
+    await pressControl('Fix it');
+    await pressControl('Apply');
+
+    await pressControl(/^Your kitchen/);
+    await pressControl('Increase ovens');
+    await pressControl('Done');
+
+    expect(screen.getByText('This change reset “Fix it”.')).toBeOnTheScreen();
+  });
+
   test('a second cook removes a conflict of hands', async () => {
     await openPlanner([
       buildActiveRecipe('Roast', 'Carve roast'),

@@ -37,6 +37,11 @@ export function CookingMenuSheet({
       onSelect: shareTimeline,
     },
     {
+      title: 'Finish meal',
+      icon: 'check-all',
+      onSelect: () => onOpenSheet({ name: 'finish' }),
+    },
+    {
       title: 'Cancel meal',
       icon: 'cancel',
       isDestructive: true,

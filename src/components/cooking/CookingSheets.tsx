@@ -6,6 +6,7 @@ import { CheckFoodSheet } from './CheckFoodSheet';
 import { CookingMenuSheet } from './CookingMenuSheet';
 import type { CookingSheet } from './cookingSheet';
 import { DelaySheet } from './DelaySheet';
+import { FinishMealSheet } from './FinishMealSheet';
 import { ServeEarlierSheet } from './ServeEarlierSheet';
 import { StepSheet } from './StepSheet';
 
@@ -38,6 +39,8 @@ export function CookingSheets({
       return <ResolveConflictsSheet meal={meal} onClose={onClose} />;
     case 'ingredients':
       return <PrepChecklistSheet meal={meal} onClose={onClose} />;
+    case 'finish':
+      return <FinishMealSheet meal={meal} onClose={onClose} />;
     case 'cancel':
       return <CancelMealSheet meal={meal} onClose={onClose} />;
   }

@@ -1,4 +1,4 @@
-import { getNextSteps, getRunningSteps } from '../../domain/cooking';
+import { getNextSteps, getStepsInDisplayOrder } from '../../domain/cooking';
 import { formatMinutes } from '../../domain/format';
 import type { Meal } from '../../domain/schedule';
 import { MINUTE_MS } from '../../domain/time';
@@ -16,7 +16,8 @@ interface CurrentStepsProps {
 /** Running and Next. */
 export function CurrentSteps({ meal, onDone }: CurrentStepsProps) {
   const now = useStatusTime();
-  const runningSteps = getRunningSteps(meal);
+  // The cards keep their order, so a second tap on Pause or +1 min cannot land on another timer.
+  const runningSteps = getStepsInDisplayOrder(meal);
   const nextSteps = getNextSteps(meal, now);
   const waitMin = Math.ceil(
     ((nextSteps[0]?.startsAt ?? now) - now) / MINUTE_MS,

@@ -1,3 +1,4 @@
+import { isAlarmArmed } from '../../domain/cooking';
 import type { ScheduledStep } from '../../domain/schedule';
 import { useCookingActions } from '../../hooks/useCookingActions';
 import { useStepStatus } from '../../hooks/useTime';
@@ -25,8 +26,7 @@ export function StepButtons({
   const status = useStepStatus(step);
   const stepId = step.id;
   const isPending = step.state === 'pending';
-  const isRinging =
-    status === 'awaitingCheck' && step.alarmDismissedAt === null;
+  const isRinging = status === 'awaitingCheck' && isAlarmArmed(step);
   const getLabels = (label: string) => ({
     label,
     accessibilityLabel: `${label}, ${getTimerLabel(step)}`,

@@ -1,7 +1,9 @@
+import type { CookingAction } from '../../domain/cooking';
 import { isStepFinished, type TimelineEntry } from '../../domain/schedule';
 import { useCookingActions } from '../../hooks/useCookingActions';
 import { useSheet } from '../../hooks/useSheet';
 import { AppButton } from '../forms';
+import { EqualColumns } from '../layout';
 import { STATUS_LABELS } from '../meal/mealText';
 import { StepIngredients } from '../meal/StepIngredients';
 import { StepText } from '../meal/StepText';
@@ -29,27 +31,20 @@ export function StepSheet({
   const { dispatchAction } = useCookingActions(mealId);
   const isFinished = isStepFinished(step);
   const isInProgress = !isFinished && step.state !== 'pending';
-  const skipStep = () =>
-    sheet.close(() => dispatchAction({ type: 'skipStep', stepId: step.id }));
+  const applyAction = (action: CookingAction) =>
+    sheet.close(() => dispatchAction(action));
   return (
     <Sheet
       controller={sheet}
       title={isInProgress ? `Step ${step.number}` : step.label}
       footer={
         !isFinished && (
-          <>
-            <StepButtons
-              mealId={mealId}
-              step={step}
-              onDone={() => sheet.close(onDone)}
-              onStart={sheet.close}
-            />
-            <AppButton
-              variant="text"
-              label="Skip this step"
-              onPress={skipStep}
-            />
-          </>
+          <StepButtons
+            mealId={mealId}
+            step={step}
+            onDone={() => sheet.close(onDone)}
+            onStart={sheet.close}
+          />
         )
       }>
       {isFinished && <Badge label={STATUS_LABELS[step.state]} />}
@@ -65,6 +60,22 @@ export function StepSheet({
           dish={dish}
           startsAt={step.startedAt ?? step.plannedStart}
         />
+      )}
+      {!isFinished && (
+        <EqualColumns>
+          <AppButton
+            variant="text"
+            label="Skip this step"
+            onPress={() => applyAction({ type: 'skipStep', stepId: step.id })}
+          />
+          <AppButton
+            variant="text"
+            label="Skip this dish"
+            onPress={() =>
+              applyAction({ type: 'skipDish', recipeId: dish.recipeId })
+            }
+          />
+        </EqualColumns>
       )}
     </Sheet>
   );

@@ -1,39 +1,25 @@
-import type { CookingAction } from '../../domain/cooking';
+import type { Meal } from '../../domain/schedule';
 import {
   useCookingActions,
   useUndoableAction,
 } from '../../hooks/useCookingActions';
 import { useShowToast } from '../../hooks/useToast';
 import { IconButton } from '../forms';
+import { describeAction } from './describeAction';
 
 interface UndoButtonProps {
-  mealId: string;
+  meal: Meal;
 }
 
-const ACTION_NAMES: Record<CookingAction['type'], string> = {
-  startCooking: 'Start cooking',
-  startStep: 'Start',
-  pauseStep: 'Pause',
-  addTime: 'Add time',
-  startNextTimer: 'Start next timer',
-  completeStep: 'Done',
-  skipStep: 'Skip',
-  dismissAlarm: 'Stop',
-  applyDelay: 'Running late',
-  serveAtEarliestTime: 'New dinner time',
-  resolveConflicts: 'Fix it',
-  resolveConflictsWithDelay: 'Fix it',
-};
-
-export function UndoButton({ mealId }: UndoButtonProps) {
-  const action = useUndoableAction(mealId);
-  const { undoAction } = useCookingActions(mealId);
+export function UndoButton({ meal }: UndoButtonProps) {
+  const action = useUndoableAction(meal.id);
+  const { undoAction } = useCookingActions(meal.id);
   const showToast = useShowToast();
 
   function undoLatestAction() {
     if (action) {
       undoAction();
-      showToast({ message: `Undid “${ACTION_NAMES[action.type]}”` });
+      showToast({ message: `Undid ${describeAction(action, meal)}` });
     }
   }
 

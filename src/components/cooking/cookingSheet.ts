@@ -7,6 +7,7 @@ export type CookingSheet =
         | 'earlier'
         | 'conflicts'
         | 'ingredients'
+        | 'finish'
         | 'cancel';
     }
   | { name: 'step' | 'check'; stepId: string };

@@ -7,6 +7,9 @@ export function getTimerLabel(step: ScheduledStep): string {
 }
 
 export function getExpiryPrompt(step: ScheduledStep): string {
+  if (step.isSilent) {
+    return 'Done yet?';
+  }
   return getCurrentTimer(step)?.endsWithFlip
     ? 'Time to flip'
     : 'Check the food';

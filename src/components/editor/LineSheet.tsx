@@ -4,10 +4,10 @@ import { countFreeLines } from '../../domain/recipe/formSchemas';
 import {
   findLineIndex,
   getHeading,
-  splitTextLines,
   type LineReference,
 } from '../../domain/recipe/lines';
 import type { Recipe } from '../../domain/recipe/types';
+import { splitTextLines } from '../../domain/text/plainText';
 import { useLineActions } from '../../hooks/useLineActions';
 import { useLineForm } from '../../hooks/useLineForm';
 import { useSheet } from '../../hooks/useSheet';

@@ -1,7 +1,8 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 
-import { splitTextLines, type LineList } from '../../domain/recipe/lines';
+import type { LineList } from '../../domain/recipe/lines';
+import { splitTextLines } from '../../domain/text/plainText';
 import { useLineActions } from '../../hooks/useLineActions';
 import { useSheet } from '../../hooks/useSheet';
 import { SegmentedControl } from '../forms';

@@ -29,9 +29,9 @@ export function CopyMealButton({ meal, variant }: CopyMealButtonProps) {
       <SystemDateTimePicker
         mode={isPicking ? 'date' : null}
         value={addDays(now, 1).getTime()}
-        onPick={day =>
+        onPick={async day =>
           navigation.replace('MealPlanner', {
-            mealId: copyMealTo(combineDayAndTime(day, meal.serveAt)),
+            mealId: await copyMealTo(combineDayAndTime(day, meal.serveAt)),
           })
         }
         onClose={() => setIsPicking(false)}

@@ -2,7 +2,7 @@ import { getServeTime, isMealClosed, type Meal } from '../../domain/schedule';
 import { useDateFormats } from '../../hooks/useDateFormats';
 import { useCurrentMinute } from '../../hooks/useTime';
 import { ListRow, type IconName, type ListRowProps } from '../ui';
-import { formatDishCount, MEAL_STATE_LABELS } from './mealText';
+import { formatDishCount, hasAdvancePrep, MEAL_STATE_LABELS } from './mealText';
 
 interface MealRowProps extends Pick<ListRowProps, 'style'> {
   meal: Meal;
@@ -30,6 +30,7 @@ export function MealRow({ meal, ...rowProps }: MealRowProps) {
     meal.state === 'scheduled'
       ? formatDishCount(meal)
       : MEAL_STATE_LABELS[meal.state];
+  const note = hasAdvancePrep(meal) ? ' · Has steps to do ahead' : '';
   return (
     <ListRow
       {...rowProps}
@@ -38,7 +39,7 @@ export function MealRow({ meal, ...rowProps }: MealRowProps) {
       title={meal.title}
       description={`${formatDay(serveTime, now)} · ${formatTime(
         serveTime,
-      )} · ${summary}`}
+      )} · ${summary}${note}`}
     />
   );
 }

@@ -13,7 +13,7 @@ interface ResolveConflictsSheetProps {
   onClose: () => void;
 }
 
-const MAX_LISTED_CONFLICT_COUNT = 3;
+const MAX_LISTED_CONFLICT_COUNT = 2;
 
 export function ResolveConflictsSheet({
   meal,
@@ -33,6 +33,13 @@ export function ResolveConflictsSheet({
       preview={preview}
       onApply={applyChange}
       onClose={onClose}>
+      {!preview.hasChanges && laterServeTime === null && (
+        <Banner
+          icon="information-outline"
+          tone="neutral"
+          message="No step can start any earlier. Ask for a hand, or use Running late to make room."
+        />
+      )}
       {laterServeTime !== null ? (
         <Banner
           icon="clock-alert-outline"

@@ -8,7 +8,7 @@ import type {
 } from '../../domain/schedule';
 import type { StepKind } from '../../domain/step';
 
-export const KIND_LABELS: Record<StepKind, string> = {
+const KIND_LABELS: Record<StepKind, string> = {
   active: 'Active',
   handsOff: 'Hands-off',
   preheat: 'Preheat',
@@ -34,6 +34,13 @@ export const MEAL_STATE_LABELS: Record<MealState, string> = {
 
 export function formatDishCount({ dishes }: Meal): string {
   return formatCount(dishes.length, 'dish', 'dishes');
+}
+
+export function hasAdvancePrep({ state, dishes }: Meal): boolean {
+  return (
+    state === 'scheduled' &&
+    dishes.some(dish => dish.advancePrepSteps.length > 0)
+  );
 }
 
 /** "10 min · Active", or "when ready" for a step without a duration. */

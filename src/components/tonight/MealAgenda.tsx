@@ -5,7 +5,9 @@ import { createStylesHook, radii, spacing } from '../../theme';
 import { CorruptRowsNotice } from '../app/CorruptRowsNotice';
 import { AppButton } from '../forms';
 import { Column, PaneList, SectionTitle } from '../layout';
+import { AdvancePrepList } from '../meal/AdvancePrepList';
 import { MealRow } from '../meal/MealRow';
+import { hasAdvancePrep } from '../meal/mealText';
 import { TabHeader } from '../navigation';
 import { DishStarts } from './DishStarts';
 import { EmptyDayCard } from './EmptyDayCard';
@@ -43,6 +45,7 @@ export function MealAgenda({ tonight }: MealAgendaProps) {
           {dayMeals.map(meal => (
             <Column key={meal.id}>
               <NextMealCard meal={meal} onPress={() => openMeal(meal)} />
+              {hasAdvancePrep(meal) && <AdvancePrepList meal={meal} />}
               <DishStarts meal={meal} />
             </Column>
           ))}

@@ -1,16 +1,20 @@
 import { getDependencies } from '../schedule/dependencies';
 import { getDishSteps } from '../schedule/plan';
-import { getEntries } from '../schedule/timeline';
-import type { Meal } from '../schedule/types';
+import type { Dish, Meal } from '../schedule/types';
 import { SECOND_MS, type Timestamp } from '../time';
+import { getAdvancePrepTime, getReminderTimes } from './reminderTimes';
 import {
   getAllRunningSteps,
   getCurrentTimer,
   getNextTimer,
   hasAlarms,
+  isAlarmArmed,
   type MealEntry,
 } from './status';
 import type { Alarm, AlarmKind } from './types';
+
+/** The `stepId` of a "Do ahead" reminder, whose steps are not in the timeline. */
+export const ADVANCE_PREP_STEP_ID = 'advancePrep';
 
 function createAlarm(
   { meal, dish, step }: MealEntry,
@@ -57,8 +61,8 @@ function getTimerInstruction(entry: MealEntry): string {
 }
 
 function getTimerAlarms(entry: MealEntry): Alarm[] {
-  const { endsAt, alarmDismissedAt } = entry.step;
-  return endsAt !== null && alarmDismissedAt === null
+  const { endsAt } = entry.step;
+  return endsAt !== null && isAlarmArmed(entry.step)
     ? [createAlarm(entry, 'timer', endsAt, getTimerInstruction(entry))]
     : [];
 }
@@ -73,17 +77,43 @@ function getEarlyCheckAlarms(entry: MealEntry): Alarm[] {
   return [createAlarm(entry, 'earlyCheck', at, 'Check it: it may be ready.')];
 }
 
-function getDueAlarms(meal: Meal): Alarm[] {
-  return getEntries(meal)
-    .filter(({ step }) => step.state === 'pending')
-    .map(({ step, dish }) =>
-      createAlarm(
-        { meal, dish, step },
-        'due',
-        step.plannedStart,
-        'Time to start.',
-      ),
-    );
+function getDueAlarms(meal: Meal, dish: Dish): Alarm[] {
+  const steps = getDishSteps(meal, dish);
+  const times = getReminderTimes(steps);
+  // A timer's alarm names the step that follows it, so that step needs no reminder as well.
+  const ringTimes = steps.filter(isAlarmArmed).map(step => step.endsAt);
+  return steps.flatMap((step, index) => {
+    const at = times[index]!;
+    return step.state === 'pending' && at < Infinity && !ringTimes.includes(at)
+      ? [createAlarm({ meal, dish, step }, 'due', at, 'Time to start.')]
+      : [];
+  });
+}
+
+function getAdvancePrepAlarms(meal: Meal, dish: Dish): Alarm[] {
+  const lastStep = dish.advancePrepSteps.at(-1);
+  if (!lastStep || meal.state !== 'scheduled') {
+    return [];
+  }
+  const at = getAdvancePrepTime(meal, dish);
+  return [
+    {
+      id: `due:${meal.id}:${dish.recipeId}:${at}`,
+      kind: 'due',
+      at,
+      mealId: meal.id,
+      stepId: ADVANCE_PREP_STEP_ID,
+      title: `${dish.title}: Do ahead`,
+      body: `For ${meal.title}. Step ${lastStep.number} takes overnight or longer.`,
+    },
+  ];
+}
+
+function getPlanReminders(meal: Meal): Alarm[] {
+  return meal.dishes.flatMap(dish => [
+    ...getAdvancePrepAlarms(meal, dish),
+    ...getDueAlarms(meal, dish),
+  ]);
 }
 
 /**
@@ -97,7 +127,7 @@ export function getExpectedAlarms(
   const runningSteps = getAllRunningSteps(meals);
   const reminders = [
     ...runningSteps.flatMap(getEarlyCheckAlarms),
-    ...meals.filter(hasAlarms).flatMap(getDueAlarms),
+    ...meals.filter(hasAlarms).flatMap(getPlanReminders),
   ]
     .filter(alarm => alarm.at > now)
     .sort((left, right) => left.at - right.at);

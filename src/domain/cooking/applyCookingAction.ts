@@ -9,7 +9,7 @@ import {
   resolveConflicts,
   resolveConflictsWithDelay,
 } from '../schedule/resolveConflicts';
-import type { Meal } from '../schedule/types';
+import type { Meal, ScheduledStep } from '../schedule/types';
 import { MINUTE_MS, type Timestamp } from '../time';
 import { compactSteps, getLatenessMin } from './projection';
 import { applyStepAction, type StepAction } from './stepActions';
@@ -29,6 +29,14 @@ function updateStep(meal: Meal, action: StepAction, now: Timestamp): Meal {
   return steps.some((step, index) => step !== meal.steps[index])
     ? updateState({ ...meal, steps })
     : meal;
+}
+
+function skipSteps(meal: Meal, steps: ScheduledStep[], now: Timestamp): Meal {
+  return steps.reduce(
+    (result, { id }) =>
+      updateStep(result, { type: 'skipStep', stepId: id }, now),
+    meal,
+  );
 }
 
 function applyDelay(meal: Meal, delayMin: number): Meal {
@@ -65,6 +73,14 @@ export function applyCookingAction(
       return meal.state === 'scheduled'
         ? updateState({ ...meal, state: 'cooking' })
         : meal;
+    case 'skipDish':
+      return skipSteps(
+        meal,
+        meal.steps.filter(step => step.recipeId === action.recipeId),
+        now,
+      );
+    case 'finishMeal':
+      return skipSteps(meal, meal.steps, now);
     case 'applyDelay':
       return applyDelay(meal, action.delayMin);
     case 'serveAtEarliestTime':

@@ -1,4 +1,4 @@
-export { getExpectedAlarms } from './alarms';
+export { ADVANCE_PREP_STEP_ID, getExpectedAlarms } from './alarms';
 export { applyCookingAction } from './applyCookingAction';
 export { getLockScreenContent } from './lockScreen';
 export { getNextSteps, type NextStep } from './nextSteps';
@@ -18,7 +18,9 @@ export {
   getRemainingSec,
   getRingingSteps,
   getRunningSteps,
+  getStepsInDisplayOrder,
   getStepStatus,
+  isAlarmArmed,
   type MealEntry,
 } from './status';
 export type * from './types';

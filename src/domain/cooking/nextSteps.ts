@@ -6,7 +6,7 @@ import type { Timestamp } from '../time';
 import { hasAlarms } from './status';
 
 export interface NextStep extends TimelineEntry {
-  /** `plannedStart`, or the later end of a timer that the step waits for. */
+  /** `plannedStart`, or the later end of a timer that the step waits for. After a step on the heat, that step's end. */
   startsAt: Timestamp;
 }
 
@@ -28,10 +28,18 @@ function getAvailableSteps(meal: Meal, dish: Dish, now: Timestamp): NextStep[] {
       return [];
     }
     const earliestStart = earliestStarts[index]!;
+    const previous = steps[index - 1];
+    // Food on the heat cannot wait for the plan, even when the cook is early.
+    const followsHeat =
+      previous?.usesHeat &&
+      previous.state !== 'skipped' &&
+      step.kind !== 'preheat' &&
+      !step.overlapsPreviousStep;
+    const dueTime = followsHeat
+      ? Math.min(step.plannedStart, earliestStart)
+      : step.plannedStart;
     const startsAt =
-      earliestStart > now
-        ? Math.max(step.plannedStart, earliestStart)
-        : step.plannedStart;
+      earliestStart > now ? Math.max(dueTime, earliestStart) : dueTime;
     return [{ step, dish, startsAt }];
   });
 }

@@ -54,11 +54,17 @@ export function getNextTimer(step: ScheduledStep): StepTimer | null {
   return step.timers[step.timerIndex + 1] ?? null;
 }
 
-export function isStepRinging(step: ScheduledStep, now: Timestamp): boolean {
+/** Whether the step's timer will ring or is ringing. Time that the cook adds always rings. */
+export function isAlarmArmed(step: ScheduledStep): boolean {
   return (
-    getStepStatus(step, now) === 'awaitingCheck' &&
-    step.alarmDismissedAt === null
+    step.endsAt !== null &&
+    step.alarmDismissedAt === null &&
+    (!step.isSilent || step.addedSec > 0)
   );
+}
+
+export function isStepRinging(step: ScheduledStep, now: Timestamp): boolean {
+  return getStepStatus(step, now) === 'awaitingCheck' && isAlarmArmed(step);
 }
 
 function compareTimerEnds(left: TimelineEntry, right: TimelineEntry): number {
@@ -75,6 +81,15 @@ export function getRunningSteps(meal: Meal): TimelineEntry[] {
         .filter(({ step }) => isStepInProgress(step))
         .sort(compareTimerEnds)
     : [];
+}
+
+/** The steps in progress by planned end, which no action on them changes. */
+export function getStepsInDisplayOrder(meal: Meal): TimelineEntry[] {
+  return getRunningSteps(meal).sort(
+    (left, right) =>
+      left.step.plannedEnd - right.step.plannedEnd ||
+      meal.steps.indexOf(left.step) - meal.steps.indexOf(right.step),
+  );
 }
 
 /** `getRunningSteps` across `meals`, in the same order. */

@@ -11,6 +11,10 @@ export type CookingAction =
   | { type: 'completeStep'; stepId: string }
   | { type: 'skipStep'; stepId: string }
   | { type: 'dismissAlarm'; stepId: string }
+  /** Skips every unfinished step of one dish. */
+  | { type: 'skipDish'; recipeId: string }
+  /** Skips every unfinished step. */
+  | { type: 'finishMeal' }
   | { type: 'applyDelay'; delayMin: number }
   /** Moves the serve time, in either direction, to the earliest that the remaining steps allow. */
   | { type: 'serveAtEarliestTime' }

@@ -73,6 +73,7 @@ describe('syncItemsWithMeal', () => {
       servings,
       serveOffsetMin: 0,
       ingredientTexts: [],
+      ingredientSections: [],
       advancePrepSteps: [],
       unconfirmedStepNumbers: [],
     };

@@ -2,8 +2,6 @@ import { parseStep } from '../step';
 import { raiseTimeCheck } from './confirmLine';
 import type { Ingredient, Recipe, Step } from './types';
 
-export { splitTextLines } from '../text/plainText';
-
 export type LineList = 'ingredients' | 'steps';
 
 /** The fields that an ingredient and a step share. */

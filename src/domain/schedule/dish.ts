@@ -18,6 +18,9 @@ export function createDish(recipe: Recipe, usedColors: RecipeColor[]): Dish {
     servings: recipe.listedServings,
     serveOffsetMin: 0,
     ingredientTexts: recipe.ingredients.map(ingredient => ingredient.text),
+    ingredientSections: recipe.ingredients.map(
+      ({ section }) => section ?? null,
+    ),
     advancePrepSteps: recipe.steps
       .slice(0, countAdvancePrepSteps(recipe.steps))
       .map((step, index) => ({ number: index + 1, text: step.text })),
@@ -68,6 +71,9 @@ export function createScheduledSteps(recipe: Recipe): ScheduledStep[] {
       timers: getTimers(task),
       usesHeat: task.usesHeat,
       usesOven: task.usesOven,
+      section: step.section ?? null,
+      isSilent:
+        task.kind === 'active' && !task.usesHeat && task.timers.length === 0,
       overlapsPreviousStep: step.overlapsPreviousStep,
       ovenTemperatureF:
         task.usesOven || task.kind === 'preheat' ? step.ovenTemperatureF : null,

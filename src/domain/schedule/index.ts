@@ -8,6 +8,7 @@ export {
   cancelMeal,
   copyMeal,
   createMeal,
+  hasMovedSteps,
   refreshDish,
   removeDish,
   setDishServeOffset,

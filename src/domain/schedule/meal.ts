@@ -50,6 +50,14 @@ function rebuildPlan(meal: Meal, recipeId?: string): Meal {
   return { ...meal, steps, state: deriveMealState(meal) };
 }
 
+/** Whether conflict resolution has moved a step of a meal in planning. */
+export function hasMovedSteps(meal: Meal): boolean {
+  const { steps } = rebuildPlan(meal);
+  return steps.some(
+    (step, index) => step.plannedStart !== meal.steps[index]?.plannedStart,
+  );
+}
+
 function findDish(meal: Meal, recipeId: string): Dish | undefined {
   return meal.dishes.find(dish => dish.recipeId === recipeId);
 }

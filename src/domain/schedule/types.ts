@@ -27,6 +27,8 @@ export interface Dish {
   /** The dish ends this long after the serve time; negative is earlier. */
   serveOffsetMin: number;
   ingredientTexts: string[];
+  /** The heading of each entry of `ingredientTexts`. */
+  ingredientSections: (string | null)[];
   /** Listed as "Do ahead" and absent from `Meal.steps`. */
   advancePrepSteps: AdvancePrepStep[];
   unconfirmedStepNumbers: number[];
@@ -46,6 +48,9 @@ export interface ScheduledStep extends StepTask {
   number: number;
   /** Unscaled. */
   text: string;
+  section: string | null;
+  /** Its timer is only an estimate of work at the counter, so it ends without an alarm. */
+  isSilent: boolean;
   overlapsPreviousStep: boolean;
   ovenTemperatureF: number | null;
   plannedStart: Timestamp;

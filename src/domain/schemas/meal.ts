@@ -23,6 +23,7 @@ const dishSchema = v.object({
   servings: nullableNumberSchema,
   serveOffsetMin: v.number(),
   ingredientTexts: v.array(v.string()),
+  ingredientSections: v.array(v.nullable(v.string())),
   advancePrepSteps: v.array(advancePrepStepSchema),
   unconfirmedStepNumbers: v.array(v.number()),
 } satisfies SchemaEntries<Dish>);
@@ -33,6 +34,8 @@ const scheduledStepSchema = v.object({
   recipeId: v.string(),
   number: v.number(),
   text: v.string(),
+  section: v.nullable(v.string()),
+  isSilent: v.boolean(),
   overlapsPreviousStep: v.boolean(),
   ovenTemperatureF: nullableNumberSchema,
   plannedStart: v.number(),

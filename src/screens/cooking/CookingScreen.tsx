@@ -50,7 +50,7 @@ export function CookingScreen({
             title={meal.title}
             leaveKind="minimize"
             onLeave={navigation.goBack}>
-            <UndoButton mealId={mealId} />
+            <UndoButton meal={meal} />
             {!isFinished && (
               <IconButton
                 icon="fullscreen"

@@ -11,7 +11,7 @@ import { TopBar } from '../../components/navigation';
 import {
   getCurrentTimer,
   getProjectedServeTime,
-  getRunningSteps,
+  getStepsInDisplayOrder,
 } from '../../domain/cooking';
 import { isMealClosed } from '../../domain/schedule';
 import { useDateFormats } from '../../hooks/useDateFormats';
@@ -37,7 +37,7 @@ export function FullScreenTimerScreen({
   if (!meal) {
     return null;
   }
-  const entries = getRunningSteps(meal).filter(({ step }) =>
+  const entries = getStepsInDisplayOrder(meal).filter(({ step }) =>
     getCurrentTimer(step),
   );
   const { projectedServeTime } = getProjectedServeTime(meal, now);

@@ -1,5 +1,6 @@
 import { atom } from 'jotai/vanilla';
 
+import { ADVANCE_PREP_STEP_ID } from '../../domain/cooking';
 import type { CookingAction } from '../../domain/cooking/types';
 import type { AlarmResponse } from '../../services/alarms';
 import { openStepRequestAtom } from '../atoms/alarms';
@@ -21,7 +22,8 @@ const applyAlarmResponseAtom = atom(
   (get, set, { action, at, mealId, stepId }: AlarmResponse) => {
     const meal = get(mealsAtom).get(mealId);
     const step = meal?.steps.find(({ id }) => id === stepId);
-    if (step && action === 'open') {
+    const hasTarget = stepId === ADVANCE_PREP_STEP_ID ? meal : step;
+    if (hasTarget && action === 'open') {
       set(openStepRequestAtom, { mealId, stepId });
     } else if (step?.endsAt === at) {
       const cookingAction: CookingAction =
