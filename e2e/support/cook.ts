@@ -31,6 +31,10 @@ export async function readProgress(page: Page): Promise<string> {
 
 /** Checks the food of the first expired timer, and starts its next timer or completes its step. */
 async function answerTimer(page: Page) {
+  const stopButtons = page.getByRole('button', { name: /^Stop, / });
+  while (await stopButtons.count()) {
+    await stopButtons.last().click();
+  }
   // Each card in Running has one timer and one Done button.
   const countdowns = await page.getByRole('timer').allInnerTexts();
   await page

@@ -1,7 +1,12 @@
 import { CommonActions, type NavigationAction } from '@react-navigation/native';
 
 import { RingingAlarms } from '../components/cooking/RingingAlarms';
-import { ADVANCE_PREP_STEP_ID, type StepReference } from '../domain/cooking';
+import {
+  ADVANCE_PREP_STEP_ID,
+  getStepsInDisplayOrder,
+  type MealEntry,
+  type StepReference,
+} from '../domain/cooking';
 import { useOpenStepRequest } from '../hooks/useOpenStepRequest';
 import { useStepAnnouncements } from '../hooks/useStepAnnouncements';
 import type { RootRoutes } from './routes';
@@ -11,6 +16,12 @@ interface AlarmLayerProps {
   route?: { name: string; params?: object };
   navigation: { dispatch(action: NavigationAction): void };
 }
+
+/** By route, how many of its meal's timers are in view without scrolling. */
+const VISIBLE_TIMER_COUNTS: Record<string, number> = {
+  Cooking: 2,
+  FullScreenTimer: Infinity,
+};
 
 /** Handles alarms above every screen: displays them, announces them and opens their step. */
 export function AlarmLayer({ route, navigation }: AlarmLayerProps) {
@@ -29,10 +40,15 @@ export function AlarmLayer({ route, navigation }: AlarmLayerProps) {
   useStepAnnouncements();
   useOpenStepRequest(openStep);
 
-  const displaysTimers =
-    route?.name === 'Cooking' || route?.name === 'FullScreenTimer';
-  const displayedMealId = displaysTimers
-    ? (route.params as RootRoutes['Cooking']).mealId
-    : undefined;
-  return <RingingAlarms excludedMealId={displayedMealId} onOpen={openStep} />;
+  function isDisplayed({ meal, step }: MealEntry): boolean {
+    const visibleCount = VISIBLE_TIMER_COUNTS[route?.name ?? ''] ?? 0;
+    return (
+      (route?.params as RootRoutes['Cooking'] | undefined)?.mealId ===
+        meal.id &&
+      getStepsInDisplayOrder(meal).findIndex(entry => entry.step === step) <
+        visibleCount
+    );
+  }
+
+  return <RingingAlarms isExcluded={isDisplayed} onOpen={openStep} />;
 }

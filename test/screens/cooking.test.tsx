@@ -302,3 +302,22 @@ test('Undo names the action and its step', async () => {
   await pressControl('Undo');
   expect(screen.getByText('Undid “Start” for Simmer sauce')).toBeOnTheScreen();
 });
+
+test('a ringing timer below the first two cards is also displayed above the screen', async () => {
+  const recipes = [30, 20, 10].map(durationMin =>
+    buildRecipe({
+      steps: [buildStep({ label: `Simmer ${durationMin}`, durationMin })],
+    }),
+  );
+  await renderApp({ meals: [buildCookingMeal(recipes)], now: getTimeAt(-10) });
+  await pressControl(/Keep cooking/);
+  for (const durationMin of [30, 20, 10]) {
+    await pressControl(`Start, Simmer ${durationMin}`);
+  }
+
+  await advanceTime(10 * MINUTE_MS);
+
+  expect(
+    screen.getByRole('button', { name: /^Simmer 10, Check the food/ }),
+  ).toBeOnTheScreen();
+});

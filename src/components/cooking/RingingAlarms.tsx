@@ -1,7 +1,7 @@
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import type { StepReference } from '../../domain/cooking';
+import type { MealEntry, StepReference } from '../../domain/cooking';
 import { useRingingSteps } from '../../hooks/useTimers';
 import { createStylesHook, radii, spacing } from '../../theme';
 import { ListRow } from '../ui';
@@ -9,18 +9,16 @@ import { AlarmButtons } from './AlarmButtons';
 import { getExpiryPrompt, getTimerLabel } from './timerText';
 
 interface RingingAlarmsProps {
-  /** The meal whose timers the current screen already displays. */
-  excludedMealId?: string;
+  /** True for a timer that the current screen already displays. */
+  isExcluded?: (entry: MealEntry) => boolean;
   onOpen: (step: StepReference) => void;
 }
 
 /** Every ringing timer, above whichever screen is open. */
-export function RingingAlarms({ excludedMealId, onOpen }: RingingAlarmsProps) {
+export function RingingAlarms({ isExcluded, onOpen }: RingingAlarmsProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const entries = useRingingSteps().filter(
-    ({ meal }) => meal.id !== excludedMealId,
-  );
+  const entries = useRingingSteps().filter(entry => !isExcluded?.(entry));
   if (entries.length === 0) {
     return null;
   }

@@ -3,6 +3,7 @@ import type { ScrollView } from 'react-native';
 
 import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { ScrollPane, SplitView } from '../layout';
+import { EmptyTimeline } from './EmptyTimeline';
 import { TimelineList } from './TimelineList';
 
 interface TimelineLayoutProps extends ComponentProps<typeof TimelineList> {
@@ -21,7 +22,13 @@ export function TimelineLayout({
   return isTwoPane ? (
     <SplitView
       primary={<ScrollPane ref={paneRef}>{children}</ScrollPane>}
-      secondary={<TimelineList {...listProps} header={header} />}
+      secondary={
+        listProps.meal.dishes.length > 0 ? (
+          <TimelineList {...listProps} header={header} />
+        ) : (
+          <EmptyTimeline />
+        )
+      }
     />
   ) : (
     <TimelineList

@@ -1,6 +1,6 @@
 import type { Meal } from '../../domain/schedule';
-import { IllustratedMessage } from '../feedback';
 import { SectionTitle } from '../layout';
+import { EmptyTimeline } from '../meal/EmptyTimeline';
 import { MealChart } from '../meal/MealChart';
 import { TimelineList } from '../meal/TimelineList';
 
@@ -12,13 +12,7 @@ interface DayTimelinePaneProps {
 /** The right pane of Tonight: the plan of the selected day's first meal. */
 export function DayTimelinePane({ meal, onOpen }: DayTimelinePaneProps) {
   if (!meal?.dishes.length) {
-    return (
-      <IllustratedMessage
-        artwork="served"
-        title="The timeline appears here"
-        message="It says when to start each step, so every dish lands together."
-      />
-    );
+    return <EmptyTimeline />;
   }
   return (
     <TimelineList
