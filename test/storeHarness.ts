@@ -11,9 +11,9 @@ import {
   disposeAppStore,
   editorDraftAtom,
   groceryItemsAtom,
-  mealsAtom,
+  mealsByIdAtom,
   pasteTextAtom,
-  recipesAtom,
+  recipesByIdAtom,
   saveMealAtom,
   saveRecipeAtom,
   settingsAtom,
@@ -65,8 +65,8 @@ export async function advanceTime({ store }: TestApp, durationMs: number) {
 /** Everything that must survive a restart. */
 export function getPersistedState(store: AppStore) {
   return {
-    recipes: Object.fromEntries(store.get(recipesAtom)),
-    meals: Object.fromEntries(store.get(mealsAtom)),
+    recipes: Object.fromEntries(store.get(recipesByIdAtom)),
+    meals: Object.fromEntries(store.get(mealsByIdAtom)),
     undoableActions: Object.fromEntries(store.get(undoableActionsAtom)),
     groceryItems: store.get(groceryItemsAtom),
     settings: store.get(settingsAtom),
@@ -87,7 +87,7 @@ export function planMeal(
     meal,
     recipe: recipes[0]!,
     stepId: meal.steps[0]!.id,
-    getMeal: () => store.get(mealsAtom).get(meal.id)!,
+    getMeal: () => store.get(mealsByIdAtom).get(meal.id)!,
     dispatchAction: (action: CookingAction) =>
       store.set(dispatchCookingActionAtom, { mealId: meal.id, action }),
   };

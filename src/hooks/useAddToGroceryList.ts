@@ -11,7 +11,7 @@ import type { Recipe } from '../domain/recipe/types';
 import type { Meal } from '../domain/schedule';
 import { createId, groceryItemsAtom } from '../store';
 import { abbreviateText, applyGroceryChanges } from './useGroceryActions';
-import { useRootNavigation } from './useRootNavigation';
+import { useStackNavigation } from './useStackNavigation';
 import { useServices } from './useServices';
 import { useShowToast } from './useToast';
 
@@ -29,7 +29,7 @@ export interface ReplaceQuestion {
 export function useAddToGroceryList({ isListVisible = false } = {}) {
   const store = useStore();
   const { clock } = useServices();
-  const { navigate } = useRootNavigation();
+  const { navigate } = useStackNavigation();
   const showToast = useShowToast();
   const [replaceQuestion, setReplaceQuestion] =
     useState<ReplaceQuestion | null>(null);

@@ -5,7 +5,7 @@ import type { CookingAction } from '../domain/cooking';
 import { cancelMeal } from '../domain/schedule';
 import {
   dispatchCookingActionAtom,
-  mealsAtom,
+  mealsByIdAtom,
   saveMealAtom,
   undoableActionsAtom,
   undoCookingActionAtom,
@@ -17,7 +17,7 @@ export function useCookingActions(mealId: string) {
   const store = useStore();
   const { device } = useServices();
   const showToast = useShowToast();
-  const getMeal = () => store.get(mealsAtom).get(mealId);
+  const getMeal = () => store.get(mealsByIdAtom).get(mealId);
   const dispatch = (action: CookingAction) =>
     store.set(dispatchCookingActionAtom, { mealId, action });
   const getUndoableAction = () => store.get(undoableActionsAtom).get(mealId);

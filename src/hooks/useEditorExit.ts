@@ -4,14 +4,14 @@ import type { Recipe } from '../domain/recipe/types';
 import { splitTextLines } from '../domain/text/plainText';
 import {
   editorDraftAtom,
-  mealsAtom,
-  recipesAtom,
+  mealsByIdAtom,
+  recipesByIdAtom,
   releaseImagesAtom,
   saveRecipeAtom,
 } from '../store';
 import { describeRecipeSave } from './describeRecipeSave';
 import { useLeaveGuard } from './useLeaveGuard';
-import { useRootNavigation } from './useRootNavigation';
+import { useStackNavigation } from './useStackNavigation';
 import { useServices } from './useServices';
 import { useShowToast } from './useToast';
 
@@ -28,7 +28,7 @@ function isBlank(recipe: Recipe): boolean {
 export function useEditorExit() {
   const store = useStore();
   const { device } = useServices();
-  const navigation = useRootNavigation();
+  const navigation = useStackNavigation();
   const showToast = useShowToast();
 
   const leaveQuestion = useLeaveGuard({
@@ -37,7 +37,7 @@ export function useEditorExit() {
       if (!draft) {
         return false;
       }
-      const savedRecipe = store.get(recipesAtom).get(draft.recipe.id);
+      const savedRecipe = store.get(recipesByIdAtom).get(draft.recipe.id);
       return draft.isNew
         ? !isBlank(draft.recipe)
         : JSON.stringify(draft.recipe) !== JSON.stringify(savedRecipe);
@@ -67,8 +67,8 @@ export function useEditorExit() {
       return;
     }
     const { recipe, isNew } = draft;
-    const previousRecipe = store.get(recipesAtom).get(recipe.id);
-    const previousMeals = store.get(mealsAtom);
+    const previousRecipe = store.get(recipesByIdAtom).get(recipe.id);
+    const previousMeals = store.get(mealsByIdAtom);
     const rebuiltMeals = store.set(saveRecipeAtom, {
       ...recipe,
       title: splitTextLines(recipe.title).join(' '),

@@ -8,7 +8,7 @@ import {
 import type { Settings } from '../domain/settings';
 import {
   groceryItemsAtom,
-  recipesAtom,
+  recipesByIdAtom,
   settingsAtom,
   updateSettingsAtom,
 } from '../store';
@@ -53,7 +53,7 @@ export function useGrocerySharing() {
 
 /** `recipe` is undefined for a recipe that was deleted after its items were added. */
 export function useListedRecipes() {
-  const recipes = useAtomValue(recipesAtom);
+  const recipes = useAtomValue(recipesByIdAtom);
   return useAtomValue(recipeSectionsAtom).flatMap(section =>
     section.recipeId === null
       ? []

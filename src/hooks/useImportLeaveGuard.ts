@@ -1,7 +1,7 @@
 import { usePreventRemove } from '@react-navigation/native';
 
 import { useLeaveGuard } from './useLeaveGuard';
-import { useRootNavigation } from './useRootNavigation';
+import { useStackNavigation } from './useStackNavigation';
 
 interface ImportLeaveGuardOptions {
   /** Leaving must be confirmed. */
@@ -15,7 +15,7 @@ export function useImportLeaveGuard({
   hasInput,
   onBack,
 }: ImportLeaveGuardOptions) {
-  const navigation = useRootNavigation();
+  const navigation = useStackNavigation();
 
   usePreventRemove(onBack !== undefined, ({ data: { action } }) =>
     action.type === 'GO_BACK' ? onBack?.() : navigation.dispatch(action),

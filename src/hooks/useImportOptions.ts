@@ -1,8 +1,8 @@
-import { useRootNavigation } from './useRootNavigation';
+import { useStackNavigation } from './useStackNavigation';
 
 /** The four ways to add a recipe, as menu items. */
 export function useImportOptions() {
-  const { navigate } = useRootNavigation();
+  const { navigate } = useStackNavigation();
   return [
     {
       title: 'Paste text',

@@ -1,7 +1,7 @@
 import type { NavigationAction } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
-import { useRootNavigation } from './useRootNavigation';
+import { useStackNavigation } from './useStackNavigation';
 
 interface LeaveGuardOptions {
   hasUnsavedInput(): boolean;
@@ -17,7 +17,7 @@ export function useLeaveGuard({
   hasUnsavedInput,
   discardInput,
 }: LeaveGuardOptions) {
-  const navigation = useRootNavigation();
+  const navigation = useStackNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
     null,
   );

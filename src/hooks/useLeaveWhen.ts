@@ -1,11 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 
-import { useRootNavigation } from './useRootNavigation';
+import { useStackNavigation } from './useStackNavigation';
 
 /** Closes the screen once it is focused and its subject no longer exists. */
 export function useLeaveWhen(shouldLeave: boolean): void {
-  const navigation = useRootNavigation();
+  const navigation = useStackNavigation();
   const isFocused = useIsFocused();
   useEffect(() => {
     if (shouldLeave && isFocused) {

@@ -10,7 +10,7 @@ import type { Timestamp } from '../domain/time';
 import {
   createId,
   isLibraryLoadedAtom,
-  recipesAtom,
+  recipesByIdAtom,
   saveMealAtom,
   waitForAtom,
 } from '../store';
@@ -33,7 +33,7 @@ export function useMealActions(meal: Meal) {
     async copyMealTo(serveAt: Timestamp): Promise<string> {
       await waitForAtom(store, isLibraryLoadedAtom);
       const recipes = meal.dishes.flatMap(
-        dish => store.get(recipesAtom).get(dish.recipeId) ?? [],
+        dish => store.get(recipesByIdAtom).get(dish.recipeId) ?? [],
       );
       const copy = copyMeal(meal, { id: createId(), serveAt }, recipes);
       store.set(saveMealAtom, copy);

@@ -2,7 +2,7 @@ import { useStore } from 'jotai';
 
 import type { RootRoutes } from '../navigation/routes';
 import { editorDraftAtom, type EditorDraft } from '../store';
-import { useRootNavigation } from './useRootNavigation';
+import { useStackNavigation } from './useStackNavigation';
 import { useShowToast } from './useToast';
 
 /** There is one editor draft, so an unfinished one is kept instead of being replaced. */
@@ -20,7 +20,7 @@ export function useStoreEditorDraft() {
 }
 
 export function useOpenEditor() {
-  const navigation = useRootNavigation();
+  const navigation = useStackNavigation();
   const storeEditorDraft = useStoreEditorDraft();
   return function openEditor(
     draft: EditorDraft,

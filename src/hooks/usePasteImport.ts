@@ -7,7 +7,7 @@ import { MAX_TEXT_LENGTH } from '../domain/limits';
 import { pasteTextAtom } from '../store';
 import { useLeaveGuard } from './useLeaveGuard';
 import { useReviewDraft } from './useReviewDraft';
-import { useRootNavigation } from './useRootNavigation';
+import { useStackNavigation } from './useStackNavigation';
 import { useServices } from './useServices';
 
 export type PasteFailure =
@@ -16,7 +16,7 @@ export type PasteFailure =
 
 export function usePasteImport() {
   const { device } = useServices();
-  const navigation = useRootNavigation();
+  const navigation = useStackNavigation();
   const reviewDraft = useReviewDraft();
   const [text, setText] = useAtom(pasteTextAtom);
   const [failure, setFailure] = useState<PasteFailure | null>(null);

@@ -16,7 +16,7 @@ import {
   addLibraryDataAtom,
   deleteMealAtom,
   groceryItemsAtom,
-  recipesAtom,
+  recipesByIdAtom,
   saveMealAtom,
 } from '../store';
 import { useOpenEditor } from './useOpenEditor';
@@ -74,7 +74,7 @@ export function usePlanner(mealId: string, day?: Timestamp) {
       }
     },
     reviewRecipe(recipeId: string) {
-      const recipe = store.get(recipesAtom).get(recipeId);
+      const recipe = store.get(recipesByIdAtom).get(recipeId);
       if (recipe) {
         openEditor({ recipe, isNew: false }, { focusesUnconfirmedStep: true });
       }

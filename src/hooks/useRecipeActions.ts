@@ -5,7 +5,11 @@ import { isWebUrl } from '../domain/import/link';
 import { formatRecipeText } from '../domain/import/text';
 import type { Recipe } from '../domain/recipe/types';
 import { isMealInPlanning } from '../domain/schedule';
-import { deleteRecipeAtom, mealsAtom, undoRecipeDeletionAtom } from '../store';
+import {
+  deleteRecipeAtom,
+  mealsByIdAtom,
+  undoRecipeDeletionAtom,
+} from '../store';
 import { useOpenEditor } from './useOpenEditor';
 import { useSystemActions } from './useSystemActions';
 import { useShowToast } from './useToast';
@@ -43,7 +47,7 @@ export function useRecipeDeletion({ id }: Recipe) {
   const showToast = useShowToast();
   const deleteRecipe = useSetAtom(deleteRecipeAtom);
   const undoDeletion = useSetAtom(undoRecipeDeletionAtom);
-  const meals = [...useAtomValue(mealsAtom).values()].filter(meal =>
+  const meals = [...useAtomValue(mealsByIdAtom).values()].filter(meal =>
     meal.dishes.some(dish => dish.recipeId === id),
   );
   return {

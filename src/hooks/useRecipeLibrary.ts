@@ -4,7 +4,7 @@ import { useDeferredValue, useMemo, useState } from 'react';
 import type { Recipe } from '../domain/recipe/types';
 import {
   isLibraryLoadedAtom,
-  recipesAtom,
+  recipesByIdAtom,
   searchRecipes,
   sortedRecipesAtom,
 } from '../store';
@@ -30,6 +30,6 @@ export function useRecipeLibrary() {
 }
 
 export function useStoredRecipe(recipeId?: string): Recipe | undefined {
-  const recipes = useAtomValue(recipesAtom);
+  const recipes = useAtomValue(recipesByIdAtom);
   return recipeId === undefined ? undefined : recipes.get(recipeId);
 }

@@ -6,13 +6,13 @@ import { createRecipe, type RecipeSource } from '../domain/recipe/createRecipe';
 import type { RecipeDraft } from '../domain/recipe/types';
 import { createId, sortedRecipesAtom } from '../store';
 import { useStoreEditorDraft } from './useOpenEditor';
-import { useRootNavigation } from './useRootNavigation';
+import { useStackNavigation } from './useStackNavigation';
 import { useServices } from './useServices';
 
 export function useReviewDraft() {
   const store = useStore();
   const { clock } = useServices();
-  const navigation = useRootNavigation();
+  const navigation = useStackNavigation();
   const storeEditorDraft = useStoreEditorDraft();
 
   /** Replaces the import screen with the editor. Returns false when an unfinished draft opens instead. */

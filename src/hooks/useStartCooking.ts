@@ -1,9 +1,9 @@
 import type { Meal } from '../domain/schedule';
 import { useCookingActions } from './useCookingActions';
-import { useRootNavigation } from './useRootNavigation';
+import { useStackNavigation } from './useStackNavigation';
 
 export function useStartCooking(meal: Meal) {
-  const navigation = useRootNavigation();
+  const navigation = useStackNavigation();
   const { dispatchAction } = useCookingActions(meal.id);
 
   function startCooking() {

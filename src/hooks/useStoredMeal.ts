@@ -2,10 +2,10 @@ import { atom, useAtomValue } from 'jotai';
 import { useMemo } from 'react';
 
 import type { Meal } from '../domain/schedule';
-import { mealsAtom } from '../store';
+import { mealsByIdAtom } from '../store';
 
 export function useStoredMeal(mealId: string): Meal | undefined {
   return useAtomValue(
-    useMemo(() => atom(get => get(mealsAtom).get(mealId)), [mealId]),
+    useMemo(() => atom(get => get(mealsByIdAtom).get(mealId)), [mealId]),
   );
 }

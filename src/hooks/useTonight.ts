@@ -8,22 +8,22 @@ import type { Timestamp } from '../domain/time';
 import {
   createId,
   isLibraryLoadedAtom,
-  mealsAtom,
-  recipesAtom,
+  mealsByIdAtom,
+  recipesByIdAtom,
   statusTimeAtom,
 } from '../store';
-import { useRootNavigation } from './useRootNavigation';
+import { useStackNavigation } from './useStackNavigation';
 import { useValueWhileFocused } from './useValueWhileFocused';
 
 const todayAtom = atom(get => startOfDay(get(statusTimeAtom)).getTime());
 
 const hasNoRecipesAtom = atom(
-  get => get(isLibraryLoadedAtom) && get(recipesAtom).size === 0,
+  get => get(isLibraryLoadedAtom) && get(recipesByIdAtom).size === 0,
 );
 
 export function useTonight() {
-  const navigation = useRootNavigation();
-  const meals = useValueWhileFocused(mealsAtom);
+  const navigation = useStackNavigation();
+  const meals = useValueWhileFocused(mealsByIdAtom);
   const today = useAtomValue(todayAtom);
   const [chosenDay, selectDay] = useState<Timestamp>(today);
   // The chosen day leaves the strip when the app stays open past midnight.

@@ -5,8 +5,8 @@ import type { LibraryData } from '../domain/transfer';
 import {
   groceryItemsAtom,
   isLibraryLoadedAtom,
-  mealsAtom,
-  recipesAtom,
+  mealsByIdAtom,
+  recipesByIdAtom,
   settingsAtom,
   waitForAtom,
 } from '../store';
@@ -58,8 +58,8 @@ export function useTransferTask() {
       return signal.aborted
         ? null
         : {
-            recipes: [...store.get(recipesAtom).values()],
-            meals: [...store.get(mealsAtom).values()],
+            recipes: [...store.get(recipesByIdAtom).values()],
+            meals: [...store.get(mealsByIdAtom).values()],
             groceryItems: store.get(groceryItemsAtom),
             settings: store.get(settingsAtom),
           };

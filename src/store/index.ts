@@ -25,8 +25,12 @@ export {
 } from './atoms/alarms';
 export { editorDraftAtom, pasteTextAtom } from './atoms/drafts';
 export { groceryItemsAtom } from './atoms/grocery';
-export { activeMealsAtom, mealsAtom, undoableActionsAtom } from './atoms/meals';
-export { recipesAtom, sortedRecipesAtom } from './atoms/recipes';
+export {
+  activeMealsAtom,
+  mealsByIdAtom,
+  undoableActionsAtom,
+} from './atoms/meals';
+export { recipesByIdAtom, sortedRecipesAtom } from './atoms/recipes';
 export { servicesAtom } from './atoms/runtime';
 export { settingsAtom } from './atoms/settings';
 export {

@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import type { Recipe } from '../../src/domain/recipe/types';
 import { cancelMeal, type Meal } from '../../src/domain/schedule';
 import type { Timestamp } from '../../src/domain/time';
-import { mealsAtom } from '../../src/store';
+import { mealsByIdAtom } from '../../src/store';
 import { buildCookingMeal, buildMeal, getTimeAt } from '../builders/meal';
 import { buildRecipe, buildStep } from '../builders/recipe';
 import { createFakeServices } from '../fakes/services';
@@ -82,7 +82,7 @@ describe('Tonight', () => {
     const { store } = await renderApp();
     await pressControl('Plan a dinner');
     await pressControl('Back');
-    expect(store.get(mealsAtom).size).toBe(0);
+    expect(store.get(mealsByIdAtom).size).toBe(0);
   });
 });
 
@@ -281,7 +281,7 @@ describe('a recipe', () => {
 
     await pressControl('Delete');
 
-    expect(store.get(mealsAtom).get(meal.id)?.dishes).toEqual([]);
+    expect(store.get(mealsByIdAtom).get(meal.id)?.dishes).toEqual([]);
   });
 
   test('returns when its deletion is undone', async () => {

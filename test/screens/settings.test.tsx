@@ -6,8 +6,8 @@ import type { AlarmPermissionStatuses } from '../../src/services/alarms';
 import {
   groceryItemsAtom,
   isLibraryLoadedAtom,
-  mealsAtom,
-  recipesAtom,
+  mealsByIdAtom,
+  recipesByIdAtom,
   settingsAtom,
   type AppStore,
 } from '../../src/store';
@@ -86,8 +86,8 @@ function createGate() {
 }
 
 const getStoredData = (store: AppStore) => ({
-  recipes: [...store.get(recipesAtom).values()],
-  meals: [...store.get(mealsAtom).values()],
+  recipes: [...store.get(recipesByIdAtom).values()],
+  meals: [...store.get(mealsByIdAtom).values()],
   groceryItems: store.get(groceryItemsAtom),
   settings: store.get(settingsAtom),
 });
@@ -306,7 +306,7 @@ describe('backup', () => {
     await pressControl('Back up first');
 
     expect(files.writtenFiles).toMatchObject([{ state: 'shared' }]);
-    expect(store.get(recipesAtom).size).toBe(1);
+    expect(store.get(recipesByIdAtom).size).toBe(1);
   });
 
   test('a deletion that was not written is not reported as done', async () => {
@@ -343,7 +343,7 @@ describe('file import', () => {
     expectText("You won't get a second copy of 1 recipe.");
     expectText('Stew');
     expectText('cake.json · damaged');
-    expect(app.store.get(recipesAtom).size).toBe(1);
+    expect(app.store.get(recipesByIdAtom).size).toBe(1);
   });
 
   test.each(['Cancel', 'Back'])(
@@ -357,7 +357,7 @@ describe('file import', () => {
       await advanceTime(1000);
 
       expect(file.close).toHaveBeenCalledTimes(1);
-      expect(app.store.get(recipesAtom).size).toBe(0);
+      expect(app.store.get(recipesByIdAtom).size).toBe(0);
     },
   );
 
@@ -389,7 +389,7 @@ describe('file import', () => {
       await gate.release();
 
       expectText('Nothing was added.');
-      expect(app.store.get(recipesAtom).size).toBe(0);
+      expect(app.store.get(recipesByIdAtom).size).toBe(0);
     },
   );
 

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { getStepStatus } from '../../domain/cooking';
-import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useStatusTime } from '../../hooks/useTime';
 import { useRunningSteps } from '../../hooks/useTimers';
 import {
@@ -21,7 +21,7 @@ const MAX_FONT_SCALE = 1.4;
 export function TimerLine() {
   const styles = useStyles();
   const { getRecipeColor } = useTheme();
-  const { navigate } = useRootNavigation();
+  const { navigate } = useStackNavigation();
   const now = useStatusTime();
   const [first, ...others] = useRunningSteps();
   if (!first) {

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { useListedRecipes } from '../../hooks/useGroceryList';
-import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { spacing } from '../../theme';
 import { PaneList, Row, SectionTitle } from '../layout';
 import { DishPicture } from '../recipe/DishPicture';
@@ -12,7 +12,7 @@ import { RemoveRecipeButton } from './RemoveRecipeButton';
 /** The left pane: each recipe that has items on the list. */
 export function ListedRecipes() {
   const listedRecipes = useListedRecipes();
-  const { navigate } = useRootNavigation();
+  const { navigate } = useStackNavigation();
   return (
     <PaneList
       data={listedRecipes}

@@ -1,5 +1,5 @@
 import type { LinkImportState, LinkRequest } from '../../hooks/useLinkImport';
-import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { AppButton } from '../forms';
 import { LinkProgress } from './LinkProgress';
 import { LinkTips } from './LinkTips';
@@ -22,7 +22,7 @@ const FAILURE_NOTICES = {
 } as const;
 
 export function LinkStatus({ state, onImport }: LinkStatusProps) {
-  const navigation = useRootNavigation();
+  const navigation = useStackNavigation();
   switch (state.status) {
     case 'idle':
       return <LinkTips />;

@@ -8,7 +8,7 @@ import type {
   ImageImportState,
 } from '../../hooks/useImageImport';
 import type { ImportPage } from '../../hooks/useImportPages';
-import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { AppButton } from '../forms';
 import { Screen } from '../layout';
 import { ProblemScreen } from './ProblemScreen';
@@ -59,7 +59,7 @@ export function RecognitionStep({
   onFinish,
   onCancel,
 }: RecognitionStepProps) {
-  const navigation = useRootNavigation();
+  const navigation = useStackNavigation();
   const backAction = { label: 'Back to pages', onPress: onCancel };
   const pasteAction = {
     label: 'Paste text',

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { combineDayAndTime } from '../../domain/calendar';
 import type { Meal } from '../../domain/schedule';
 import { useMealActions } from '../../hooks/useMealActions';
-import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useCurrentMinute } from '../../hooks/useTime';
 import { AppButton, SystemDateTimePicker, type ButtonVariant } from '../forms';
 
@@ -15,7 +15,7 @@ interface CopyMealButtonProps {
 
 /** Asks for a date, and replaces the current screen with the planner of the copy. */
 export function CopyMealButton({ meal, variant }: CopyMealButtonProps) {
-  const navigation = useRootNavigation();
+  const navigation = useStackNavigation();
   const now = useCurrentMinute();
   const { copyMealTo } = useMealActions(meal);
   const [isPicking, setIsPicking] = useState(false);

@@ -4,7 +4,7 @@ import {
   setDishServings,
 } from '../../domain/schedule';
 import type { Planner } from '../../hooks/usePlanner';
-import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useSheet } from '../../hooks/useSheet';
 import { AppButton, LabeledControl, Stepper } from '../forms';
 import { Column } from '../layout';
@@ -28,7 +28,7 @@ export function DishSheet({
   onClose,
 }: DishSheetProps) {
   const sheet = useSheet(onClose);
-  const { navigate } = useRootNavigation();
+  const { navigate } = useStackNavigation();
   const dish = meal.dishes.find(candidate => candidate.recipeId === recipeId);
   if (!dish) {
     return null;

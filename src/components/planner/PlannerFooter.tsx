@@ -2,7 +2,7 @@ import { isSameDay } from 'date-fns/isSameDay';
 
 import { getStartTime, isMealClosed, type Meal } from '../../domain/schedule';
 import { useDateFormats } from '../../hooks/useDateFormats';
-import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useStartCooking } from '../../hooks/useStartCooking';
 import { useCurrentMinute } from '../../hooks/useTime';
 import { useShowToast } from '../../hooks/useToast';
@@ -17,7 +17,7 @@ interface PlannerFooterProps {
 }
 
 export function PlannerFooter({ meal }: PlannerFooterProps) {
-  const navigation = useRootNavigation();
+  const navigation = useStackNavigation();
   const now = useCurrentMinute();
   const showToast = useShowToast();
   const { formatTime, formatDay } = useDateFormats();

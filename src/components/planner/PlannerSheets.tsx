@@ -11,7 +11,7 @@ import {
   useUndoableAction,
 } from '../../hooks/useCookingActions';
 import type { Planner } from '../../hooks/usePlanner';
-import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { ReplaceItemsSheet } from '../grocery/ReplaceItemsSheet';
 import { CancelMealSheet } from '../meal/CancelMealSheet';
 import { ResolveConflictsSheet } from '../meal/ResolveConflictsSheet';
@@ -41,7 +41,7 @@ export function PlannerSheets({
   onChangeSheet,
 }: PlannerSheetsProps) {
   const { meal } = planner;
-  const navigation = useRootNavigation();
+  const navigation = useStackNavigation();
   const isFocused = useIsFocused();
   const { isUndetermined } = useAlarmPermissions();
   const { addMeal, replaceQuestion } = useAddToGroceryList();

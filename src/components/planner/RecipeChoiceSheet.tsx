@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 
 import { MAX_DISH_COUNTS } from '../../domain/limits';
@@ -6,16 +5,14 @@ import { needsReview } from '../../domain/recipe/needsReview';
 import type { Recipe } from '../../domain/recipe/types';
 import { addDish, removeDish } from '../../domain/schedule';
 import { describeAddDishError, type Planner } from '../../hooks/usePlanner';
-import { useRecipeLibrary } from '../../hooks/useRecipeLibrary';
 import { useSheet } from '../../hooks/useSheet';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { Banner } from '../feedback';
-import { AppButton, CheckMark, SearchField } from '../forms';
+import { AppButton, CheckMark } from '../forms';
 import { Sheet } from '../modals';
 import { DishPicture } from '../recipe/DishPicture';
-import { EmptyLibrary } from '../recipe/EmptyLibrary';
-import { NoMatches } from '../recipe/NoMatches';
 import { getRecipeFacts } from '../recipe/recipeFacts';
+import { RecipeSearchList } from '../recipe/RecipeSearchList';
 import { ListRow } from '../ui';
 
 interface RecipeChoiceSheetProps {
@@ -33,7 +30,6 @@ export function RecipeChoiceSheet({
   onClose,
 }: RecipeChoiceSheetProps) {
   const sheet = useSheet(onClose);
-  const { isLoaded, isEmpty, query, setQuery, matches } = useRecipeLibrary();
   const [error, setError] = useState<string | null>(null);
   // With large text, the message would otherwise leave no room for the list.
   const isCramped = useWindowLayout().isStacked && error !== null;
@@ -57,13 +53,6 @@ export function RecipeChoiceSheet({
     changeMode('holiday');
   }
 
-  if (isEmpty) {
-    return (
-      <Sheet controller={sheet} title="Pick recipes" holdsList>
-        <EmptyLibrary onSelect={sheet.close} />
-      </Sheet>
-    );
-  }
   return (
     <Sheet
       controller={sheet}
@@ -85,31 +74,25 @@ export function RecipeChoiceSheet({
               }
             />
           )}
-          <AppButton label="Done" onPress={sheet.close} />
+          <AppButton
+            variant={meal.dishes.length > 0 ? 'primary' : 'outline'}
+            label="Done"
+            onPress={sheet.close}
+          />
         </>
       }>
-      {!isCramped && (
-        <SearchField
-          label="Search recipes"
-          value={query}
-          onChangeText={setQuery}
-        />
-      )}
-      <FlashList
-        data={matches}
-        keyExtractor={recipe => recipe.id}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
-        ListEmptyComponent={<NoMatches isLoaded={isLoaded} />}
-        renderItem={({ item }) => (
+      <RecipeSearchList
+        sheet={sheet}
+        hidesSearch={isCramped}
+        renderRecipe={recipe => (
           <ListRow
             role="checkbox"
-            aria-checked={isInMeal(item)}
-            title={item.title}
-            description={describeRecipe(item)}
-            leading={<DishPicture dish={item} />}
-            trailing={<CheckMark isChecked={isInMeal(item)} />}
-            onPress={() => toggleRecipe(item)}
+            aria-checked={isInMeal(recipe)}
+            title={recipe.title}
+            description={describeRecipe(recipe)}
+            leading={<DishPicture dish={recipe} />}
+            trailing={<CheckMark isChecked={isInMeal(recipe)} />}
+            onPress={() => toggleRecipe(recipe)}
           />
         )}
       />

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import type { Recipe } from '../../domain/recipe/types';
 import type { Meal } from '../../domain/schedule';
 import { useAddToMeal } from '../../hooks/useAddToMeal';
-import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useSheet } from '../../hooks/useSheet';
 import { Banner } from '../feedback';
 import { Column } from '../layout';
@@ -23,7 +23,7 @@ export function AddToMealSheet({
   onClose,
 }: AddToMealSheetProps) {
   const sheet = useSheet(onClose);
-  const { navigate } = useRootNavigation();
+  const { navigate } = useStackNavigation();
   const { upcomingMeals, createNewMeal, addToMeal } = useAddToMeal(
     recipe,
     servings,

@@ -1,7 +1,7 @@
 import { formatList } from '../../domain/format';
 import type { Recipe } from '../../domain/recipe/types';
 import { useRecipeDeletion } from '../../hooks/useRecipeActions';
-import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { ConfirmSheet } from '../modals';
 
 interface DeleteRecipeSheetProps {
@@ -10,7 +10,7 @@ interface DeleteRecipeSheetProps {
 }
 
 export function DeleteRecipeSheet({ recipe, onClose }: DeleteRecipeSheetProps) {
-  const { navigate } = useRootNavigation();
+  const { navigate } = useStackNavigation();
   const { cookingMeal, plannedMeals, deleteRecipe } = useRecipeDeletion(recipe);
   if (cookingMeal) {
     return (

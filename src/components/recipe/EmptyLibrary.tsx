@@ -1,5 +1,5 @@
 import { useImportOptions } from '../../hooks/useImportOptions';
-import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { IllustratedMessage } from '../feedback';
 import { AppButton } from '../forms';
 import { Column, ScrollPane } from '../layout';
@@ -13,7 +13,7 @@ interface EmptyLibraryProps {
 export function EmptyLibrary({
   onSelect = openImport => openImport(),
 }: EmptyLibraryProps) {
-  const { navigate } = useRootNavigation();
+  const { navigate } = useStackNavigation();
   const options = useImportOptions();
   return (
     <ScrollPane>

@@ -1,5 +1,5 @@
 import type { Backup } from '../../hooks/useBackup';
-import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { Column } from '../layout';
 import { ListRow } from '../ui';
 import { BackupNotice } from './BackupNotice';
@@ -10,7 +10,7 @@ interface DataSettingsProps {
 }
 
 export function DataSettings({ backup }: DataSettingsProps) {
-  const { navigate } = useRootNavigation();
+  const { navigate } = useStackNavigation();
   const isBackingUp = backup.fraction !== null;
   return (
     <Column>

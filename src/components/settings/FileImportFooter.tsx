@@ -1,5 +1,5 @@
 import type { FileImport } from '../../hooks/useFileImport';
-import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { AppButton } from '../forms';
 import { EqualColumns } from '../layout';
 import { describeAdditions } from './transferText';
@@ -9,7 +9,7 @@ interface FileImportFooterProps {
 }
 
 export function FileImportFooter({ fileImport }: FileImportFooterProps) {
-  const { navigate } = useRootNavigation();
+  const { navigate } = useStackNavigation();
   const { state, chooseFile, confirmImport, discardPreview, cancelTask } =
     fileImport;
   const anotherFileButton = (

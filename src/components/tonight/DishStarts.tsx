@@ -6,7 +6,7 @@ import {
 } from '../../domain/schedule';
 import { useDateFormats } from '../../hooks/useDateFormats';
 import { useStoredRecipe } from '../../hooks/useRecipeLibrary';
-import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
 
 import type { Timestamp } from '../../domain/time';
@@ -24,7 +24,7 @@ interface DishStartProps {
 }
 
 function DishStart({ lane: { dish, segments }, serveTime }: DishStartProps) {
-  const { navigate } = useRootNavigation();
+  const { navigate } = useStackNavigation();
   const { isStacked } = useWindowLayout();
   const { formatTimeWithDay } = useDateFormats();
   const photoName = useStoredRecipe(dish.recipeId)?.photoName;

@@ -5,7 +5,7 @@ import { useCallback, useEffect } from 'react';
 import { Screen, SplitView } from '../../components/layout';
 import { RecipeLibrary } from '../../components/recipe/RecipeLibrary';
 import { RecipePane } from '../../components/recipe/RecipePane';
-import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
 import type { TabRoutes } from '../../navigation/routes';
 
@@ -13,7 +13,7 @@ export function RecipesScreen({
   route,
   navigation,
 }: BottomTabScreenProps<TabRoutes, 'Recipes'>) {
-  const { navigate } = useRootNavigation();
+  const { navigate } = useStackNavigation();
   const { isTwoPane } = useWindowLayout();
   const isFocused = useIsFocused();
   const selectedRecipeId = route.params?.recipeId;

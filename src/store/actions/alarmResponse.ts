@@ -4,7 +4,7 @@ import { ADVANCE_PREP_STEP_ID } from '../../domain/cooking';
 import type { CookingAction } from '../../domain/cooking/types';
 import type { AlarmResponse } from '../../services/alarms';
 import { openStepRequestAtom } from '../atoms/alarms';
-import { mealsAtom } from '../atoms/meals';
+import { mealsByIdAtom } from '../atoms/meals';
 import { runtimeAtom } from '../atoms/runtime';
 import { isHydratedAtom, loadStatusAtom } from '../atoms/status';
 import { syncAlarms } from '../effects/alarms';
@@ -20,7 +20,7 @@ const isHydrationSettledAtom = atom(
 const applyAlarmResponseAtom = atom(
   null,
   (get, set, { action, at, mealId, stepId }: AlarmResponse) => {
-    const meal = get(mealsAtom).get(mealId);
+    const meal = get(mealsByIdAtom).get(mealId);
     const step = meal?.steps.find(({ id }) => id === stepId);
     const hasTarget = stepId === ADVANCE_PREP_STEP_ID ? meal : step;
     if (hasTarget && action === 'open') {

@@ -20,7 +20,7 @@ import {
 import { MINUTE_MS } from '../../domain/time';
 import {
   disposeAppStore,
-  mealsAtom,
+  mealsByIdAtom,
   ringingStepsAtom,
   saveMealAtom,
   saveRecipeAtom,
@@ -70,7 +70,7 @@ test('Undo restores each earlier meal after up to 100 actions and a restart', ()
       const { store } = await restartApp(app);
       for (const expectedMeal of history.reverse()) {
         store.set(undoCookingActionAtom, meal.id);
-        expect(omitDismissals(store.get(mealsAtom).get(meal.id))).toEqual(
+        expect(omitDismissals(store.get(mealsByIdAtom).get(meal.id))).toEqual(
           expectedMeal,
         );
       }

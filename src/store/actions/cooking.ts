@@ -6,8 +6,8 @@ import { MAX_UNDO_ENTRY_COUNT } from '../../domain/limits';
 import { isMealInPlanning, refreshDish } from '../../domain/schedule';
 import type { Meal } from '../../domain/schedule/types';
 import type { Timestamp } from '../../domain/time';
-import { mealsAtom } from '../atoms/meals';
-import { recipesAtom } from '../atoms/recipes';
+import { mealsByIdAtom } from '../atoms/meals';
+import { recipesByIdAtom } from '../atoms/recipes';
 import { servicesAtom } from '../atoms/runtime';
 import { TABLE_ATOMS } from '../atoms/tables';
 import { commitChangesAtom } from '../persistence/commit';
@@ -31,7 +31,7 @@ interface CookingRequest {
 export const dispatchCookingActionAtom = atom(
   null,
   (get, set, { mealId, action }: CookingRequest) => {
-    const meal = get(mealsAtom).get(mealId);
+    const meal = get(mealsByIdAtom).get(mealId);
     const now = get(servicesAtom).clock.getNow();
     const nextMeal = meal && applyCookingAction(meal, action, now);
     const snapshot = nextMeal ? createSnapshot(meal, nextMeal) : {};
@@ -62,13 +62,13 @@ export const dispatchCookingActionAtom = atom(
 /** A cooking meal ignores recipe edits, so it applies them when Undo returns it to planning. */
 function refreshEditedDishes(get: Getter, meal: Meal, since: Timestamp): Meal {
   return meal.dishes
-    .flatMap(dish => get(recipesAtom).get(dish.recipeId) ?? [])
+    .flatMap(dish => get(recipesByIdAtom).get(dish.recipeId) ?? [])
     .filter(recipe => recipe.updatedAt > since)
     .reduce(refreshDish, meal);
 }
 
 export const undoCookingActionAtom = atom(null, (get, set, mealId: string) => {
-  const meal = get(mealsAtom).get(mealId);
+  const meal = get(mealsByIdAtom).get(mealId);
   const entry = getUndoEntries(get(TABLE_ATOMS.undoEntry), mealId).at(-1);
   if (!meal || !entry) {
     return;

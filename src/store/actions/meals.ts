@@ -3,7 +3,7 @@ import { atom, type Getter } from 'jotai/vanilla';
 import { syncItemsWithMeal } from '../../domain/grocery';
 import type { Meal } from '../../domain/schedule/types';
 import { groceryItemsAtom } from '../atoms/grocery';
-import { mealsAtom } from '../atoms/meals';
+import { mealsByIdAtom } from '../atoms/meals';
 import { TABLE_ATOMS } from '../atoms/tables';
 import { commitChangesAtom } from '../persistence/commit';
 import { deleteRow, putRow, type RowChange } from '../persistence/tables';
@@ -27,7 +27,7 @@ function getMealItemChanges(get: Getter, meal: Pick<Meal, 'id' | 'dishes'>) {
 
 /** The rows that change when `meal` is saved after an edit other than a cooking action. */
 export function getMealEditChanges(get: Getter, meal: Meal): RowChange[] {
-  const previous = get(mealsAtom).get(meal.id);
+  const previous = get(mealsByIdAtom).get(meal.id);
   const keepsHistory = !previous || isUndoSafeEdit(previous, meal);
   return [
     putRow('meal', meal.id, meal),

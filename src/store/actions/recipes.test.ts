@@ -19,8 +19,8 @@ import {
   deleteRecipeAtom,
   editorDraftAtom,
   groceryItemsAtom,
-  mealsAtom,
-  recipesAtom,
+  mealsByIdAtom,
+  recipesByIdAtom,
   saveMealAtom,
   saveRecipeAtom,
   undoRecipeDeletionAtom,
@@ -86,7 +86,7 @@ test('a recipe that is cooking cannot be deleted', async () => {
   const { store, recipe, dispatchAction } = await launchWithMeal();
   dispatchAction({ type: 'startCooking' });
   expect(store.set(deleteRecipeAtom, recipe.id)).toBe('cooking');
-  expect(store.get(recipesAtom).has(recipe.id)).toBe(true);
+  expect(store.get(recipesByIdAtom).has(recipe.id)).toBe(true);
 });
 
 test('deleting removes the dish and its items, and Undo restores them', async () => {
@@ -123,8 +123,8 @@ test('undoing a deletion does not restore a deleted meal or its items', async ()
   store.set(deleteMealAtom, meal.id);
   store.set(undoRecipeDeletionAtom, recipe.id);
   expect([
-    store.get(recipesAtom).size,
-    store.get(mealsAtom).size,
+    store.get(recipesByIdAtom).size,
+    store.get(mealsByIdAtom).size,
     store.get(groceryItemsAtom).length,
   ]).toEqual([2, 0, 0]);
 });
@@ -134,5 +134,5 @@ test('a deletion cannot be undone after deleting all data', async () => {
   store.set(deleteRecipeAtom, recipe.id);
   await store.set(deleteAllDataAtom);
   store.set(undoRecipeDeletionAtom, recipe.id);
-  expect(store.get(recipesAtom).size).toBe(0);
+  expect(store.get(recipesByIdAtom).size).toBe(0);
 });

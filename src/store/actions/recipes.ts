@@ -12,11 +12,11 @@ import {
 import type { Meal } from '../../domain/schedule/types';
 import { editorDraftAtom } from '../atoms/drafts';
 import { groceryItemsAtom } from '../atoms/grocery';
-import { mealsAtom } from '../atoms/meals';
+import { mealsByIdAtom } from '../atoms/meals';
 import {
   type RecipeDeletion,
   recipeDeletionsAtom,
-  recipesAtom,
+  recipesByIdAtom,
 } from '../atoms/recipes';
 import { servicesAtom } from '../atoms/runtime';
 import { commitChangesAtom } from '../persistence/commit';
@@ -30,7 +30,7 @@ import {
 import { getMealEditChanges } from './meals';
 
 function getMealsWithRecipe(get: Getter, recipeId: string): Meal[] {
-  return [...get(mealsAtom).values()].filter(meal =>
+  return [...get(mealsByIdAtom).values()].filter(meal =>
     meal.dishes.some(dish => dish.recipeId === recipeId),
   );
 }
@@ -50,7 +50,7 @@ function getPlanSignature(recipe: Recipe | undefined): string {
 /** Sets `updatedAt`, removes the recipe's draft and returns the planned meals that were rebuilt. */
 export const saveRecipeAtom = atom(null, (get, set, edited: Recipe): Meal[] => {
   const recipe = { ...edited, updatedAt: get(servicesAtom).clock.getNow() };
-  const previous = get(recipesAtom).get(recipe.id);
+  const previous = get(recipesByIdAtom).get(recipe.id);
   // Rebuilding discards resolved conflicts, so an edit to the notes or photo must not cause it.
   const rebuiltMeals =
     getPlanSignature(previous) === getPlanSignature(recipe)
@@ -71,7 +71,7 @@ export type DeleteRecipeResult = 'deleted' | 'cooking' | 'notFound';
 export const deleteRecipeAtom = atom(
   null,
   (get, set, recipeId: string): DeleteRecipeResult => {
-    const recipe = get(recipesAtom).get(recipeId);
+    const recipe = get(recipesByIdAtom).get(recipeId);
     const meals = getMealsWithRecipe(get, recipeId);
     if (!recipe) {
       return 'notFound';
@@ -128,12 +128,12 @@ export const undoRecipeDeletionAtom = atom(
       recipeDeletionsAtom,
       deletions.filter(other => !isMatch(other)),
     );
-    if (!deletion || get(recipesAtom).has(recipeId)) {
+    if (!deletion || get(recipesByIdAtom).has(recipeId)) {
       return;
     }
     const { recipe, mealEdits, groceryItems } = deletion;
     const meals = mealEdits.flatMap(edit =>
-      restoreDish(get(mealsAtom).get(edit.next.id), recipe, edit),
+      restoreDish(get(mealsByIdAtom).get(edit.next.id), recipe, edit),
     );
     // Both commits are synchronous, so they share one write.
     set(commitChangesAtom, [

@@ -5,7 +5,7 @@ import type { Meal } from '../../domain/schedule/types';
 import type { UndoEntry } from '../types';
 import { activeMealIndexAtom, TABLE_ATOMS } from './tables';
 
-export const mealsAtom = atom(get => get(TABLE_ATOMS.meal));
+export const mealsByIdAtom = atom(get => get(TABLE_ATOMS.meal));
 
 /** The scheduled and cooking meals. */
 export const activeMealsAtom = atom((get): readonly Meal[] => [

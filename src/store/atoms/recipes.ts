@@ -6,10 +6,10 @@ import type { Meal } from '../../domain/schedule/types';
 import { sortRecipes } from '../searchRecipes';
 import { TABLE_ATOMS } from './tables';
 
-export const recipesAtom = atom(get => get(TABLE_ATOMS.recipe));
+export const recipesByIdAtom = atom(get => get(TABLE_ATOMS.recipe));
 
 export const sortedRecipesAtom = atom((get): readonly Recipe[] =>
-  sortRecipes(get(recipesAtom).values()),
+  sortRecipes(get(recipesByIdAtom).values()),
 );
 
 export interface RecipeDeletion {

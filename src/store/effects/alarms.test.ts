@@ -17,7 +17,7 @@ import {
   deleteMealAtom,
   disposeAppStore,
   handleAlarmResponse,
-  mealsAtom,
+  mealsByIdAtom,
   openStepRequestAtom,
   requestAlarmPermissionsAtom,
   ringingStepsAtom,
@@ -342,7 +342,7 @@ describe('handleAlarmResponse', () => {
     app.services.storage.failsReads = true;
     const store = createTestStore(app.services);
     await handleAlarmResponse(store, { ...app.response, action: 'stop' });
-    expect(store.get(mealsAtom).size).toBe(0);
+    expect(store.get(mealsByIdAtom).size).toBe(0);
     expect(getAlarmTimes(app, 'timer')).toEqual([app.endsAt]);
   });
 });

@@ -4,7 +4,7 @@ import { listImageNames } from '../../domain/recipe/recipeImages';
 import type { Recipe } from '../../domain/recipe/types';
 import { deleteImages } from '../../services/deleteImages';
 import { editorDraftAtom } from '../atoms/drafts';
-import { recipeDeletionsAtom, recipesAtom } from '../atoms/recipes';
+import { recipeDeletionsAtom, recipesByIdAtom } from '../atoms/recipes';
 import { runtimeAtom, servicesAtom } from '../atoms/runtime';
 import {
   corruptRowsAtom,
@@ -48,7 +48,7 @@ function getUnreferencedNames(get: Getter): string[] {
       listImageNames(recipe).forEach(name => names.delete(name));
     }
   };
-  get(recipesAtom).forEach(excludeImages);
+  get(recipesByIdAtom).forEach(excludeImages);
   get(recipeDeletionsAtom).forEach(({ recipe }) => excludeImages(recipe));
   excludeImages(get(editorDraftAtom)?.recipe);
   // An unreadable row has empty `text` and might name any image.

@@ -40,7 +40,7 @@ type Operation = (
 ) => unknown;
 
 const pickMeal = (store: api.AppStore, index: number) =>
-  pickItem(store.get(api.mealsAtom).values(), index);
+  pickItem(store.get(api.mealsByIdAtom).values(), index);
 
 /** Each operation with its relative frequency. */
 const OPERATIONS: [number, Operation][] = [

@@ -20,7 +20,7 @@ import {
   editorDraftAtom,
   handleAlarmResponse,
   isLibraryLoadedAtom,
-  recipesAtom,
+  recipesByIdAtom,
   saveMealAtom,
   saveRecipeAtom,
   waitUntilIdle,
@@ -47,7 +47,7 @@ test('a saved recipe is not replaced by its stored version', async () => {
   store.set(saveRecipeAtom, { ...recipe, title: 'Edited' });
   releaseLibrary();
   await waitUntilIdle(store);
-  expect(store.get(recipesAtom).get(recipe.id)?.title).toBe('Edited');
+  expect(store.get(recipesByIdAtom).get(recipe.id)?.title).toBe('Edited');
 });
 
 test('deleting all data includes the recipes that are not loaded', async () => {
@@ -56,7 +56,7 @@ test('deleting all data includes the recipes that are not loaded', async () => {
   await store.set(deleteAllDataAtom);
   releaseLibrary();
   await waitUntilIdle(store);
-  expect(store.get(recipesAtom).size).toBe(0);
+  expect(store.get(recipesByIdAtom).size).toBe(0);
   expect([...rows.keys()]).toEqual(['version']);
 });
 
@@ -88,8 +88,8 @@ test.each([
 
   const store = createTestStore(app.services);
   const loadedIdsByBatch: string[][] = [];
-  store.sub(recipesAtom, () =>
-    loadedIdsByBatch.push([...store.get(recipesAtom).keys()]),
+  store.sub(recipesByIdAtom, () =>
+    loadedIdsByBatch.push([...store.get(recipesByIdAtom).keys()]),
   );
   await waitUntilIdle(store);
   expect(loadedIdsByBatch.length).toBeGreaterThan(1);

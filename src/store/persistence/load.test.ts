@@ -17,9 +17,9 @@ import {
   deleteAllDataAtom,
   dismissCorruptRowsAtom,
   loadStatusAtom,
-  mealsAtom,
+  mealsByIdAtom,
   pasteTextAtom,
-  recipesAtom,
+  recipesByIdAtom,
   retryLoadAtom,
   saveRecipeAtom,
   undoableActionsAtom,
@@ -64,7 +64,7 @@ test('a retry after a failed library batch keeps unsaved changes', async () => {
   services.storage.failsReads = false;
   store.set(retryLoadAtom);
   await waitUntilIdle(store);
-  expect(store.get(recipesAtom).size).toBe(61);
+  expect(store.get(recipesByIdAtom).size).toBe(61);
   expect(store.get(pasteTextAtom)).toBe('Soup');
 });
 
@@ -138,7 +138,7 @@ test('a row that storage cannot return does not block the others', async () => {
       : getMany(keys);
   const { store } = await launchApp(services);
 
-  expect(store.get(recipesAtom).size).toBe(30);
+  expect(store.get(recipesByIdAtom).size).toBe(30);
   expect(store.get(corruptRowsAtom)).toEqual([{ key, name: 'A recipe' }]);
 });
 
@@ -147,7 +147,7 @@ test('a corrupt undo entry discards the history and keeps the meal', async () =>
   rows.set(`undoEntry:${meal.id}:2`, '{');
   const { store } = await launchApp(services);
   expect(store.get(undoableActionsAtom).size).toBe(0);
-  expect(store.get(mealsAtom).get(meal.id)).toEqual(getMeal());
+  expect(store.get(mealsByIdAtom).get(meal.id)).toEqual(getMeal());
 });
 
 test('an archived meal loads with the library, without its undo history', async () => {
@@ -161,6 +161,6 @@ test('an archived meal loads with the library, without its undo history', async 
 
   jest.setSystemTime(START_TIME + 72 * HOUR_MS);
   const { store, services } = await restartApp(sameDayApp);
-  expect(store.get(mealsAtom).get(meal.id)).toEqual(getMeal());
+  expect(store.get(mealsByIdAtom).get(meal.id)).toEqual(getMeal());
   expect([...services.storage.rows.keys()].join()).not.toContain('undoEntry');
 });

@@ -1,7 +1,7 @@
 import { atom, type Getter, type Setter } from 'jotai/vanilla';
 
 import { editorDraftAtom } from '../atoms/drafts';
-import { activeMealsAtom, mealsAtom } from '../atoms/meals';
+import { activeMealsAtom, mealsByIdAtom } from '../atoms/meals';
 import { runtimeAtom, servicesAtom } from '../atoms/runtime';
 import {
   corruptRowsAtom,
@@ -59,7 +59,7 @@ const discardBrokenHistoriesAtom = atom(null, (get, set) => {
 
 /** Puts first the recipes that an action can need before the library has loaded, such as copying a meal. */
 function sortByLoadPriority(get: Getter, recipeIds: string[]): string[] {
-  const meals = [...get(activeMealsAtom), ...get(mealsAtom).values()];
+  const meals = [...get(activeMealsAtom), ...get(mealsByIdAtom).values()];
   const draft = get(editorDraftAtom);
   const storedIds = new Set(recipeIds);
   const priorityIds = [

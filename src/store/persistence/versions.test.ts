@@ -10,7 +10,7 @@ import { MINUTE_MS } from '../../domain/time';
 import {
   corruptRowsAtom,
   loadStatusAtom,
-  mealsAtom,
+  mealsByIdAtom,
   undoCookingActionAtom,
 } from '..';
 
@@ -51,7 +51,7 @@ test('its undo history applies', async () => {
   for (let count = 0; count < 3; count++) {
     store.set(undoCookingActionAtom, 'tonight');
   }
-  expect(store.get(mealsAtom).get('tonight')).toMatchObject({
+  expect(store.get(mealsByIdAtom).get('tonight')).toMatchObject({
     state: 'scheduled',
     delayMin: 0,
     steps: Array(4).fill({ state: 'pending' }),

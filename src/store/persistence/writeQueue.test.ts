@@ -11,7 +11,7 @@ import {
   editorDraftAtom,
   hasSaveErrorAtom,
   pasteTextAtom,
-  recipesAtom,
+  recipesByIdAtom,
   retrySaveAtom,
   saveRecipeAtom,
   updateSettingsAtom,
@@ -83,6 +83,6 @@ test('a tombstone that could not be removed reads as deleted and is removed at l
   await waitUntilIdle(app.store);
   expect(storage.rows.get(`recipe:${recipe.id}`)).toBe('null');
 
-  expect((await restartApp(app)).store.get(recipesAtom).size).toBe(0);
+  expect((await restartApp(app)).store.get(recipesByIdAtom).size).toBe(0);
   expect([...storage.rows.keys()]).toEqual(['version']);
 });

@@ -11,7 +11,11 @@ import {
   startTimer,
 } from '../../../../test/storeHarness';
 import { getStepStatus } from '../../../domain/cooking';
-import { handleAlarmResponse, mealsAtom, waitUntilIdle } from '../../../store';
+import {
+  handleAlarmResponse,
+  mealsByIdAtom,
+  waitUntilIdle,
+} from '../../../store';
 import { androidScheduler } from './androidScheduler';
 import { EventType, notifee, type Notification } from './notifee';
 import { registerAlarmResponseHandler } from './responses';
@@ -76,7 +80,7 @@ async function pressAlarmButton(actionId: string) {
   return {
     endsAt,
     timerTimes,
-    step: store.get(mealsAtom).get(meal.id)!.steps[0]!,
+    step: store.get(mealsByIdAtom).get(meal.id)!.steps[0]!,
   };
 }
 

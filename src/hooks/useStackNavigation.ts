@@ -4,6 +4,6 @@ import type { StackNavigationProp } from '@react-navigation/stack';
 import type { RootRoutes } from '../navigation/routes';
 
 /** Within a tab only `navigate` and `goBack` are available; they bubble up to the stack. */
-export function useRootNavigation() {
+export function useStackNavigation() {
   return useNavigation<StackNavigationProp<RootRoutes>>();
 }
