@@ -1,19 +1,26 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 
 import { confirmStepDuration } from '../domain/recipe/confirmLine';
+import { findOvenTemperature } from '../domain/recipe/editSteps';
 import {
   createStepTimeSchema,
   parseDurationMin,
   parseWholeNumber,
 } from '../domain/recipe/formSchemas';
+import { usesOven } from '../domain/recipe/lines';
 import {
   convertFromFahrenheit,
   convertToFahrenheit,
   type TemperatureUnit,
 } from '../domain/recipe/ovenTemperature';
 import type { Step } from '../domain/recipe/types';
-import { setAdditionalTaskDuration } from '../domain/step';
+import {
+  isWorkInOven,
+  setAdditionalTaskDuration,
+  setOvenUse,
+} from '../domain/step';
+import { useEditorDraft } from './useEditorDraft';
 import { useLineActions } from './useLineActions';
 
 function formatDurationFields(durationMin: number | null) {
@@ -30,22 +37,32 @@ export function useStepTimeForm(
   onSaved: () => void,
 ) {
   const { updateStep } = useLineActions();
+  const steps = useEditorDraft()?.recipe.steps ?? [];
+  const ovenTemperatureF = findOvenTemperature(steps, step);
   const defaultValues = {
     ...formatDurationFields(step.durationMin ?? step.suggestedDurationMin),
     additionalMinutes: String(step.additionalTask?.durationMin ?? ''),
+    isInOven: isWorkInOven(step),
     temperature:
-      step.ovenTemperatureF === null
+      ovenTemperatureF === null
         ? ''
-        : String(convertFromFahrenheit(step.ovenTemperatureF, unit)),
+        : String(convertFromFahrenheit(ovenTemperatureF, unit)),
   };
-  const { control, handleSubmit, setValue, getValues, trigger } = useForm({
-    defaultValues,
-    resolver: yupResolver(createStepTimeSchema(unit)),
-  });
+  const { control, handleSubmit, setValue, getValues, trigger, resetField } =
+    useForm({
+      defaultValues,
+      resolver: yupResolver(createStepTimeSchema(unit)),
+    });
+
+  const isInOven = useWatch({ control, name: 'isInOven' });
+  const hasTemperature = usesOven(setOvenUse(step, isInOven));
 
   function saveDuration(durationMin: number | null) {
     const values = getValues();
-    let updated = confirmStepDuration(step, durationMin);
+    let updated = confirmStepDuration(
+      { ...step, ovenTemperatureF },
+      durationMin,
+    );
     // Unchanged fields are skipped: rewriting them would merge timers and round the temperature.
     if (values.additionalMinutes !== defaultValues.additionalMinutes) {
       const additionalMin = parseWholeNumber(values.additionalMinutes) ?? 0;
@@ -53,16 +70,26 @@ export function useStepTimeForm(
     }
     if (values.temperature !== defaultValues.temperature) {
       const temperature = parseWholeNumber(values.temperature);
-      const ovenTemperatureF =
-        temperature && convertToFahrenheit(temperature, unit);
-      updated = { ...updated, ovenTemperatureF };
+      updated = {
+        ...updated,
+        ovenTemperatureF: temperature && convertToFahrenheit(temperature, unit),
+      };
     }
-    updateStep(step.id, () => updated);
+    updateStep(step.id, () => setOvenUse(updated, values.isInOven));
     onSaved();
   }
 
   return {
     control,
+    isInOven,
+    hasTemperature,
+    setInOven(isOn: boolean) {
+      setValue('isInOven', isOn);
+      // An invalid value in the hidden field would block submission.
+      if (!usesOven(setOvenUse(step, isOn))) {
+        resetField('temperature');
+      }
+    },
     submitFields: handleSubmit(({ hours, minutes }) =>
       saveDuration(parseDurationMin(hours, minutes)),
     ),

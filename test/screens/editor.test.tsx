@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import * as scaleStep from '../../src/domain/amount/scaleStep';
 import { MAX_TEXT_LENGTH } from '../../src/domain/limits';
 import type { Meal } from '../../src/domain/schedule';
-import { editorDraftAtom, recipesAtom } from '../../src/store';
+import { editorDraftAtom, recipesByIdAtom } from '../../src/store';
 import { buildMeal } from '../builders/meal';
 import { buildRecipe } from '../builders/recipe';
 import {
@@ -92,7 +92,7 @@ describe('paste', () => {
     await pressControl('Write one from scratch');
     await pressControl('Save');
     expect(screen.getByText('Give the recipe a title.')).toBeOnTheScreen();
-    expect(store.get(recipesAtom).size).toBe(0);
+    expect(store.get(recipesByIdAtom).size).toBe(0);
   });
 });
 
@@ -133,6 +133,40 @@ describe('times', () => {
       ovenTemperatureF: 375,
       timeConfirmed: true,
       checkFlag: false,
+    });
+  });
+
+  test('the oven switch reveals the temperature of the preheat', async () => {
+    const { getDraft } = await reviewSteps(
+      'Preheat the oven to 325°F.',
+      'Simmer the rice for 90 minutes.',
+    );
+    await pressControl(/change the time of step 2/);
+    expect(screen.queryByLabelText('Oven temperature (°F)')).toBeNull();
+    await pressControl('In the oven', 'switch');
+    expect(
+      screen.getAllByLabelText('Oven temperature (°F)').at(-1),
+    ).toHaveDisplayValue('325');
+    await pressControl('Confirm time');
+    expect(getDraft().steps[1]).toMatchObject({
+      usesOven: true,
+      ovenTemperatureF: 325,
+    });
+  });
+
+  test('switching the oven off discards an invalid temperature', async () => {
+    const { getDraft } = await reviewSteps(
+      'Mix.',
+      'Roast the rice at 400°F for 90 minutes.',
+    );
+    await pressControl(/change the time of step 2/);
+    await typeText('Oven temperature (°F)', '5');
+    await pressControl('In the oven', 'switch');
+    await pressControl('Confirm time');
+    expect(getDraft().steps[1]).toMatchObject({
+      usesOven: false,
+      ovenTemperatureF: null,
+      timeConfirmed: true,
     });
   });
 

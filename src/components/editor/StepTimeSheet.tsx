@@ -1,12 +1,11 @@
 import { StyleSheet } from 'react-native';
 
 import { formatMinutes } from '../../domain/format';
-import { usesOven } from '../../domain/recipe/lines';
 import type { TemperatureUnit } from '../../domain/recipe/ovenTemperature';
 import type { Step } from '../../domain/recipe/types';
 import { useSheet } from '../../hooks/useSheet';
 import { useStepTimeForm } from '../../hooks/useStepTimeForm';
-import { AppButton, FormTextField } from '../forms';
+import { AppButton, FormTextField, SwitchRow } from '../forms';
 import { EqualColumns, Row } from '../layout';
 import { Sheet } from '../modals';
 import { AppText } from '../ui';
@@ -34,6 +33,15 @@ export function StepTimeSheet({
     keyboardType: 'number-pad',
     selectTextOnFocus: true,
   } as const;
+  const temperatureField = form.hasTemperature && (
+    <FormTextField
+      {...fieldProps}
+      name="temperature"
+      label={`Oven temperature (°${unit})`}
+    />
+  );
+  // The switch then concerns only the other work, so the temperature stays with the preheat.
+  const isPreheatTemperature = step.additionalTask !== null && step.usesOven;
   return (
     <Sheet
       controller={sheet}
@@ -85,13 +93,7 @@ export function StepTimeSheet({
           one.
         </AppText>
       )}
-      {usesOven(step) && (
-        <FormTextField
-          {...fieldProps}
-          name="temperature"
-          label={`Oven temperature (°${unit})`}
-        />
-      )}
+      {isPreheatTemperature && temperatureField}
       {step.additionalTask && (
         <FormTextField
           {...fieldProps}
@@ -99,6 +101,13 @@ export function StepTimeSheet({
           label={`${step.additionalTask.label} (minutes)`}
         />
       )}
+      <SwitchRow
+        title="In the oven"
+        description={step.additionalTask?.label}
+        isOn={form.isInOven}
+        onChange={form.setInOven}
+      />
+      {!isPreheatTemperature && temperatureField}
     </Sheet>
   );
 }

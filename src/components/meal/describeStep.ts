@@ -8,9 +8,10 @@ export function getScaledText({ step, dish }: TimelineEntry): string {
 
 /** The unscaled ingredient lines that the step mentions. */
 export function getMentionedLines({ step, dish }: TimelineEntry): string[] {
-  return findMentionedIngredients(step.text, dish.ingredientTexts).flatMap(
-    index => dish.ingredientTexts[index] ?? [],
-  );
+  return findMentionedIngredients(step.text, dish.ingredientTexts, {
+    ingredientSections: dish.ingredientSections,
+    stepSection: step.section,
+  }).flatMap(index => dish.ingredientTexts[index] ?? []);
 }
 
 /** What StepIngredients displays, as one phrase for a screen reader. */

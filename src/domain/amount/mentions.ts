@@ -1,6 +1,11 @@
 import { createWordSet } from '../text/wordSets';
 import { memoizeByText } from './memoizeByText';
-import { getWordStems } from './nouns';
+import {
+  type Mention,
+  type MentionSections,
+  resolveMentions,
+} from './mentionsBySection';
+import { getWordStems, isUncountableNoun } from './nouns';
 import { getIngredientLine } from './readIngredientLine';
 import {
   COMPOUND_NAMES,
@@ -16,6 +21,8 @@ const genericNouns = createWordSet(GENERIC_NOUNS);
 const nonFoodWords = createWordSet(NON_FOOD_WORDS);
 const compoundNames = createWordSet(COMPOUND_NAMES);
 const productNouns = createWordSet(PRODUCT_NOUNS);
+/** Compound names that are a kind of their last word, as "peanut butter" is not. */
+const VARIETY_NAMES = createWordSet('brown_sugar olive_oil');
 
 /** Whether the stem at `index` forms a compound name with the one before it. */
 const endsCompoundName = (stems: string[], index: number) =>
@@ -31,7 +38,12 @@ interface Alias {
 function createAliases(stems: string[]): Alias[] {
   const aliases = stems.map((_, index) => ({
     stems: stems.slice(index),
-    rank: Number(index > 0) + Number(endsCompoundName(stems, index)),
+    rank:
+      Number(index > 0) +
+      Number(
+        endsCompoundName(stems, index) &&
+          !VARIETY_NAMES.has(`${stems[index - 1]}_${stems[index]}`),
+      ),
   }));
   // "The chicken" refers to "chicken thighs", and "the feta" to "feta cheese".
   if (stems.length > 1 && genericNouns.has(stems[stems.length - 1] ?? '')) {
@@ -77,13 +89,14 @@ function indexAliases(ingredientTexts: string[]) {
   return candidatesByStem;
 }
 
-/** The ascending indexes of the ingredients that `stepText` mentions. The longest name wins. */
-export function findMentionedIngredients(
-  stepText: string,
-  ingredientTexts: string[],
-): number[] {
+/** The highest rank at which an alias names the same food as the whole name. */
+const MAX_SAME_FOOD_RANK = 1;
+
+/** One mention for each word or phrase of `stepText` that names an ingredient. The longest name wins. */
+function findMentions(stepText: string, ingredientTexts: string[]): Mention[] {
   const candidatesByStem = indexAliases(ingredientTexts);
-  const indexes = new Set<number>();
+  const mentions = new Map<string, Mention>();
+  const words = new Set(stepText.toLowerCase().split(/[^a-z]+/));
   for (const phrase of stepText.split(/[.,;:()]/)) {
     const stems = getWordStems(phrase);
     for (let position = 0; position < stems.length; position += 1) {
@@ -104,13 +117,37 @@ export function findMentionedIngredients(
         endsCompoundName(stems, position) ||
         endsCompoundName(stems, position + length) ||
         productNouns.has(stems[position + length] ?? '');
-      for (const match of isOtherFood ? [] : matches) {
-        if (match.stems.length === length && match.rank === best.rank) {
-          indexes.add(match.ingredientIndex);
-        }
+      if (!isOtherFood) {
+        const name = best.stems.join(' ');
+        const maxRank = Math.max(best.rank, MAX_SAME_FOOD_RANK);
+        // "The sugars" means every kind, also beside a line that is only "sugar".
+        const isCollective = isUncountableNoun(name) && words.has(`${name}s`);
+        mentions.set(
+          name,
+          matches
+            .filter(
+              match => match.stems.length === length && match.rank <= maxRank,
+            )
+            .map(({ ingredientIndex, rank }) => ({
+              ingredientIndex,
+              isWholeName: rank === 0 || isCollective,
+            })),
+        );
       }
       position += length - 1;
     }
   }
-  return [...indexes].sort((a, b) => a - b);
+  return [...mentions.values()];
+}
+
+/** The ascending indexes of the ingredients that `stepText` mentions. */
+export function findMentionedIngredients(
+  stepText: string,
+  ingredientTexts: string[],
+  sections: MentionSections = { ingredientSections: [], stepSection: null },
+): number[] {
+  const mentions = findMentions(stepText, ingredientTexts);
+  return [...new Set(resolveMentions(mentions, stepText, sections))].sort(
+    (a, b) => a - b,
+  );
 }

@@ -32,6 +32,25 @@ export function updateStep(
   return { ...recipe, steps };
 }
 
+/** The temperature of an oven step; for any other step, the latest one before it. */
+export function findOvenTemperature(
+  steps: readonly Step[],
+  step: Step,
+): number | null {
+  if (usesOven(step)) {
+    return step.ovenTemperatureF;
+  }
+  return steps
+    .slice(
+      0,
+      steps.findIndex(({ id }) => id === step.id),
+    )
+    .reduce<number | null>(
+      (latest, { ovenTemperatureF }) => ovenTemperatureF ?? latest,
+      null,
+    );
+}
+
 /** In a preheat step, the kind of its other work. */
 export function getWorkKind(step: Step): StepKind {
   return (step.additionalTask ?? step).kind;

@@ -1,4 +1,4 @@
-import { object, string } from 'yup';
+import { boolean, object, string } from 'yup';
 
 import {
   MAX_RECIPE_LINE_COUNT,
@@ -101,6 +101,7 @@ export const createStepTimeSchema = (ovenUnit: TemperatureUnit) =>
       },
     ),
     additionalMinutes: createNumberSchema(0, MAX_STEP_DURATION_MIN),
+    isInOven: boolean().default(false),
     temperature: createNumberSchema(
       OVEN_RANGES[ovenUnit][0],
       OVEN_RANGES[ovenUnit][1],

@@ -77,6 +77,19 @@ test.each([
   expect(getStartOffsets(meal)).toEqual(expectedOffsets);
 });
 
+test('no gap opens after a meanwhile step that stays in order behind a step on the heat', () => {
+  const meal = buildMealFromSteps(
+    [
+      buildFryStep(10),
+      buildPrepStep(2, { overlapsPreviousStep: true }),
+      buildPrepStep(3),
+    ],
+    [buildFryStep(4), buildSimmerStep(3)],
+  );
+  const [fryStart, , removalStart] = getStartOffsets(resolveConflicts(meal, 0));
+  expect(removalStart! - fryStart!).toBe(12);
+});
+
 test('a costlier move is chosen when the cheaper one would start before now', () => {
   const meal = buildMealFromSteps(
     [buildRestStep(30), buildPrepStep(5)],

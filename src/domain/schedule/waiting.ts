@@ -9,7 +9,10 @@ import { getEarliestStarts } from './progress';
 import { getDurationMs } from './tasks';
 import type { Dish, Meal, TimeInterval } from './types';
 
-/** The periods in which `dish` has work in progress, in start order. A preheat is not work on the food. */
+/**
+ * The periods in which `dish` has work in progress, in start order. A preheat is not work on the
+ * food, nor is a pending step of zero length, such as "Enjoy!".
+ */
 function getWorkIntervals(meal: Meal, dish: Dish, now: Timestamp) {
   const steps = getDishSteps(meal, dish);
   const isStarted = steps.some(step => step.state !== 'pending');
@@ -21,7 +24,8 @@ function getWorkIntervals(meal: Meal, dish: Dish, now: Timestamp) {
       }
       if (step.state === 'pending') {
         const start = Math.max(step.plannedStart, earliestStarts[index]!);
-        return [{ start, end: start + getDurationMs(step) }];
+        const durationMs = getDurationMs(step);
+        return durationMs > 0 ? [{ start, end: start + durationMs }] : [];
       }
       const end = isStepFinished(step) ? now : getExpectedEnd(step, now);
       return [{ start: now, end }];

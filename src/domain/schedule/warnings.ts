@@ -36,7 +36,10 @@ function getNightStartWarnings(meal: Meal): PlanWarning[] {
 }
 
 function getLongWaitWarnings(meal: Meal, dish: Dish): PlanWarning[] {
-  const ends = getDishSteps(meal, dish).map(step => step.plannedEnd);
+  // A closing step of zero length, such as "Enjoy!", does not make the dish finish later.
+  const ends = getDishSteps(meal, dish)
+    .filter((step, index) => index === 0 || step.durationMin)
+    .map(step => step.plannedEnd);
   const servedAt = Math.max(getServeTime(meal), getDishServeTime(meal, dish));
   const waitMin = Math.round((servedAt - Math.max(...ends)) / MINUTE_MS);
   return ends.length > 0 && waitMin > MAX_WAIT_MIN

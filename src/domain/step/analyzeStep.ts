@@ -4,6 +4,7 @@ import { splitSentences } from './grammar/splitSentences';
 import { tokenizeText, type Token } from './grammar/tokenizeText';
 import { EMPTY_FOOD_CONTEXT, type FoodContext } from './label/getImpliedFood';
 import { resolveObjects, type VerbObject } from './label/resolveObjects';
+import { findLeadTime, type LeadTime } from './overlap/findLeadTime';
 import {
   endsWithOverlapHeading,
   startsWithOverlap,
@@ -22,6 +23,8 @@ export interface StepContent {
 
 export interface StepAnalysis extends StepContent {
   overlapsPreviousStep: boolean;
+  /** Null unless the step is timed from the end of the preceding one. */
+  leadTime: LeadTime | null;
   /** The step ends by announcing work that the next step describes and that runs beside it. */
   announcesOverlap: boolean;
   /** The step's first oven setting, or else the one in effect before the step. */
@@ -31,9 +34,11 @@ export interface StepAnalysis extends StepContent {
   foodContext: FoodContext;
 }
 
+/** `ovenClauseStarts` holds the token indexes of the clauses that are in the oven without saying so. */
 export function analyzeStep(
   source: string,
   previous?: StepAnalysis,
+  ovenClauseStarts?: ReadonlySet<number>,
 ): StepAnalysis {
   const tokens = tokenizeText(source);
   const sentences = splitSentences(tokens);
@@ -42,6 +47,7 @@ export function analyzeStep(
     tokens,
     sentences,
     inheritedTemperatureF !== null,
+    ovenClauseStarts,
   );
   const { objects, foodContext } = resolveObjects(
     tokens,
@@ -61,16 +67,23 @@ export function analyzeStep(
   const startsAtInherited =
     inheritedTemperatureF !== null &&
     (firstSetting?.tokenIndex ?? Infinity) >= firstBakeEnd;
+  const leadTime = findLeadTime(tokens, sentences[0], times);
   return {
     source,
     tokens,
     activities,
     objects,
     times,
+    leadTime,
     overlapsPreviousStep:
+      leadTime !== null ||
       startsWithOverlap(tokens, sentences) ||
       previous?.announcesOverlap === true,
-    announcesOverlap: endsWithOverlapHeading(tokens, sentences),
+    announcesOverlap: endsWithOverlapHeading(
+      tokens,
+      sentences,
+      leadTime !== null,
+    ),
     ovenTemperatureF:
       firstSetting && !startsAtInherited
         ? firstSetting.temperatureF

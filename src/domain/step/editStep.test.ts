@@ -4,6 +4,7 @@ import {
   canConfirmStep,
   parseStep,
   setAdditionalTaskDuration,
+  setOvenUse,
   setStepDuration,
   setStepText,
 } from '.';
@@ -150,5 +151,35 @@ describe('setStepText', () => {
       checkReason: 'lowConfidence',
     });
     expect(setStepText(step, 'Bake 30 minutes.').checkFlag).toBe(false);
+  });
+});
+
+describe('oven use', () => {
+  test('rewording keeps an oven use that the text does not state', () => {
+    const step = createStep('Cook for 2 hours.', {
+      usesOven: true,
+      ovenTemperatureF: 300,
+    });
+    expect(setStepText(step, 'Cover and cook for 3 hours.')).toMatchObject({
+      usesOven: true,
+      ovenTemperatureF: 300,
+    });
+  });
+
+  test('rewording keeps a step out of the oven', () => {
+    const step = setOvenUse(createStep('Roast at 400°F for 1 hour.'), false);
+    expect(setStepText(step, 'Roast well at 400°F for 1 hour.')).toMatchObject({
+      usesOven: false,
+      ovenTemperatureF: null,
+    });
+  });
+
+  test('in a preheat step the switch sets the other work and keeps the temperature', () => {
+    const step = createStep('Preheat the oven to 400°F. Bake for 1 hour.');
+    expect(setOvenUse(step, false)).toMatchObject({
+      usesOven: true,
+      ovenTemperatureF: 400,
+      additionalTask: { usesOven: false },
+    });
   });
 });

@@ -1,5 +1,6 @@
 import { MAX_STEP_DURATION_MIN } from '../limits';
 import type { CheckReason, Step } from '../recipe/types';
+import { isWorkInOven, setOvenUse } from './editOvenUse';
 import { parseStep } from './parseStep';
 import type { ParsedStep, StepTask } from './types';
 import { MINUTE_SEC } from './words/times';
@@ -116,19 +117,24 @@ export function setStepText(step: Step, text: string): Step {
   const previous = parseStep(step.text);
   const parsed = parseStep(text);
   const checkReason = getTimeCheckReason(parsed);
-  const usesOven = parsed.usesOven || parsed.additionalTask?.usesOven;
+  // The recipe's preheat or the cook may have decided what the text alone does not say.
+  const keepsOvenUse =
+    isWorkInOven(parsed) === isWorkInOven(previous) &&
+    isWorkInOven(step) !== isWorkInOven(previous);
+  const edited = keepsOvenUse ? setOvenUse(parsed, isWorkInOven(step)) : parsed;
+  const usesOven = edited.usesOven || edited.additionalTask?.usesOven;
   const keepsTemperature =
     usesOven && parsed.ovenTemperatureF === previous.ovenTemperatureF;
   const reparsed: Step = {
     ...step,
-    ...parsed,
+    ...edited,
     text,
     checkReason,
     timeConfirmed: false,
     // It may be inherited from a preceding step, or set by the cook.
     ovenTemperatureF: keepsTemperature
       ? step.ovenTemperatureF
-      : parsed.ovenTemperatureF,
+      : edited.ovenTemperatureF,
     overlapsPreviousStep:
       parsed.overlapsPreviousStep === previous.overlapsPreviousStep
         ? step.overlapsPreviousStep
@@ -143,13 +149,13 @@ export function setStepText(step: Step, text: string): Step {
       ? setTaskDuration(reparsed, step.durationMin)
       : reparsed),
     additionalTask:
-      parsed.additionalTask && step.additionalTask
+      edited.additionalTask && step.additionalTask
         ? {
-            ...parsed.additionalTask,
+            ...edited.additionalTask,
             durationMin: step.additionalTask.durationMin,
             timers: step.additionalTask.timers,
           }
-        : parsed.additionalTask,
+        : edited.additionalTask,
     durationMin: step.durationMin,
     durationSource: step.durationSource,
     kind: step.kind === previous.kind ? parsed.kind : step.kind,

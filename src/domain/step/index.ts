@@ -1,3 +1,4 @@
+export { isWorkInOven, setOvenUse } from './editOvenUse';
 export {
   acceptSuggestedDuration,
   canConfirmStep,

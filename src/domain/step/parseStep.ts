@@ -10,8 +10,11 @@ import {
   estimateMinutes,
   type EstimateContext,
 } from './estimate/estimateMinutes';
+import { findImpliedOvenClauses } from './findImpliedOvenClauses';
 import type { Activity } from './grammar/resolveActivities';
+import { applyLeadTimes } from './overlap/applyLeadTimes';
 import { extendOverlaps } from './overlap/extendOverlaps';
+import { overlapInterveningSteps } from './overlap/overlapInterveningSteps';
 import type { ParsedStep } from './types';
 import { PREHEAT_MIN } from './words/times';
 
@@ -119,6 +122,25 @@ function createStep(
   };
 }
 
+function analyzeSteps(texts: readonly string[]): StepAnalysis[] {
+  const analyses: StepAnalysis[] = [];
+  texts.forEach((text, index) =>
+    analyses.push(analyzeStep(text, analyses[index - 1])),
+  );
+  const ovenClauses = findImpliedOvenClauses(analyses);
+  for (const index of new Set(ovenClauses.map(clause => clause.stepIndex))) {
+    const starts = ovenClauses
+      .filter(clause => clause.stepIndex === index)
+      .map(clause => clause.start);
+    analyses[index] = analyzeStep(
+      texts[index]!,
+      analyses[index - 1],
+      new Set(starts),
+    );
+  }
+  return analyses;
+}
+
 export function parseStep(text: string): ParsedStep {
   return parseSteps([text])[0]!;
 }
@@ -128,13 +150,11 @@ export function parseStep(text: string): ParsedStep {
  * estimates allow for what the other steps state.
  */
 export function parseSteps(texts: readonly string[]): ParsedStep[] {
-  const analyses: StepAnalysis[] = [];
-  texts.forEach((text, index) =>
-    analyses.push(analyzeStep(text, analyses[index - 1])),
-  );
+  const analyses = analyzeSteps(texts);
   const contexts = createEstimateContexts(analyses);
   const steps = analyses.map((analysis, index) =>
     createStep(analysis, contexts[index]!),
   );
-  return extendOverlaps(steps, analyses, contexts);
+  const extended = extendOverlaps(steps, analyses, contexts);
+  return applyLeadTimes(overlapInterveningSteps(extended, analyses), analyses);
 }

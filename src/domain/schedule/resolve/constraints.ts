@@ -13,9 +13,33 @@ export function isOnHeat(step: ScheduledStep): boolean {
   return step.usesHeat || step.usesOven || step.kind === 'preheat';
 }
 
+/**
+ * The steps that end with food on the heat. A "meanwhile" step that stays in order after such a
+ * step is one too, since the food comes off the heat only in the step after it.
+ */
+function getHeatedIndexes(
+  steps: readonly ScheduledStep[],
+  dependencies: readonly Dependency[],
+): Set<number> {
+  const indexes = new Set(
+    steps.flatMap((step, index) => (isOnHeat(step) ? [index] : [])),
+  );
+  for (const { fromIndex, toIndex, type } of dependencies) {
+    if (
+      type === 'finishToStart' &&
+      steps[toIndex]!.overlapsPreviousStep &&
+      indexes.has(fromIndex)
+    ) {
+      indexes.add(toIndex);
+    }
+  }
+  return indexes;
+}
+
 function isRigidDependency(
   steps: readonly ScheduledStep[],
   { fromIndex, toIndex, type }: Dependency,
+  heatedIndexes: ReadonlySet<number>,
 ): boolean {
   const successor = steps[toIndex]!;
   if (type === 'startToStart') {
@@ -23,7 +47,7 @@ function isRigidDependency(
   }
   // A second preheat moves with its own oven step, not with the previous one.
   const isOvenPreheat = successor.kind === 'preheat' && successor.usesOven;
-  return isOnHeat(steps[fromIndex]!) && !isOvenPreheat;
+  return heatedIndexes.has(fromIndex) && !isOvenPreheat;
 }
 
 /** The dependencies between the pending steps of one dish, including those through other steps. */
@@ -33,10 +57,13 @@ export function getPendingDependencies(
   const isPending = (index: number) => steps[index]!.state === 'pending';
   // Keyed, because concurrent steps would otherwise multiply the inherited entries.
   const incoming = steps.map(() => new Map<string, PendingDependency>());
-  for (const dependency of getDependencies(steps)) {
+  const dependencies = getDependencies(steps);
+  const heatedIndexes = getHeatedIndexes(steps, dependencies);
+  for (const dependency of dependencies) {
     const { fromIndex, toIndex } = dependency;
     const isDirect = isPending(fromIndex);
-    const isRigid = isDirect && isRigidDependency(steps, dependency);
+    const isRigid =
+      isDirect && isRigidDependency(steps, dependency, heatedIndexes);
     const sources = isDirect ? [dependency] : incoming[fromIndex]!.values();
     for (const source of sources) {
       const key = `${source.fromIndex}:${source.type}`;
@@ -45,8 +72,8 @@ export function getPendingDependencies(
       }
     }
   }
-  return incoming.flatMap((dependencies, index) =>
-    isPending(index) ? [...dependencies.values()] : [],
+  return incoming.flatMap((entries, index) =>
+    isPending(index) ? [...entries.values()] : [],
   );
 }
 

@@ -1,17 +1,15 @@
 import {
-  ADVICE_HEADINGS,
   ADVICE_OPENERS,
   DAY_WORDS,
   DESCRIPTION_OPENERS,
-  LEFTOVER_VERBS,
   METHOD_WORDS,
   NEXT_WORDS,
   OPTION_CONDITIONS,
   OPTION_OPENERS,
-  SERVING_VERBS,
   VARIANT_OPENERS,
   VARIANT_PHRASES,
 } from '../words/sentences';
+import { findKeepingAdvice } from './findKeepingAdvice';
 import type { Clause } from './splitSentences';
 import {
   getText,
@@ -110,29 +108,18 @@ export function classifySentences(
   sentences: readonly UnclassifiedSentence[],
 ): Sentence[] {
   let methodCount = 0;
-  let followsAdviceHeading = false;
-  let isServed = false;
-  return sentences.map(sentence => {
+  const adviceFlags = findKeepingAdvice(tokens, sentences);
+  return sentences.map((sentence, index) => {
     const { start, end, clauses } = sentence;
     let wordIndex = start;
     while (wordIndex < end && tokens[wordIndex]?.type !== 'word') {
       wordIndex += 1;
     }
     const words = { start: wordIndex, end };
-    const verb = (clauses[0]?.action ?? clauses[1]?.action)?.verb ?? '';
     if (hasMethodLabel(tokens, sentence)) {
       methodCount += 1;
     }
-    followsAdviceHeading ||= hasPair(
-      tokens,
-      getOpening(words, 3),
-      ADVICE_HEADINGS,
-    );
-    const isAdvice =
-      followsAdviceHeading ||
-      methodCount > 1 ||
-      (isServed && LEFTOVER_VERBS.has(verb));
-    isServed ||= SERVING_VERBS.has(verb);
+    const isAdvice = adviceFlags[index] || methodCount > 1;
     return {
       start,
       end,

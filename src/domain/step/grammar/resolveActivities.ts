@@ -1,6 +1,7 @@
 import { ACTIONS, type Action } from '../words/actions';
 import {
   COLD_STORAGE_WORDS,
+  DONENESS_PHRASES,
   HEAT_PHRASES,
   VERB_CUES,
   OPTION_WORDS,
@@ -60,6 +61,12 @@ function resolveAction(
   if (!action || action.category === 'preheat') {
     return action;
   }
+  if (
+    action.verb === 'get' &&
+    getText(tokens, clause.objectStart) === 'started'
+  ) {
+    return ACTIONS.get('start') ?? action;
+  }
   const isPlacement =
     PLACEMENT_VERBS.has(action.verb) || action.verb === 'cook';
   if (isPlacement && isInOven) {
@@ -90,18 +97,23 @@ function startsAside(
   );
 }
 
-/** One activity for each clause. `wasOvenHot` is true when an earlier step set a temperature. */
+/**
+ * One activity for each clause. `wasOvenHot` is true when an earlier step set a temperature. The
+ * clauses that start at `ovenClauseStarts` are in the oven without saying so.
+ */
 export function resolveActivities(
   tokens: readonly Token[],
   sentences: readonly Sentence[],
   wasOvenHot: boolean,
+  ovenClauseStarts?: ReadonlySet<number>,
 ): Activity[] {
   const activities: Activity[] = [];
   let isOvenHot = wasOvenHot;
   for (const sentence of sentences) {
     let isAside = sentence.role !== 'instruction';
     for (const clause of sentence.clauses) {
-      const isInOven = putsFoodInOven(tokens, clause);
+      const isInOven =
+        ovenClauseStarts?.has(clause.start) || putsFoodInOven(tokens, clause);
       const action = resolveAction(tokens, clause, isInOven, isOvenHot);
       const appliance =
         action?.category === 'preheat' ? findAppliance(tokens, clause) : null;
@@ -132,5 +144,9 @@ export function isOnHeat(
   if (usesOven || action?.category === 'stove' || action?.category === 'oven') {
     return true;
   }
-  return action?.verb !== 'remove' && hasPair(tokens, clause, HEAT_PHRASES);
+  return (
+    action?.verb !== 'remove' &&
+    (hasPair(tokens, clause, HEAT_PHRASES) ||
+      hasPair(tokens, clause, DONENESS_PHRASES))
+  );
 }

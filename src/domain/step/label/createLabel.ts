@@ -22,6 +22,8 @@ const VERB_NAMES = new Map([
   ['refrigerate', 'chill'],
   ['rise', 'let rise'],
   ['sizzle', 'fry'],
+  ['dump', 'add'],
+  ['throw', 'add'],
   ['enjoy', 'serve'],
   ['eat', 'serve'],
 ]);

@@ -149,6 +149,28 @@ export function findTestedFood(
   return null;
 }
 
+/** The first main or other food that `range` names, in any position. */
+export function findNamedFood(
+  tokens: readonly Token[],
+  { start, end }: TokenRange,
+): Food | null {
+  for (let index = start; index < end; index += 1) {
+    const role = ROLES.get(getText(tokens, index));
+    // "Sauce pan" and "soy sauce" name no sauce.
+    const isCompound =
+      VESSELS.has(getText(tokens, index + 1)) ||
+      isPairAt(tokens, index - 1, COMPOUND_FOODS);
+    const food =
+      (role === 'main' || role === 'other') && !isCompound
+        ? readFood(tokens, { start: index, end })
+        : null;
+    if (food && food.role !== 'staple' && !isSeasoning(food)) {
+      return food;
+    }
+  }
+  return null;
+}
+
 /** Judges a name of two words by its last: "curry powder". */
 export function isSeasoning({ name }: Food): boolean {
   return SEASONINGS.has(name.slice(name.indexOf(' ') + 1));

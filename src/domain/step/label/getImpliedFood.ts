@@ -1,6 +1,6 @@
 import { type Action } from '../words/actions';
 import { AROMATICS, UNBAKED_FOODS } from '../words/foods';
-import { ADDITION_VERBS, RISING_VERBS } from '../words/verbs';
+import { ADDITION_VERBS, RISING_VERBS, SOLID_FOOD_VERBS } from '../words/verbs';
 import { isSeasoning, type Food } from './findFood';
 
 /** What a verb with no object can refer to. */
@@ -26,17 +26,20 @@ function getFoodName(food: Food | null): string | null {
     : null;
 }
 
+/** Null also for a staple, a vessel or an unlisted noun. */
+function getSolidFoodName(food: Food | null): string | null {
+  return food?.role === 'main' || food?.role === 'other'
+    ? getFoodName(food)
+    : null;
+}
+
 /** Only this step and the one before it count, since an earlier food may be in another pan. */
 function getStoveFood(
   { mainFood, recentFood }: FoodContext,
   previous: FoodContext,
 ): string | null {
   const recentName = getFoodName(recentFood);
-  const previousName =
-    previous.recentFood?.role === 'main' ||
-    previous.recentFood?.role === 'other'
-      ? getFoodName(previous.recentFood)
-      : null;
+  const previousName = getSolidFoodName(previous.recentFood);
   if (recentFood?.role === 'other') {
     return recentName ?? mainFood ?? previousName;
   }
@@ -51,11 +54,15 @@ function getStoveFood(
   return mainFood ?? recentName ?? previousName;
 }
 
-/** The food of a verb with no object. `step` covers this step so far and `previous` the steps before it. */
+/**
+ * The food of a verb with no object. `step` covers this step so far and `previous` the steps before
+ * it. `earlierName` is the result of `findEarlierFood`.
+ */
 export function getImpliedFood(
   action: Action,
   step: FoodContext,
   previous: FoodContext,
+  earlierName: string | null,
 ): string | null {
   const { category, verb } = action;
   if (RISING_VERBS.has(verb)) {
@@ -70,6 +77,19 @@ export function getImpliedFood(
   }
   if (verb === 'melt') {
     return recent?.role === 'main' ? null : recent?.name ?? null;
+  }
+  const previousMainFood =
+    previous.recentFood?.role === 'main' ? previous.mainFood : null;
+  if (verb === 'bring_to_boil') {
+    return step.mainFood ?? earlierName ?? previousMainFood;
+  }
+  // "Add the milk and mash" mashes what the milk was added to.
+  if (SOLID_FOOD_VERBS.has(verb) && !getSolidFoodName(step.recentFood)) {
+    const previousName = getSolidFoodName(previous.recentFood);
+    return (
+      step.mainFood ??
+      (verb === 'knead' ? 'dough' : earlierName ?? previousName)
+    );
   }
   if (category === 'work') {
     return recent?.name === 'salt' ? step.mainFood : recent?.name ?? null;

@@ -29,6 +29,15 @@ test.each([
   ['Grease an 8-by-8-inch pan.', 'Grease pan'],
   ['With a hand or stand mixer, beat in the eggs.', 'Beat in eggs'],
   ['Cool for 10 minutes.', 'Let cool'],
+  ['Get started on the gravy.', 'Start gravy'],
+  ['Dump the pot of beans into a dish.', 'Add beans'],
+  ['Use a spatula.', 'Use a spatula'],
+  ['In each bun, hollow a well.', 'Hollow a well'],
+  [
+    'Once the squash is soft, add the milk and mash with a fork.',
+    'Mash squash',
+  ],
+  ['Add the water and knead.', 'Knead dough'],
   ['', 'Next step'],
 ])('labels %s', (text, expected) => {
   expect(parseStep(text).label).toBe(expected);
@@ -68,6 +77,14 @@ test.each([
       'Put the fennel on a baking sheet and roast for 10 minutes.',
     ],
     'Roast fennel',
+  ],
+  [
+    ['Trim the asparagus.', 'Fill a pot with water and bring to a boil.'],
+    'Bring water to a boil',
+  ],
+  [
+    ['Cut off the tough stalks.', 'When the kale is dry, toss well.'],
+    'Toss kale',
   ],
   [['Fry the garlic.', 'Bring to a boil.'], 'Bring to a boil'],
 ])('labels the last of %j', (texts, expected) => {

@@ -2,8 +2,19 @@ import type { Activity } from '../grammar/resolveActivities';
 import { getText, hasWord, type Token } from '../grammar/tokenizeText';
 import { isHandwork } from '../words/actions';
 import { BAKEWARE } from '../words/foods';
-import { PLACEMENT_VERBS, VERB_PARTICLES, VESSEL_VERBS } from '../words/verbs';
-import { findListedFood, isSeasoning, readFood, type Food } from './findFood';
+import {
+  INDIRECT_VERBS,
+  PLACEMENT_VERBS,
+  VERB_PARTICLES,
+  VESSEL_VERBS,
+} from '../words/verbs';
+import {
+  findListedFood,
+  findNamedFood,
+  isSeasoning,
+  readFood,
+  type Food,
+} from './findFood';
 
 /** An object that the text states. `particle` is the "in" of "stir in the cream". */
 interface StatedObject {
@@ -27,7 +38,10 @@ function readObject(
     start: clause.objectStart + (hasParticle ? 1 : 0),
     end: clause.end,
   };
-  const food = readFood(tokens, range);
+  const head = readFood(tokens, range);
+  const isIndirect =
+    INDIRECT_VERBS.has(verb) && (!head || head.role === 'vessel');
+  const food = isIndirect ? findNamedFood(tokens, range) : head;
   // "Put the pan in the oven" bakes the food, not the pan.
   if (
     !food ||

@@ -4,6 +4,7 @@ import { getText, type Token } from '../grammar/tokenizeText';
 import { isHandwork } from '../words/actions';
 import { DETERMINERS, FALLBACK_OBJECTS, UNCOOKED_FORMS } from '../words/foods';
 import { CAUSATIVE_VERBS, MIXING_VERBS } from '../words/verbs';
+import { findEarlierFood } from './findEarlierFood';
 import { findTestedFood, isSeasoning, type Food } from './findFood';
 import {
   EMPTY_FOOD_CONTEXT,
@@ -89,6 +90,7 @@ export function resolveObjects(
         action,
         step,
         hasOwnObject ? EMPTY_FOOD_CONTEXT : previous,
+        findEarlierFood(tokens, activity),
       );
       // "Add the milk and whisk" whisks it in.
       const added =

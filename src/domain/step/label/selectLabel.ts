@@ -1,8 +1,14 @@
 import type { StepContent } from '../analyzeStep';
 import type { EstimateContext } from '../estimate/estimateMinutes';
 import type { Activity } from '../grammar/resolveActivities';
+import { getText, type Token } from '../grammar/tokenizeText';
 import type { StepTask } from '../types';
-import { MOMENTARY_VERBS, WEAK_VERBS } from '../words/verbs';
+import {
+  INTRODUCTORY_WORDS,
+  MOMENTARY_VERBS,
+  VAGUE_VERBS,
+  WEAK_VERBS,
+} from '../words/verbs';
 import { createFallbackLabel, createLabel } from './createLabel';
 
 /** "Add the rice, 20 minutes" times the cooking or the wait, not the adding. */
@@ -45,6 +51,19 @@ export function findHighestRanked<Item>(
   return highest;
 }
 
+const MAX_INTRODUCTION_LENGTH = 6;
+
+/** The token count of an opening such as "In each dish,"; 0 when there is none. */
+function getIntroductionLength(tokens: readonly Token[]): number {
+  const commaIndex = tokens
+    .slice(0, MAX_INTRODUCTION_LENGTH)
+    .findIndex(({ text }) => text === ',' || text === '.');
+  return INTRODUCTORY_WORDS.has(getText(tokens, 0)) &&
+    getText(tokens, commaIndex) === ','
+    ? commaIndex + 1
+    : 0;
+}
+
 /** Ranks that fall between whole minutes, so that they only order activities of equal length. */
 const ASIDE_RANK = -1;
 const WEAK_VERB_RANK = 0;
@@ -79,7 +98,14 @@ export function createUntimedLabel(
       objectRank
     );
   });
-  return selected?.action
-    ? createLabel(selected.action.verb, objects.get(selected))
-    : createFallbackLabel(source, tokens);
+  if (!selected?.action) {
+    return createFallbackLabel(
+      source,
+      tokens.slice(getIntroductionLength(tokens)),
+    );
+  }
+  const object = objects.get(selected);
+  return !object && VAGUE_VERBS.has(selected.action.verb)
+    ? createFallbackLabel(source, tokens.slice(selected.clause.start))
+    : createLabel(selected.action.verb, object);
 }

@@ -11,7 +11,7 @@ import {
   OVERLAP_WORDS,
   PROGRESS_VERBS,
 } from '../words/cues';
-import { HEADING_VERBS } from '../words/verbs';
+import { HEADING_VERBS, STARTING_VERBS } from '../words/verbs';
 
 /** True when `sentence` is work to do during the preceding step: "Meanwhile…", "…while the rice cooks". */
 export function isOverlapSentence(
@@ -68,17 +68,25 @@ export function startsWithOverlap(
   return opening !== undefined && isOverlapSentence(tokens, opening);
 }
 
-/** True when the last sentence only announces overlapping work: "While it bakes, make the glaze." */
+/**
+ * True when the last sentence only announces overlapping work: "While it bakes, make the glaze."
+ * `hasLeadTime` is true when the first sentence is timed from the end of the preceding step.
+ */
 export function endsWithOverlapHeading(
   tokens: readonly Token[],
   sentences: readonly Sentence[],
+  hasLeadTime: boolean,
 ): boolean {
   const closing = sentences[sentences.length - 1];
   return (
     closing !== undefined &&
     closing.clauses.every(
-      ({ action }) => !action || HEADING_VERBS.has(action.verb),
+      ({ action }) =>
+        !action ||
+        HEADING_VERBS.has(action.verb) ||
+        STARTING_VERBS.has(action.verb),
     ) &&
-    isOverlapSentence(tokens, closing)
+    ((hasLeadTime && sentences.length === 1) ||
+      isOverlapSentence(tokens, closing))
   );
 }

@@ -1,11 +1,12 @@
 import type { Sentence } from '../grammar/classifySentences';
 import { getPair, getText, hasWord, type Token } from '../grammar/tokenizeText';
 import { isOverlapSentence } from '../overlap/startsWithOverlap';
-import { PURPOSE_OPENERS } from '../words/sentences';
+import { PRESSURE_WORDS, PURPOSE_OPENERS } from '../words/sentences';
 import { CONTINUATION_WORDS, TIME_WORDS } from '../words/times';
 import { CAUSATIVE_VERBS } from '../words/verbs';
 import { findSentenceTimes, type StatedTime } from './findSentenceTimes';
 import { findTimePhrases } from './findTimePhrases';
+import { isApplianceAlternative } from './isApplianceAlternative';
 
 export function getTotalSeconds(times: readonly StatedTime[]): number {
   return times.reduce(
@@ -61,6 +62,7 @@ export function findStatedTimes(
   let phraseIndex = 0;
   let hasNewAction = false;
   let hasInstruction = false;
+  let followsAlternative: boolean = false;
   for (const sentence of sentences) {
     const { role, clauses, end } = sentence;
     const firstIndex = phraseIndex;
@@ -93,7 +95,12 @@ export function findStatedTimes(
         !hasNewAction &&
         lastTime.clause.action !== null &&
         !hasWord(tokens, sentence, CONTINUATION_WORDS);
+      // The pressure release belongs to the alternative before it.
+      followsAlternative =
+        isApplianceAlternative(tokens, sentence, firstTime, lastTime) ||
+        (followsAlternative && hasWord(tokens, sentence, PRESSURE_WORDS));
       if (
+        followsAlternative ||
         isConcurrent ||
         isRestatement ||
         isVariant(tokens, sentence, firstTime, lastTime)

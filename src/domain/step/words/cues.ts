@@ -13,7 +13,9 @@ export const HEAT_PHRASES =
   createPhraseSet(`low_heat medium_heat high_heat moderate_heat gentle_heat med_heat
   over_medium over_high over_low over_heat reduce_heat lower_heat the_stove the_hob the_grill hot_oil
   hot_pan hot_skillet boiling_water simmering_water low_flame medium_flame high_flame
-  until_fragrant until_browned until_wilted until_translucent cooked_through`);
+  until_fragrant until_wilted until_translucent`);
+/** Show that food is on some heat, in the oven or on the stove. */
+export const DONENESS_PHRASES = createPhraseSet('until_browned cooked_through');
 export const OVERLAP_WORDS = createWordSet('meanwhile meantime');
 export const OVERLAP_PHRASES = createPhraseSet(
   'mean_time mean_while during_this during_that',
@@ -47,3 +49,29 @@ export const VERB_CUES = new Map([
   ['speed', 'mix'],
   ['doubled', 'rise'],
 ]);
+/** After "5 minutes before", these refer to the end of the preceding step, not to serving. */
+export const COMPLETION_WORDS = createWordSet(
+  'end ends done ready finished finishes finishing cooked removing remove draining taking timer up',
+);
+/** After a time, these measure it to the end of the preceding step. */
+export const REMAINDER_WORDS = createWordSet('left remaining remain remains');
+export const REMAINDER_PHRASES = createPhraseSet('to_go from_the');
+export const FINAL_WORDS = createWordSet('last final');
+/** In a step's introduction, these place it shortly before the end of the preceding step. */
+export const NEAR_END_PHRASES =
+  createPhraseSet(`almost_done almost_ready almost_cooked almost_finished almost_tender nearly_done
+  nearly_ready nearly_cooked nearly_finished nearly_tender`);
+export const HALFWAY_PHRASES = createPhraseSet(
+  'halfway_through halfway_into half_way',
+);
+/** "When the rice is done" opens with one of these and ends with a `DONE_WORDS` entry. */
+export const RESUMPTION_OPENERS = createWordSet('when once after');
+export const DONE_WORDS = createWordSet(
+  'done ready cooked tender soft finished baked roasted boiled',
+);
+/** With one of these, "before" is measured from the meal or from later work: "before you are ready to fry". */
+export const LATER_EVENT_WORDS = createWordSet(
+  'serve serving eat eating dinner to',
+);
+/** Before "the end". */
+export const NEAR_WORDS = createWordSet('near toward towards');

@@ -111,3 +111,7 @@ export const PAN_CONTENTS = new Map([
 export const FALLBACK_OBJECTS = createWordSet(
   'heat oven temperature fridge freezer mixture everything',
 );
+/** What "bring to a boil" can refer to, besides a main food. */
+export const LIQUIDS = createWordSet(
+  'water stock broth milk cream wine liquid',
+);

@@ -49,3 +49,11 @@ export const CELSIUS_WORDS = createWordSet('c oc ℃ celsius centigrade');
 export const FAN_WORDS = createWordSet('fan convection umluft');
 /** Put in the oven before the food is. */
 export const OVEN_FITTINGS = createWordSet('rack racks shelf stone steel');
+/** Verbs that name neither the oven nor the stove. */
+export const NEUTRAL_HEAT_VERBS = createWordSet('cook braise stew slow_cook');
+/** In the sentence of a neutral verb, these show that it cooks outside the oven. */
+export const NON_OVEN_WORDS =
+  createWordSet(`skillet saucepan wok frying stove stovetop hob burner flame grill fryer microwave cooker
+  boil boiling simmer simmering stirring package packet dente`);
+/** In a preheat's sentence, these show that the oven only holds cooked food. */
+export const WARMING_WORDS = createWordSet('keep keeping hold');

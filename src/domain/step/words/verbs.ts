@@ -83,3 +83,15 @@ export const ADDITION_VERBS = createWordSet(
 /** In the fridge, these mean chilling. */
 export const RESTING_VERBS = createWordSet('sit rest stand');
 export const MIXING_VERBS = createWordSet('mix whisk fold beat blend');
+/** "Get started on the sauce" announces the work of the next step. */
+export const STARTING_VERBS = createWordSet('start begin get');
+/** Their food may follow a preposition or a vessel: "start on the sauce", "dump the pan of beans". */
+export const INDIRECT_VERBS = createWordSet('start begin dump throw');
+/** Never done to a liquid or a seasoning. */
+export const SOLID_FOOD_VERBS = createWordSet(
+  'mash knead shape form roll toss',
+);
+/** Name nothing without the words after them. */
+export const VAGUE_VERBS = createWordSet(
+  'use get grab take keep work start begin move',
+);
