@@ -1,7 +1,6 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useMemo, type ReactNode, type Ref } from 'react';
+import { useCallback, useMemo, type ReactNode, type Ref } from 'react';
 
-import { getStepStatus } from '../../domain/cooking';
 import {
   getServeTime,
   getTimeline,
@@ -9,7 +8,6 @@ import {
   type TimelineEntry,
 } from '../../domain/schedule';
 import { useDateFormats } from '../../hooks/useDateFormats';
-import { useStatusTime } from '../../hooks/useTime';
 import { Column, PaneList, SectionTitle } from '../layout';
 import { AdvancePrepList } from './AdvancePrepList';
 import { ServeRow } from './ServeRow';
@@ -33,10 +31,21 @@ export function TimelineList({
   header,
   onPressStep,
 }: TimelineListProps) {
-  const now = useStatusTime();
   const { formatShortTime } = useDateFormats();
   const entries = useMemo(() => getTimeline(meal), [meal]);
   const serveTime = getServeTime(meal);
+  // The header changes on every tap in Cooking; a stable callback keeps the rows from following it.
+  const renderEntry = useCallback(
+    ({ item }: { item: TimelineEntry }) => (
+      <TimelineRow
+        {...item}
+        startLabel={formatShortTime(item.step.plannedStart, serveTime)}
+        showsProgress={showsProgress}
+        onPress={onPressStep}
+      />
+    ),
+    [formatShortTime, serveTime, showsProgress, onPressStep],
+  );
   return (
     <PaneList
       ref={ref}
@@ -49,14 +58,7 @@ export function TimelineList({
           {entries.length > 0 && <SectionTitle title="Timeline" />}
         </Column>
       }
-      renderItem={({ item }) => (
-        <TimelineRow
-          {...item}
-          startLabel={formatShortTime(item.step.plannedStart, serveTime)}
-          status={showsProgress ? getStepStatus(item.step, now) : undefined}
-          onPress={onPressStep}
-        />
-      )}
+      renderItem={renderEntry}
       ListFooterComponent={
         entries.length > 0 ? <ServeRow serveTime={serveTime} /> : null
       }

@@ -6,6 +6,7 @@ import {
   type StepStatus,
   type TimelineEntry,
 } from '../../domain/schedule';
+import { useStepStatus } from '../../hooks/useTime';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { createStylesHook } from '../../theme';
 import { Column, Row } from '../layout';
@@ -18,8 +19,8 @@ import { StepText } from './StepText';
 
 interface TimelineRowProps extends TimelineEntry {
   startLabel: string;
-  /** Absent in a plan that is not being cooked. */
-  status?: StepStatus;
+  /** Adds the step's status and ingredients. */
+  showsProgress?: boolean;
   onPress: (stepId: string) => void;
 }
 
@@ -36,16 +37,17 @@ export const TimelineRow = memo(function TimelineRowView({
   step,
   dish,
   startLabel,
-  status,
+  showsProgress,
   onPress,
 }: TimelineRowProps) {
   const styles = useStyles();
   const { isStacked } = useWindowLayout();
   const isFinished = isStepFinished(step);
-  const tone = status && STATUS_TONES[status];
+  const status = useStepStatus(step);
+  const tone = showsProgress ? STATUS_TONES[status] : undefined;
   const scaledText = getScaledText({ step, dish });
   const length = formatStepLength(step);
-  const listsIngredients = status !== undefined && !isFinished;
+  const listsIngredients = showsProgress && !isFinished;
   // The label follows the visible text, so that voice control can match it.
   const details = [
     listsIngredients && describeMentionedLines({ step, dish }),

@@ -1,5 +1,6 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 
+import type { Recipe } from '../../domain/recipe/types';
 import { useRecipeLibrary } from '../../hooks/useRecipeLibrary';
 import { AppButton, SearchField } from '../forms';
 import { PaneHeader, PaneList } from '../layout';
@@ -20,6 +21,16 @@ export function RecipeLibrary({
 }: RecipeLibraryProps) {
   const { isLoaded, isEmpty, query, setQuery, matches } = useRecipeLibrary();
   const [isAdding, setIsAdding] = useState(false);
+  const renderRecipe = useCallback(
+    ({ item }: { item: Recipe }) => (
+      <RecipeListItem
+        recipe={item}
+        isSelected={item.id === selectedRecipeId}
+        onOpen={onOpen}
+      />
+    ),
+    [selectedRecipeId, onOpen],
+  );
   return (
     <>
       <PaneHeader>
@@ -44,13 +55,7 @@ export function RecipeLibrary({
         <PaneList
           data={matches}
           keyExtractor={recipe => recipe.id}
-          renderItem={({ item }) => (
-            <RecipeListItem
-              recipe={item}
-              isSelected={item.id === selectedRecipeId}
-              onOpen={onOpen}
-            />
-          )}
+          renderItem={renderRecipe}
           ListEmptyComponent={<NoMatches isLoaded={isLoaded} />}
         />
       )}
