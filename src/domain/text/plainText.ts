@@ -1,5 +1,6 @@
 export function collapseSpaces(text: string): string {
-  return text.replace(/\s+/g, ' ').trim();
+  // A single plain space is not matched, which saves a replacement per word.
+  return text.replace(/\s\s+|[^\S ]/g, ' ').trim();
 }
 
 /** Leaves letters that have no decomposition, such as "ø" and "ß". */

@@ -5,13 +5,19 @@ const EMOJI_CHARACTERS =
 export const EMOJI_PATTERN = `[${EMOJI_CHARACTERS}]`;
 const EMOJI_RUN = new RegExp(`${EMOJI_PATTERN}+`, 'gu');
 
+/** True for most lines, which can then skip the Unicode patterns. */
+const isPrintableAscii = (text: string) => !/[^ -~]/.test(text);
+
 /** Splits `text` at every kind of line end, with plain spaces and composed accents. */
 export function splitLines(text: string): string[] {
+  if (isPrintableAscii(text)) {
+    return [text.trimEnd()];
+  }
   return text
     .normalize('NFC')
     .replace(/[\u00AD\u200B\u200E\u200F\u2060\uFEFF]/g, '')
     .split(/\r\n|[\n\r\v\f\u0085\u2028\u2029]/)
-    .map(line => line.replace(/[\s\p{Cc}]/gu, ' ').trimEnd());
+    .map(line => line.replace(/[^\S ]|\p{Cc}/gu, ' ').trimEnd());
 }
 
 export function removeEmoji(text: string): string {
@@ -20,6 +26,9 @@ export function removeEmoji(text: string): string {
 
 /** Removes Markdown emphasis. A link keeps its address in parentheses when that is a web address. */
 export function removeMarkup(text: string): string {
+  if (!['[', '*', '_'].some(mark => text.includes(mark))) {
+    return text;
+  }
   return text
     .replace(
       /!?\[([^[\]]{0,200})\]\(([^()\s]{1,500})\)/g,
@@ -32,8 +41,7 @@ export function removeMarkup(text: string): string {
 
 /** The form that vocabulary.ts is matched against: lower case, no accents, no emoji. */
 export function foldText(text: string): string {
-  // Most lines are ASCII, and each is folded several times.
-  if (!/[^ -~]/.test(text)) {
+  if (isPrintableAscii(text)) {
     return collapseSpaces(text).toLowerCase();
   }
   return removeAccents(removeEmoji(text)).replace(/[‘’]/g, "'").toLowerCase();

@@ -37,17 +37,19 @@ export function trimHeading(text: string): string {
 
 /** Reads a line such as "INGREDIENTS:" or "Zubereitung". */
 export function readPartHeading(text: string): PartHeading | null {
-  if (text.length > MAX_HEADING_LENGTH) {
+  if (text === '' || text.length > MAX_HEADING_LENGTH) {
     return null;
   }
   const heading = trimHeading(text);
   const foldedHeading = foldText(heading);
   for (const [part, pattern] of HEADING_PATTERNS) {
     const match = pattern.exec(foldedHeading);
-    const qualifier = heading.slice(match?.[0].length).replace(/^[ :]+/, '');
+    if (!match) {
+      continue;
+    }
+    const qualifier = heading.slice(match[0].length).replace(/^[ :]+/, '');
     // "Process for 30 seconds" is an instruction.
     if (
-      match &&
       !(qualifier && (endsSentence(text) || findDurations(qualifier).length))
     ) {
       return { part, qualifier };

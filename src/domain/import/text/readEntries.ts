@@ -22,7 +22,9 @@ function cleanEntries(
   part: RecipePart,
 ): CleanEntry[] {
   return entries.flatMap(entry => {
-    const section = trimHeading(collapseSpaces(entry.section ?? ''));
+    const section = entry.section
+      ? trimHeading(collapseSpaces(entry.section))
+      : '';
     return splitLines(entry.text)
       .map(line => collapseSpaces(removeMarkup(line)))
       .flatMap(line => (part === 'steps' ? splitNumberedText(line) : line))

@@ -19,6 +19,9 @@ function splitAtIndexes(text: string, indexes: readonly number[]): string[] {
 
 /** Splits "1. Mix. 2. Bake." before each number. Only a run that counts up from 1 is numbering. */
 export function splitNumberedText(text: string): string[] {
+  if (!text.includes('1') || !text.includes('2')) {
+    return [text];
+  }
   const indexes: number[] = [];
   for (const match of text.matchAll(INLINE_NUMBER)) {
     const startIndex = match.index + (match[1]?.length ?? 0);
