@@ -1,5 +1,6 @@
 import { createRoot } from 'react-dom/client';
 
+import AlarmApp from '../AlarmApp';
 import App from '../App';
 import { createAppStore } from '../src/store';
 import { getConditions } from './conditions';
@@ -14,6 +15,12 @@ const store = createAppStore(services);
 window.preview = createPreviewControls(store, services);
 applyTextScale(getConditions().fontScale);
 makeCoveredScreensInert();
+
+const props = { services, store };
 createRoot(document.getElementById('root')!).render(
-  <App services={services} store={store} />,
+  location.search === '?lock-screen' ? (
+    <AlarmApp {...props} onClose={() => location.assign(location.pathname)} />
+  ) : (
+    <App {...props} />
+  ),
 );

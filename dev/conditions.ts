@@ -3,6 +3,8 @@ import type { PermissionStatus } from '../src/services/alarms';
 /** The state of the simulated phone. It survives a reload, as a phone's would. */
 export interface Conditions {
   clockOffsetMs: number;
+  /** Replaces the real time, so that the clock moves only when it is advanced. */
+  fixedTime: number | null;
   isOffline: boolean;
   alarmPermission: PermissionStatus;
   cameraPermission: PermissionStatus;
@@ -15,6 +17,7 @@ export interface Conditions {
 
 const DEFAULT_CONDITIONS: Conditions = {
   clockOffsetMs: 0,
+  fixedTime: null,
   isOffline: false,
   alarmPermission: 'undetermined',
   cameraPermission: 'undetermined',
@@ -30,6 +33,11 @@ export const CONDITIONS_KEY = 'conditions';
 export function getConditions(): Conditions {
   const storedJson = localStorage.getItem(CONDITIONS_KEY) ?? '{}';
   return { ...DEFAULT_CONDITIONS, ...JSON.parse(storedJson) };
+}
+
+export function getSimulatedTime(): number {
+  const { fixedTime, clockOffsetMs } = getConditions();
+  return (fixedTime ?? Date.now()) + clockOffsetMs;
 }
 
 export function setConditions(changes: Partial<Conditions>): void {

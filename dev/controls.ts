@@ -32,7 +32,7 @@ declare global {
 /** What the control panel and the browser tests can do to the simulated phone. */
 export function createPreviewControls(
   store: AppStore,
-  { clock, scheduler }: PreviewServices,
+  { clock, scheduler, storage }: PreviewServices,
 ) {
   async function loadSamples(meals: Meal[]) {
     await waitUntilIdle(store);
@@ -44,6 +44,9 @@ export function createPreviewControls(
 
   return {
     systemLog,
+    storage,
+    /** Opens Android's full-screen alarm, which closes again when no timer rings. */
+    openLockScreen: () => location.assign('?lock-screen'),
     changeConditions(changes: Partial<Conditions>) {
       setConditions(changes);
       simulateReturnToForeground();

@@ -11,10 +11,14 @@ import {
   restartApp,
   scrollToControl,
 } from './support/actions';
+import { START_TIME } from './support/browser';
 import { addRecipe, followPlan, readProgress } from './support/cook';
 import { startSession, type Session } from './support/session';
 
 const DAY_MIN = 24 * 60;
+
+/** Keeps the results independent of how long the test takes. */
+const FIXED_CLOCK = { fixedTime: START_TIME, clockOffsetMs: 0 };
 
 let session: Session;
 before(async () => {
@@ -25,7 +29,7 @@ after(() => session.close());
 const readHeader = (page: Page) => page.getByText(/^Dinner at /).innerText();
 
 test('a three-recipe dinner is cooked from paste to the last Done, across a restart', () =>
-  session.withPhone({}, async page => {
+  session.withPhone(FIXED_CLOCK, async page => {
     const { chicken, potatoes, beans } = SAMPLE_RECIPES;
     for (const text of [chicken, potatoes, beans]) {
       await addRecipe(page, text);
@@ -57,26 +61,32 @@ test('a three-recipe dinner is cooked from paste to the last Done, across a rest
   }));
 
 test('an eight-dish holiday meal with one oven falls behind, runs late and finishes', () =>
-  session.withPhone({ alarmPermission: 'granted' }, async page => {
-    await page.evaluate(() => window.preview.loadHoliday());
-    await scrollToControl(page, /^Birthday feast/);
-    await pressControl(page, /^Birthday feast/);
-    await page.getByText(/^Two oven temperatures/).waitFor();
-    await pressControl(page, 'Fix it');
-    await pressControl(page, 'Apply');
-    assert.equal(await page.getByText(/oven temperatures|jobs at/).count(), 0);
+  session.withPhone(
+    { ...FIXED_CLOCK, alarmPermission: 'granted' },
+    async page => {
+      await page.evaluate(() => window.preview.loadHoliday());
+      await scrollToControl(page, /^Birthday feast/);
+      await pressControl(page, /^Birthday feast/);
+      await page.getByText(/^Two oven temperatures/).waitFor();
+      await pressControl(page, 'Fix it');
+      await pressControl(page, 'Apply');
+      assert.equal(
+        await page.getByText(/oven temperatures|jobs at/).count(),
+        0,
+      );
 
-    // From 15:12 to 11:00 on the day of the meal.
-    await advanceClock(page, 21 * DAY_MIN - 252);
-    await pressControl(page, 'Start cooking');
-    await followPlan(page, 320);
-    await advanceClock(page, 20);
-    assert.match(await readHeader(page), /About \d+ min behind/);
+      // From 15:12 to 11:00 on the day of the meal.
+      await advanceClock(page, 21 * DAY_MIN - 252);
+      await pressControl(page, 'Start cooking');
+      await followPlan(page, 320);
+      await advanceClock(page, 20);
+      assert.match(await readHeader(page), /About \d+ min behind/);
 
-    await pressControl(page, 'Running late');
-    await pressControl(page, 'Apply');
-    assert.match(await readHeader(page), /On time/);
+      await pressControl(page, 'Running late');
+      await pressControl(page, 'Apply');
+      assert.match(await readHeader(page), /On time/);
 
-    await followPlan(page, 120);
-    await page.getByText('Dinner is served').waitFor();
-  }));
+      await followPlan(page, 120);
+      await page.getByText('Dinner is served').waitFor();
+    },
+  ));

@@ -1,6 +1,11 @@
 import { useEffect, useReducer, useRef, useState } from 'react';
 
-import { getConditions, setConditions, type Conditions } from '../conditions';
+import {
+  getConditions,
+  getSimulatedTime,
+  setConditions,
+  type Conditions,
+} from '../conditions';
 import { SAMPLE_PAGES } from '../samples/pages';
 import { WINDOW_SIZES } from '../windowSizes';
 import { Choice } from './Choice';
@@ -71,10 +76,7 @@ export function Panel() {
             {label}
           </button>
         ))}
-        <h2>
-          Clock:{' '}
-          {new Date(Date.now() + conditions.clockOffsetMs).toLocaleString()}
-        </h2>
+        <h2>Clock: {new Date(getSimulatedTime()).toLocaleString()}</h2>
         {[1, 10, 60].map(minutes => (
           <button
             key={minutes}
@@ -102,6 +104,9 @@ export function Panel() {
           />
         ))}
         <button onClick={restartApp}>Force quit and reopen</button>
+        <button onClick={() => getPreview()?.openLockScreen()}>
+          Show a ringing timer on the lock screen
+        </button>
         <h2>Links that import here</h2>
         <pre>{Object.keys(SAMPLE_PAGES).join('\n')}</pre>
         <h2>Scheduled alarms</h2>

@@ -66,3 +66,17 @@ pre {
   font-size: 12px;
   white-space: pre-wrap;
 }
+
+/* In a window as narrow as a phone, the app fills it and the panel is below. */
+@media (max-width: 480px) {
+  #root {
+    padding: 0;
+  }
+
+  iframe {
+    width: 100vw;
+    height: 100dvh;
+    border: 0;
+    border-radius: 0;
+  }
+}

@@ -1,5 +1,5 @@
 import type { Services } from '../../src/services';
-import { getConditions, setConditions } from '../conditions';
+import { getConditions, getSimulatedTime, setConditions } from '../conditions';
 import { createFakeScheduler } from '../fakes/scheduler';
 import {
   drawDishPhoto,
@@ -30,7 +30,7 @@ function grantIfUndetermined(
 }
 
 export async function createPreviewServices() {
-  const clock = { getNow: () => Date.now() + getConditions().clockOffsetMs };
+  const clock = { getNow: getSimulatedTime };
   return {
     clock,
     device,

@@ -50,6 +50,8 @@ export const cookingScenes: Scene[] = [
       await capture('timeline');
       await pressControl(page, 'More');
       await capture('menu');
+      await pressControl(page, 'Finish meal');
+      await capture('finish-meal');
     },
   },
   {
@@ -75,6 +77,10 @@ export const cookingScenes: Scene[] = [
       await pressControl(page, /^Open Cooking/);
       await pressControl(page, 'Full-screen timer');
       await capture('full-screen');
+      await advanceClock(page, 10);
+      await page.evaluate(() => window.preview.openLockScreen());
+      await page.getByRole('button', { name: /^Stop, Sauté/ }).waitFor();
+      await capture('lock-screen');
     },
   },
 ];

@@ -8,10 +8,19 @@ import {
   scrollBy,
   scrollToControl,
 } from '../support/actions';
+import { addRecipe } from '../support/cook';
 import type { Scene } from './types';
 
 const LONG_TITLE =
   "Grandmother's seventieth birthday dinner with the whole family and the neighbors";
+
+const OVERNIGHT_RECIPE = `Slow Lamb
+Ingredients
+1 lamb shoulder
+Directions
+1. Marinate the lamb overnight.
+2. Preheat the oven to 300°F.
+3. Roast the lamb for 7 hours.`;
 
 export const planningScenes: Scene[] = [
   {
@@ -116,6 +125,43 @@ export const planningScenes: Scene[] = [
       await pressControl(page, 'Apply');
       await scrollBy(page, 700);
       await capture('timeline');
+    },
+  },
+  {
+    name: 'do-ahead',
+    conditions: { alarmPermission: 'granted' },
+    async run(page, capture) {
+      await addRecipe(page, OVERNIGHT_RECIPE);
+      await openTab(page, 'Tonight');
+      await pressControl(page, /^Tue 19/, 'radio');
+      await pressControl(page, 'Plan a dinner');
+      await pressControl(page, 'Add recipes');
+      await pressControl(page, /^Slow Lamb/, 'checkbox');
+      await pressControl(page, 'Done');
+      await scrollBy(page, 400);
+      await capture('planner');
+      await pressControl(page, 'Save plan');
+      await capture('tonight');
+    },
+  },
+  {
+    name: 'stored-data',
+    async run(page, capture) {
+      await page.evaluate(() => window.preview.loadRecipes());
+      await page.evaluate(() =>
+        window.preview.storage.setMany({
+          'recipe:gravy': '{"title":"Pan Gravy"}',
+        }),
+      );
+      await restartApp(page);
+      await page.getByText(/couldn't be read/).waitFor();
+      await capture('corrupt-recipe');
+      await page.evaluate(() =>
+        window.preview.storage.setMany({ version: '999' }),
+      );
+      await restartApp(page);
+      await page.getByText('Update Suppertide').waitFor();
+      await capture('newer-version');
     },
   },
   {

@@ -9,7 +9,7 @@ import { WINDOW_SIZES, type WindowSizeName } from '../../dev/windowSizes';
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 /** A Sunday afternoon, so that dates and times are the same in every run. */
-const START_TIME = new Date('2027-01-17T15:12:00Z').getTime();
+export const START_TIME = new Date('2027-01-17T15:12:00Z').getTime();
 
 /** Those of a phone with a status bar and a home indicator. */
 const SAFE_AREA_INSETS = { top: 28, bottom: 16 };

@@ -12,14 +12,19 @@ export async function addRecipe(page: Page, text: string): Promise<void> {
   const unconfirmed = page
     .getByRole('checkbox', { name: /^Time confirmed/, checked: false })
     .or(
-      page.getByRole('button', { name: /^(About .*|When ready), step \d+$/ }),
+      page.getByRole('button', {
+        name: /^(About \d+ min|When ready|Do ahead), step \d+$/,
+      }),
     );
   await unconfirmed.first().waitFor();
   while (await unconfirmed.count()) {
     await unconfirmed.first().click();
   }
   await pressControl(page, 'Save');
-  await pressControl(page, 'Back');
+  // With two panes the recipe opens beside the list.
+  if (await page.getByRole('button', { name: 'Back', exact: true }).count()) {
+    await pressControl(page, 'Back');
+  }
 }
 
 export async function readProgress(page: Page): Promise<string> {

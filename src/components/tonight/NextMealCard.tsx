@@ -57,9 +57,11 @@ export function NextMealCard({ meal, onPress }: NextMealCardProps) {
   const formats = useDateFormats();
   const serveTime = getServeTime(meal);
   const startText = describeStart(meal, useCurrentMinute(), formats);
-  const summary = `${formatDishCount(meal)} · ${formatMinutes(
-    getActiveMinutes(meal.steps),
-  )} active`;
+  const activeMin = getActiveMinutes(meal.steps);
+  const summary =
+    activeMin > 0
+      ? `${formatDishCount(meal)} · ${formatMinutes(activeMin)} active`
+      : formatDishCount(meal);
   const actionLabel = meal.state === 'cooking' ? 'Keep cooking' : 'View plan';
   return (
     <Touchable

@@ -44,7 +44,7 @@ export function LockScreenAlarmScreen({ onClose }: LockScreenAlarmScreenProps) {
                 {getTimerLabel(step)}
               </DishText>
               <AppText variant="largeBody" color="secondaryText">
-                {getExpiryPrompt(step)} · {dish.title}, step {step.number}
+                {`${getExpiryPrompt(step)}\n${dish.title}, step ${step.number}`}
               </AppText>
               <AlarmButtons meal={meal} step={step} />
             </Column>
