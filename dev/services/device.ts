@@ -19,7 +19,6 @@ export async function logSystemCall(message: string): Promise<void> {
 
 export const device: Device = {
   appVersion: version,
-  isTablet: false,
   getLocale: () => navigator.language,
   uses24HourClock: () => getConditions().uses24HourClock,
   getFontScale: () => getConditions().fontScale,

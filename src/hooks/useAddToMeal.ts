@@ -11,14 +11,11 @@ import {
 import { createId, saveMealAtom } from '../store';
 import { describeAddDishError } from './usePlanner';
 import { useStatusTime } from './useTime';
-import { useUpcomingMeals } from './useUpcomingMeals';
 
 export function useAddToMeal(recipe: Recipe, servings: number | null) {
   const now = useStatusTime();
   const saveMeal = useSetAtom(saveMealAtom);
-  const upcomingMeals = useUpcomingMeals();
   return {
-    upcomingMeals,
     createNewMeal: () =>
       createMeal({ id: createId(), serveAt: getDefaultServeAt(now, now) }),
     /** Returns the message for the cook when `meal` rejects the recipe. */

@@ -18,7 +18,7 @@ export function useCookingActions(mealId: string) {
   const { device } = useServices();
   const showToast = useShowToast();
   const getMeal = () => store.get(mealsByIdAtom).get(mealId);
-  const dispatch = (action: CookingAction) =>
+  const commitAction = (action: CookingAction) =>
     store.set(dispatchCookingActionAtom, { mealId, action });
   const getUndoableAction = () => store.get(undoableActionsAtom).get(mealId);
   const undoAction = () => store.set(undoCookingActionAtom, mealId);
@@ -30,9 +30,9 @@ export function useCookingActions(mealId: string) {
       action.type === 'skipDish' ||
       action.type === 'finishMeal';
     if (changesSteps && getMeal()?.state === 'scheduled') {
-      dispatch({ type: 'startCooking' });
+      commitAction({ type: 'startCooking' });
     }
-    dispatch(action);
+    commitAction(action);
     device.playHaptic(action.type === 'completeStep' ? 'success' : 'selection');
   }
 

@@ -5,7 +5,7 @@ import type { ScrollView } from 'react-native';
 import type { Meal, TimelineEntry } from '../domain/schedule';
 import { useRingingSteps } from './useTimers';
 
-/** Scrolls Cooking to the top, where expired timers are listed, whenever one more rings or the meal finishes. */
+/** Scrolls Cooking to the top, where the running timers are, whenever one more rings or the meal finishes. */
 export function useScrollToTop({ id, state }: Meal) {
   const listRef = useRef<FlashListRef<TimelineEntry>>(null);
   const paneRef = useRef<ScrollView>(null);

@@ -14,7 +14,6 @@ export interface Fold {
 
 export interface Device {
   appVersion: string;
-  isTablet: boolean;
   /** A BCP 47 tag for date and clock formats. */
   getLocale(): string;
   uses24HourClock(): boolean;

@@ -30,12 +30,15 @@ export function createTaskRunner() {
         await operation();
       } catch {
         if (!isStopped) {
-          retryTimeouts.set(operation, setTimeout(run, RETRY_DELAY_MS));
+          retryTimeouts.set(
+            operation,
+            setTimeout(queueOperation, RETRY_DELAY_MS),
+          );
         }
       }
     }
 
-    function run() {
+    function queueOperation() {
       if (!isQueued && !isStopped) {
         isQueued = true;
         lastRun = trackTask(lastRun.then(runOperation));
@@ -43,7 +46,7 @@ export function createTaskRunner() {
       return lastRun;
     }
 
-    return { run };
+    return { run: queueOperation };
   }
 
   return {

@@ -14,7 +14,6 @@ function createFakeDevice() {
   let isForeground = true;
   return {
     appVersion: '1.0.0',
-    isTablet: false,
     getLocale: () => 'en-US',
     uses24HourClock: (): boolean => true,
     getFontScale: () => 1,

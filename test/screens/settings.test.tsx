@@ -74,15 +74,15 @@ const buildArchive = (...names: string[]) =>
     ),
   );
 
-/** Returns a promise that stays pending until `release` is called. */
-function createGate() {
-  let resolveGate = () => {};
-  const promise = new Promise<void>(resolve => (resolveGate = resolve));
-  async function release() {
-    resolveGate();
+/** Returns a promise that stays pending until `resolveDeferred` is called. */
+function createDeferred() {
+  let resolvePromise = () => {};
+  const promise = new Promise<void>(resolve => (resolvePromise = resolve));
+  async function resolveDeferred() {
+    resolvePromise();
     await finishAnimations();
   }
-  return { promise, release };
+  return { promise, resolveDeferred };
 }
 
 const getStoredData = (store: AppStore) => ({
@@ -288,12 +288,13 @@ describe('backup', () => {
     const { services, files } = await openSettings({
       recipes: [buildRecipe({ photoName: 'photo.jpg' })],
     });
-    const gate = createGate();
-    services.imageStore.readImage = () => gate.promise.then(() => strToU8('x'));
+    const deferred = createDeferred();
+    services.imageStore.readImage = () =>
+      deferred.promise.then(() => strToU8('x'));
     await pressControl(/^Back up,/);
 
     await pressControl('Cancel backup');
-    await gate.release();
+    await deferred.resolveDeferred();
 
     expect(files.writtenFiles).toMatchObject([{ state: 'discarded' }]);
     expectText('Backup cancelled');
@@ -378,15 +379,15 @@ describe('file import', () => {
     '%s while adding stops and states what was added',
     async name => {
       const app = await openSettings();
-      const gate = createGate();
+      const deferred = createDeferred();
       app.services.imageStore.writeImage = () =>
-        gate.promise.then(() => 'photo.jpg');
+        deferred.promise.then(() => 'photo.jpg');
       stageFile(app, buildPaprikaFile({ photo_data: 'cGl4ZWxz' }));
       await chooseStagedFile();
       await pressControl('Add all');
 
       await pressControl(name);
-      await gate.release();
+      await deferred.resolveDeferred();
 
       expectText('Nothing was added.');
       expect(app.store.get(recipesByIdAtom).size).toBe(0);

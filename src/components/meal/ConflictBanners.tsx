@@ -6,7 +6,7 @@ import { describeConflict } from './describeConflict';
 
 interface ConflictBannersProps {
   meal: Meal;
-  onResolve?: () => void;
+  onResolve: () => void;
 }
 
 const KIND_ICONS = {
@@ -45,9 +45,7 @@ export function ConflictBanners({ meal, onResolve }: ConflictBannersProps) {
             : message
         }
         action={
-          index === 0 && onResolve
-            ? { label: 'Fix it', onPress: onResolve }
-            : undefined
+          index === 0 ? { label: 'Fix it', onPress: onResolve } : undefined
         }
       />
     );

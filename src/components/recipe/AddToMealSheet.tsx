@@ -5,6 +5,7 @@ import type { Meal } from '../../domain/schedule';
 import { useAddToMeal } from '../../hooks/useAddToMeal';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useSheet } from '../../hooks/useSheet';
+import { useUpcomingMeals } from '../../hooks/useUpcomingMeals';
 import { Banner } from '../feedback';
 import { Column } from '../layout';
 import { MealRow } from '../meal/MealRow';
@@ -24,10 +25,8 @@ export function AddToMealSheet({
 }: AddToMealSheetProps) {
   const sheet = useSheet(onClose);
   const { navigate } = useStackNavigation();
-  const { upcomingMeals, createNewMeal, addToMeal } = useAddToMeal(
-    recipe,
-    servings,
-  );
+  const upcomingMeals = useUpcomingMeals();
+  const { createNewMeal, addToMeal } = useAddToMeal(recipe, servings);
   const [error, setError] = useState<string | null>(null);
 
   function selectMeal(meal: Meal) {

@@ -37,7 +37,6 @@ export function createDevice(): Device {
 
   return {
     appVersion: DeviceInfo.getVersion(),
-    isTablet: DeviceInfo.isTablet(),
     getLocale: () => formats.locale,
     uses24HourClock: () => formats.uses24HourClock,
     getFontScale: () => PixelRatio.getFontScale(),
